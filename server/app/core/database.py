@@ -1,0 +1,65 @@
+import logging
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+from functools import cache
+
+from sqlalchemy import URL, Engine, make_url
+from sqlmodel import Session, create_engine
+
+from app.core.settings import get_settings
+
+logger = logging.getLogger(__name__)
+
+# Requests hold at most database_pool_size connections; the overflow serves open_transaction() outside that limit.
+POOL_OVERFLOW_SIZE = 10
+# A transaction must end well within the overlap that GET /sync reads.
+CONNECTION_OPTIONS = "-c timezone=UTC -c statement_timeout=30s -c idle_in_transaction_session_timeout=30s -c jit=off"
+
+
+class DatabaseSession(Session):
+    """A SQLModel session that defers side effects until its transaction has committed."""
+
+    def __init__(self) -> None:
+        super().__init__(get_engine(), expire_on_commit=False)
+        self._commit_callbacks: list[Callable[[], object]] = []
+
+    def call_after_commit(self, callback: Callable[[], object]) -> None:
+        """Run callback after the next commit. Its exception is logged, since the data is already stored."""
+        self._commit_callbacks.append(callback)
+
+    def commit(self) -> None:
+        callbacks, self._commit_callbacks = self._commit_callbacks, []
+        super().commit()
+        for callback in callbacks:
+            try:
+                callback()
+            except Exception:
+                logger.exception("after-commit callback failed")
+
+    def rollback(self) -> None:
+        self._commit_callbacks.clear()
+        super().rollback()
+
+
+def get_database_url() -> URL:
+    return make_url(get_settings().database_url).set(drivername="postgresql+psycopg")
+
+
+@cache
+def get_engine() -> Engine:
+    return create_engine(
+        get_database_url(),
+        pool_size=get_settings().database_pool_size,
+        max_overflow=POOL_OVERFLOW_SIZE,
+        pool_pre_ping=True,
+        hide_parameters=True,
+        connect_args={"options": CONNECTION_OPTIONS, "connect_timeout": 5},
+    )
+
+
+@contextmanager
+def open_transaction() -> Iterator[DatabaseSession]:
+    """Yield a session that commits when the block ends and rolls back when it raises."""
+    with DatabaseSession() as db:
+        yield db
+        db.commit()

@@ -1,0 +1,24 @@
+from uuid import UUID
+
+from sqlmodel import col
+
+from app.core.database import DatabaseSession
+from app.models.accounts import User
+from app.models.workspaces import Member
+from app.schemas.members import CurrentMemberUpdate, MemberRead
+from app.services.events import publish_resource_change
+from app.services.pagination import fetch_rows
+from app.services.scoping import select_columns_in_workspace
+
+
+def list_members(db: DatabaseSession, *, workspace_id: UUID) -> list[MemberRead]:
+    columns = (Member.id, Member.name, User.email, Member.role, Member.removed_at)
+    statement = select_columns_in_workspace(Member, workspace_id, *columns).join(User).order_by(col(Member.name))
+    return [MemberRead.model_validate(row) for row in fetch_rows(db, statement)]
+
+
+def update_current_member(db: DatabaseSession, *, member: Member, payload: CurrentMemberUpdate) -> Member:
+    member.sqlmodel_update(payload.model_dump(exclude_none=True))
+    if payload.name is not None:
+        publish_resource_change(db, member.workspace_id, "members", "profile")
+    return member

@@ -1,0 +1,15 @@
+"""Seeds a studio with a team, customers, a timetable and conversations, dated relative to today."""
+
+from sqlmodel import select
+
+from app.core.database import open_transaction
+from app.models.accounts import User
+from dev.seed.team import seed_team
+
+
+def seed_database() -> None:
+    """Seed the database unless it already has an account."""
+    with open_transaction() as db:
+        if db.exec(select(User.id)).first():
+            return
+        seed_team(db)
