@@ -1,0 +1,30 @@
+import { getButton, getField, signIn } from '../support/actions';
+import { createAccount } from '../support/api';
+import { test } from '../support/fixtures';
+import { captureNarrowScreen, captureScreen, logInToSeed } from './capture';
+
+test('sign-in', async ({ openApp }) => {
+  const page = await openApp(null);
+  await getField(page, 'Email').fill('jo@example.com');
+  await captureScreen(page, 'sign-in');
+  await getButton(page, 'Email me a code instead').click();
+  await page.getByLabel('Code digit').first().fill('123456');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'sign-in-wrong-code');
+  await captureNarrowScreen(page, 'sign-in-wrong-code');
+});
+
+test('create workspace', async ({ openApp }) => {
+  const page = await openApp(null);
+  await signIn(page, await createAccount());
+  await getField(page, 'Business name').fill('Oak Studio');
+  await captureScreen(page, 'create-workspace');
+  await getButton(page, /^Time zone/).click();
+  await captureScreen(page, 'create-workspace-time-zone');
+});
+
+test('workspace chooser', async ({ openApp }) => {
+  const page = await openApp(await logInToSeed(), '/workspaces');
+  await getButton(page, 'New workspace').waitFor();
+  await captureScreen(page, 'workspaces');
+});

@@ -1,0 +1,79 @@
+import { getButton, getField, setOffline, signIn } from './support/actions';
+import { createAccount, listMails } from './support/api';
+import { expect, test } from './support/fixtures';
+
+async function requestCode(page, { email }) {
+  await getField(page, 'Email').fill(email);
+  await getButton(page, 'Email me a code instead').click();
+  await expect.poll(() => listMails(email)).toHaveLength(1);
+  const [mail] = await listMails(email);
+  await expect(page.getByLabel('Code digit').first()).toBeFocused();
+  return mail.body.match(/\d{6}/)[0];
+}
+
+test('a typed code from the email signs the user in', async ({ openApp, owner }) => {
+  const page = await openApp(null);
+  const code = await requestCode(page, owner);
+
+  await page.keyboard.type(code, { delay: 50 });
+
+  await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
+});
+
+test('a pasted code signs the user in', async ({ openApp, owner }) => {
+  const page = await openApp(null);
+  const code = await requestCode(page, owner);
+
+  await page.keyboard.insertText(code);
+
+  await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
+});
+
+test('a wrong code is reported', async ({ openApp, owner }) => {
+  const page = await openApp(null);
+  const code = await requestCode(page, owner);
+
+  await page.keyboard.insertText(code === '000000' ? '111111' : '000000');
+
+  await expect(page.getByRole('alert')).toContainText('wrong code');
+});
+
+test('signing in without a network says that the user is offline', async ({ openApp, owner }) => {
+  const page = await openApp(null);
+  await getField(page, 'Email').waitFor();
+  await setOffline(page, true);
+
+  await signIn(page, owner);
+
+  await expect(page.getByRole('alert')).toContainText("You're offline");
+});
+
+test('the sign-in survives a restart', async ({ openApp, owner }) => {
+  const page = await openApp(null);
+  await signIn(page, owner);
+  await page.getByRole('heading', { name: 'Inbox' }).waitFor();
+
+  await page.reload();
+
+  await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
+});
+
+test('revoking the sign-in returns the open app to the sign-in screen', async ({ openApp, owner }) => {
+  const page = await openApp(owner);
+  await page.getByRole('heading', { name: 'Inbox' }).waitFor();
+
+  await owner.api.post('/auth/logout', { refreshToken: owner.login.refreshToken });
+
+  await expect(page.getByRole('heading', { name: 'Welcome to Foyer' })).toBeVisible();
+});
+
+test('choosing a time zone by city also selects its country', async ({ openApp }) => {
+  const page = await openApp(null);
+  await signIn(page, await createAccount());
+  await getButton(page, /^Time zone/).click();
+  await getField(page, 'Search city or country').fill('mumbai');
+
+  await page.getByRole('radio', { name: 'Kolkata' }).click();
+
+  await expect(getButton(page, 'Country: India')).toBeVisible();
+});

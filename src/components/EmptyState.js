@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+import { createStyles } from '../theme/ThemeProvider';
+import { Button } from './Button';
+import { HeroIcon } from './HeroIcon';
+import { Text } from './Text';
+
+/** `action` holds Button props. `children` appear between the icon and the title. */
+export function EmptyState({ icon, tone, title, message, action, children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <HeroIcon icon={icon} tone={tone} />
+      {children}
+      <View style={styles.text}>
+        <Text role="heading" variant="title" isCentered>
+          {title}
+        </Text>
+        <Text color="textSecondary" isCentered>
+          {message}
+        </Text>
+      </View>
+      {action && <Button style={styles.action} {...action} />}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  container: { alignItems: 'center', flexGrow: 1, gap: spacing.xl, justifyContent: 'center', padding: spacing.xxxl },
+  text: { alignSelf: 'stretch', gap: spacing.sm },
+  action: { alignSelf: 'stretch' },
+}));

@@ -1,0 +1,127 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { createContext, useEffect, useEffectEvent, useRef } from 'react';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles } from '../theme/ThemeProvider';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+const TALL_SNAP_POINTS = ['88%'];
+
+export const IsInSheetContext = createContext(false);
+
+function renderBackdrop(props) {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+function useAndroidBackButton(isEnabled, onPress) {
+  const handlePress = useEffectEvent(onPress);
+  useEffect(() => {
+    if (!isEnabled || Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handlePress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled]);
+}
+
+/**
+ * A bottom sheet that fits its children and scrolls them. Children are mounted only while it is open.
+ * With `isTall` it has a fixed height, and the children bring their own BottomSheetFlatList and padding.
+ */
+export function Sheet({ isVisible, onClose, title, isTall = false, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef(null);
+  const isPresentedRef = useRef(false);
+  useAndroidBackButton(isVisible, onClose);
+
+  useEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+      modalRef.current.present();
+    } else if (isPresentedRef.current) {
+      modalRef.current.dismiss();
+    }
+    isPresentedRef.current = isVisible;
+  }, [isVisible]);
+
+  function handleDismiss() {
+    // Still presented means that a gesture closed the sheet, not the isVisible prop.
+    if (isPresentedRef.current) {
+      isPresentedRef.current = false;
+      onClose();
+    }
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <Text role="heading" variant="title" style={styles.title}>
+        {title}
+      </Text>
+      <IconButton icon={X} label="Close" color="textSecondary" onPress={onClose} />
+    </View>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backdropComponent={renderBackdrop}
+      backgroundStyle={styles.background}
+      enableDynamicSizing={!isTall}
+      handleIndicatorStyle={styles.handle}
+      keyboardBehavior={isTall ? 'extend' : 'interactive'}
+      keyboardBlurBehavior="restore"
+      onDismiss={handleDismiss}
+      snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+      stackBehavior="push"
+      topInset={insets.top}
+    >
+      <IsInSheetContext value>
+        {isTall ? (
+          <View role="dialog" aria-label={title} aria-modal style={[styles.tall, { paddingBottom: insets.bottom }]}>
+            {header}
+            {children}
+          </View>
+        ) : (
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View role="dialog" aria-label={title} aria-modal style={{ paddingBottom: insets.bottom }}>
+              {header}
+              <View style={styles.content}>{children}</View>
+            </View>
+          </BottomSheetScrollView>
+        )}
+      </IsInSheetContext>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  background: {
+    backgroundColor: colors.background,
+    borderColor: colors.border,
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+    borderBottomWidth: 0,
+  },
+  handle: { backgroundColor: colors.textSecondary, opacity: 0.5, width: 36 },
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    paddingBottom: spacing.sm,
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.sm,
+  },
+  title: { flex: 1 },
+  tall: { flex: 1 },
+  content: { gap: spacing.lg, paddingBottom: spacing.xl, paddingHorizontal: spacing.lg },
+}));

@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+import { BellButton } from '../screens/notifications/components/BellButton';
+import { createStyles } from '../theme/ThemeProvider';
+import { OfflineBanner } from './OfflineBanner';
+import { Text } from './Text';
+
+/** The large header of a tab, with the bell and the offline banner. `children` are controls beside the bell. */
+export function TabHeader({ title, subtitle, children }) {
+  const styles = useStyles();
+  return (
+    <>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="largeTitle" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="footnote" weight={500} color="accentText" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {children}
+        <BellButton />
+      </View>
+      <OfflineBanner />
+    </>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    minHeight: 68,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  titles: { flex: 1 },
+}));

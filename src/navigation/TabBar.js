@@ -1,0 +1,66 @@
+import { View } from 'react-native';
+import { CountBadge } from '../components/CountBadge';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { createStyles, useTheme } from '../theme/ThemeProvider';
+
+export function TabBar({ state, descriptors, navigation, insets }) {
+  const styles = useStyles();
+  const { colors, spacing } = useTheme();
+
+  function selectTab(route) {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!event.defaultPrevented) {
+      navigation.navigate(route.name);
+    }
+  }
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
+      {state.routes.map((route, index) => {
+        const { tabBarIcon: Icon, tabBarBadge: unreadCount } = descriptors[route.key].options;
+        const isSelected = index === state.index;
+        const color = isSelected ? 'accentText' : 'textSecondary';
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-label={unreadCount ? `${route.name}, ${unreadCount} unread` : route.name}
+            aria-selected={isSelected}
+            onPress={() => selectTab(route)}
+            style={styles.tab}
+          >
+            <Icon size={23} color={colors[color]} strokeWidth={isSelected ? 2.3 : 1.9} />
+            <Text
+              variant="caption"
+              weight={600}
+              color={color}
+              numberOfLines={1}
+              allowFontScaling={false}
+              style={styles.label}
+            >
+              {route.name}
+            </Text>
+            <CountBadge count={unreadCount} style={styles.badge} />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  bar: {
+    backgroundColor: colors.tabBar,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderWidth: 1,
+    flexDirection: 'row',
+    marginHorizontal: spacing.md,
+  },
+  tab: { alignItems: 'center', flex: 1, gap: 3, paddingBottom: spacing.xs, paddingTop: spacing.md },
+  label: { fontSize: 11, letterSpacing: -0.2 },
+  badge: { left: '56%', position: 'absolute', top: 5 },
+}));

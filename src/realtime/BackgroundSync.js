@@ -1,0 +1,9 @@
+import { useMemberTheme } from '../hooks/useMemberTheme';
+import { useResourceChanges } from './useResourceChanges';
+
+/** Runs the hooks that must stay active on every screen of a workspace. */
+export function BackgroundSync() {
+  useResourceChanges();
+  useMemberTheme();
+  return null;
+}

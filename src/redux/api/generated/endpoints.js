@@ -1,0 +1,98 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+import { baseApi as api } from '../baseApi';
+export const addTagTypes = ['auth', 'members', 'profile', 'workspaces'];
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      logInWithPassword: build.mutation({
+        query: (queryArg) => ({
+          url: `/auth/login`,
+          method: 'POST',
+          body: queryArg.passwordLogin,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      requestLoginCode: build.mutation({
+        query: (queryArg) => ({
+          url: `/auth/code/request`,
+          method: 'POST',
+          body: queryArg.loginCodeRequest,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      logInWithCode: build.mutation({
+        query: (queryArg) => ({
+          url: `/auth/code/verify`,
+          method: 'POST',
+          body: queryArg.codeLogin,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      refreshAccessToken: build.mutation({
+        query: (queryArg) => ({
+          url: `/auth/refresh`,
+          method: 'POST',
+          body: queryArg.refreshTokenBody,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      logOut: build.mutation({
+        query: (queryArg) => ({
+          url: `/auth/logout`,
+          method: 'POST',
+          body: queryArg.refreshTokenBody,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      listMembers: build.query({
+        query: () => ({ url: `/members` }),
+        providesTags: ['members'],
+      }),
+      getCurrentMember: build.query({
+        query: () => ({ url: `/me` }),
+        providesTags: ['profile'],
+      }),
+      updateCurrentMember: build.mutation({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: 'PATCH',
+          body: queryArg.currentMemberUpdate,
+        }),
+        invalidatesTags: ['profile'],
+      }),
+      listWorkspaces: build.query({
+        query: () => ({ url: `/workspaces` }),
+        providesTags: ['workspaces'],
+      }),
+      createWorkspace: build.mutation({
+        query: (queryArg) => ({
+          url: `/workspaces`,
+          method: 'POST',
+          body: queryArg.workspaceCreate,
+        }),
+        invalidatesTags: ['workspaces'],
+      }),
+      getCurrentWorkspace: build.query({
+        query: () => ({ url: `/workspaces/current` }),
+        providesTags: ['workspaces'],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as generatedApi };
+export const {
+  useLogInWithPasswordMutation,
+  useRequestLoginCodeMutation,
+  useLogInWithCodeMutation,
+  useRefreshAccessTokenMutation,
+  useLogOutMutation,
+  useListMembersQuery,
+  useGetCurrentMemberQuery,
+  useUpdateCurrentMemberMutation,
+  useListWorkspacesQuery,
+  useCreateWorkspaceMutation,
+  useGetCurrentWorkspaceQuery,
+} = injectedRtkApi;

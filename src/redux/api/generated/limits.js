@@ -1,0 +1,9 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+/** Field constraints by schema name and field name. */
+export const limits = {
+  CodeLogin: { code: { maxLength: 6, minLength: 6 } },
+  CurrentMemberUpdate: { name: { maxLength: 80, minLength: 1 }, calendarSpan: { maximum: 9, minimum: 2 } },
+  PasswordLogin: { password: { maxLength: 200, minLength: 1 } },
+  RefreshTokenBody: { refreshToken: { maxLength: 200 } },
+  WorkspaceCreate: { name: { maxLength: 80, minLength: 1 } },
+};

@@ -1,0 +1,52 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { persistStore } from 'redux-persist';
+import { baseApi } from './api/baseApi';
+import { cachePersistConfig } from './api/cachePersistence';
+import { createHttpClient } from './api/httpClient';
+import { createPersistedReducer, MIDDLEWARE_OPTIONS } from './persistence';
+import { createWorkspaceStorage } from './workspaceStorage';
+
+/** Each is persisted under its own key, apart from the bounded API cache. */
+const PERSISTED_SLICES = [];
+
+/**
+ * Creates the store for one user in one workspace; either id is null before it is known.
+ * Switching creates a new store, so no cached data or pending request can cross workspaces.
+ * Thunks receive `{ deviceStore, httpClient, services, storage }` as their extra argument.
+ */
+export function createWorkspaceStore({ deviceStore, services, userId, workspaceId }) {
+  const storage = createWorkspaceStorage({ userId, workspaceId });
+  const httpClient = createHttpClient({
+    apiUrl: services.apiUrl,
+    deviceStore,
+    userId,
+    workspaceId,
+    onAccessLost: storage.eraseWorkspace,
+  });
+  const sliceReducers = PERSISTED_SLICES.map((slice) => [
+    slice.name,
+    createPersistedReducer(slice.reducer, { key: slice.name, storage }),
+  ]);
+
+  const store = configureStore({
+    reducer: {
+      [baseApi.reducerPath]: createPersistedReducer(baseApi.reducer, { ...cachePersistConfig, storage }),
+      ...Object.fromEntries(sliceReducers),
+    },
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        ...MIDDLEWARE_OPTIONS,
+        thunk: { extraArgument: { deviceStore, httpClient, services, storage } },
+      }).concat(baseApi.middleware),
+  });
+  const persistor = persistStore(store);
+
+  /** Writes pending state, then releases the cache and its timers. */
+  function closeStore() {
+    persistor.flush();
+    storage.stopWriting();
+    store.dispatch(baseApi.util.resetApiState());
+  }
+
+  return { store, persistor, httpClient, storage, closeStore };
+}

@@ -1,0 +1,66 @@
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { DoorMark } from '../../components/DoorMark';
+import { ListRow } from '../../components/ListRow';
+import { QueryContent } from '../../components/QueryContent';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollContent } from '../../components/ScrollContent';
+import { Tag } from '../../components/Tag';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useSignOut } from '../../hooks/useSignOut';
+import { useDeviceDispatch, useDeviceSelector } from '../../redux/DeviceStoreProvider';
+import { useListWorkspacesQuery } from '../../redux/api/generated/endpoints';
+import { workspaceSelected } from '../../redux/slices/auth';
+import { ROLE_NAMES } from '../../utils/roles';
+import { AuthHeading } from './components/AuthHeading';
+import { CreateWorkspaceForm } from './components/CreateWorkspaceForm';
+
+/** Chooses or switches the workspace. A user who has none creates one here. */
+export function WorkspacesScreen({ navigation }) {
+  const dispatch = useDeviceDispatch();
+  const { user, workspaceId } = useDeviceSelector((state) => state.auth);
+  const signOut = useSignOut();
+  const query = useListWorkspacesQuery();
+  const refreshControl = usePullToRefresh(query.refetch);
+
+  const renderWorkspace = ({ id, name, role }) => (
+    <ListRow
+      key={id}
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={ROLE_NAMES[role]}
+      trailing={id === workspaceId && <Tag label="Current" />}
+      onPress={() => (id === workspaceId ? navigation.goBack() : dispatch(workspaceSelected(id)))}
+    />
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader
+        action={workspaceId ? undefined : { label: 'Sign out', onPress: signOut }}
+        offlineMessage="You're offline"
+      />
+      <QueryContent query={query} subject="your workspaces">
+        {({ items }) => (
+          <ScrollContent refreshControl={refreshControl}>
+            {items.length === 0 ? (
+              <CreateWorkspaceForm />
+            ) : (
+              <>
+                <AuthHeading icon={DoorMark} title="Choose a workspace" message={`Signed in as ${user?.email}`} />
+                <Card>{items.map(renderWorkspace)}</Card>
+                <Button
+                  variant="secondary"
+                  label="New workspace"
+                  onPress={() => navigation.navigate('CreateWorkspace')}
+                />
+              </>
+            )}
+          </ScrollContent>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

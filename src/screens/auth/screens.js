@@ -1,0 +1,14 @@
+import { CodeScreen } from './CodeScreen';
+import { CreateWorkspaceScreen } from './CreateWorkspaceScreen';
+import { SignInScreen } from './SignInScreen';
+import { WorkspacesScreen } from './WorkspacesScreen';
+
+export const signInScreens = {
+  SignIn: { component: SignInScreen },
+  Code: { component: CodeScreen },
+};
+
+export const workspaceSetupScreens = {
+  Workspaces: { component: WorkspacesScreen, path: 'workspaces' },
+  CreateWorkspace: { component: CreateWorkspaceScreen, path: 'workspaces/new' },
+};

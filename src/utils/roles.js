@@ -1,0 +1,1 @@
+export const ROLE_NAMES = { owner: 'Owner', admin: 'Admin', staff: 'Staff' };
