@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel
 
 from app.core.clock import get_current_time
+from app.core.search import SearchVector
 
 SQLModel.metadata.naming_convention = {
     "ix": "ix_%(table_name)s_%(column_0_N_name)s",
@@ -20,6 +21,7 @@ SQLModel.metadata.naming_convention = {
 # Values for Field(sa_type=...). SQLAlchemy does not detect in-place changes to these columns: assign a new value.
 TEXT_ARRAY_TYPE: Any = ARRAY(Text)
 JSON_TYPE: Any = JSONB(none_as_null=True)
+SEARCH_VECTOR_TYPE: Any = SearchVector()
 
 
 def create_enum_type(enum_class: type[StrEnum]) -> Any:

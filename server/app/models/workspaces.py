@@ -46,6 +46,8 @@ class Member(WorkspaceRecord, table=True):
     theme: Theme = Field(default=Theme.SYSTEM, sa_type=create_enum_type(Theme))
     calendar_span: int = 3
     calendar_anchor: date | None = None
+    muted_notification_kinds: list[str] = Field(default_factory=list, sa_type=TEXT_ARRAY_TYPE)
+    is_waiting_email_enabled: bool = False
     removed_at: datetime | None = None
 
     @property

@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -42,6 +43,60 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "channel_connections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("platform", sa.String(length=32), nullable=False),
+        sa.Column("external_account_id", sa.String(), nullable=False),
+        sa.Column("business_account_id", sa.String(), nullable=True),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("access_token_ref", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_channel_connections_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_channel_connections")),
+        sa.UniqueConstraint(
+            "workspace_id",
+            "platform",
+            "external_account_id",
+            name=op.f("uq_channel_connections_workspace_id_platform_external_account_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_channel_connections_platform_external_account_id"),
+        "channel_connections",
+        ["platform", "external_account_id"],
+        unique=True,
+        postgresql_where=sa.text("status != 'disconnected'"),
+    )
+    op.create_index(op.f("ix_channel_connections_workspace_id"), "channel_connections", ["workspace_id"], unique=False)
+    op.create_table(
+        "customers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("phones", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("notes", sa.String(), nullable=False),
+        sa.Column("tags", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_opted_out", sa.Boolean(), nullable=False),
+        sa.Column("search_tokens", postgresql.TSVECTOR(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_customers_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_customers")),
+    )
+    op.create_index(op.f("ix_customers_phones"), "customers", ["phones"], unique=False, postgresql_using="gin")
+    op.create_index(
+        op.f("ix_customers_search_tokens"), "customers", ["search_tokens"], unique=False, postgresql_using="gin"
+    )
+    op.create_index(op.f("ix_customers_workspace_id"), "customers", ["workspace_id"], unique=False)
+    op.create_table(
         "login_codes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -66,6 +121,8 @@ def upgrade() -> None:
         sa.Column("theme", sa.String(length=32), nullable=False),
         sa.Column("calendar_span", sa.Integer(), nullable=False),
         sa.Column("calendar_anchor", sa.Date(), nullable=True),
+        sa.Column("muted_notification_kinds", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_waiting_email_enabled", sa.Boolean(), nullable=False),
         sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["auth_user_id"], ["users.id"], name=op.f("fk_members_auth_user_id")),
         sa.ForeignKeyConstraint(
@@ -75,12 +132,269 @@ def upgrade() -> None:
         sa.UniqueConstraint("auth_user_id", "workspace_id", name=op.f("uq_members_auth_user_id_workspace_id")),
     )
     op.create_index(op.f("ix_members_workspace_id"), "members", ["workspace_id"], unique=False)
+    op.create_table(
+        "sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("location", sa.String(), nullable=False),
+        sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("notes", sa.String(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_sessions_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sessions")),
+    )
+    op.create_index(op.f("ix_sessions_workspace_id"), "sessions", ["workspace_id"], unique=False)
+    op.create_index(op.f("ix_sessions_workspace_id_start"), "sessions", ["workspace_id", "start"], unique=False)
+    op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("connection_id", sa.Uuid(), nullable=False),
+        sa.Column("platform", sa.String(length=32), nullable=False),
+        sa.Column("external_thread_id", sa.String(), nullable=False),
+        sa.Column("contact_name", sa.String(), nullable=True),
+        sa.Column("contact_phone", sa.String(), nullable=True),
+        sa.Column("contact_username", sa.String(), nullable=True),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("last_message_id", sa.Uuid(), nullable=True),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_inbound_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("needs_reply", sa.Boolean(), nullable=False),
+        sa.Column("unread_count", sa.Integer(), nullable=False),
+        sa.Column("search_tokens", postgresql.TSVECTOR(), nullable=False),
+        sa.ForeignKeyConstraint(["assignee_id"], ["members.id"], name=op.f("fk_conversations_assignee_id")),
+        sa.ForeignKeyConstraint(
+            ["connection_id"], ["channel_connections.id"], name=op.f("fk_conversations_connection_id")
+        ),
+        sa.ForeignKeyConstraint(["customer_id"], ["customers.id"], name=op.f("fk_conversations_customer_id")),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_conversations_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint(
+            "connection_id", "external_thread_id", name=op.f("uq_conversations_connection_id_external_thread_id")
+        ),
+    )
+    op.create_index(op.f("ix_conversations_customer_id"), "conversations", ["customer_id"], unique=False)
+    op.create_index(
+        op.f("ix_conversations_search_tokens"), "conversations", ["search_tokens"], unique=False, postgresql_using="gin"
+    )
+    op.create_index(op.f("ix_conversations_workspace_id"), "conversations", ["workspace_id"], unique=False)
+    op.create_index(
+        op.f("ix_conversations_workspace_id_status_last_message_at_id"),
+        "conversations",
+        ["workspace_id", "status", "last_message_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_conversations_workspace_id_updated_at"), "conversations", ["workspace_id", "updated_at"], unique=False
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(length=32), nullable=False),
+        sa.Column("target_type", sa.String(length=32), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.Column("read", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_notifications_member_id")),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_notifications_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_customer_id"), "notifications", ["customer_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_member_id_created_at_id"),
+        "notifications",
+        ["member_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_notifications_member_id_read"), "notifications", ["member_id", "read"], unique=False)
+    op.create_index(op.f("ix_notifications_target_id"), "notifications", ["target_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_target_id_member_id"),
+        "notifications",
+        ["target_id", "member_id"],
+        unique=True,
+        postgresql_where=sa.text("kind = 'message' AND NOT read"),
+    )
+    op.create_index(op.f("ix_notifications_workspace_id"), "notifications", ["workspace_id"], unique=False)
+    op.create_table(
+        "session_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("session_start", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["sessions.id"], name=op.f("fk_session_alerts_session_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_session_alerts_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_session_alerts")),
+    )
+    op.create_index(
+        op.f("ix_session_alerts_session_id_session_start"),
+        "session_alerts",
+        ["session_id", "session_start"],
+        unique=True,
+    )
+    op.create_index(op.f("ix_session_alerts_workspace_id"), "session_alerts", ["workspace_id"], unique=False)
+    op.create_table(
+        "bookings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("guest_count", sa.Integer(), nullable=False),
+        sa.Column("source", sa.String(length=32), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=True),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.ForeignKeyConstraint(["conversation_id"], ["conversations.id"], name=op.f("fk_bookings_conversation_id")),
+        sa.ForeignKeyConstraint(["customer_id"], ["customers.id"], name=op.f("fk_bookings_customer_id")),
+        sa.ForeignKeyConstraint(["session_id"], ["sessions.id"], name=op.f("fk_bookings_session_id")),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_bookings_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
+    )
+    op.create_index(op.f("ix_bookings_conversation_id"), "bookings", ["conversation_id"], unique=False)
+    op.create_index(op.f("ix_bookings_customer_id"), "bookings", ["customer_id"], unique=False)
+    op.create_index(op.f("ix_bookings_session_id"), "bookings", ["session_id"], unique=False)
+    op.create_index(
+        op.f("ix_bookings_session_id_customer_id"),
+        "bookings",
+        ["session_id", "customer_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'booked'"),
+    )
+    op.create_index(op.f("ix_bookings_workspace_id"), "bookings", ["workspace_id"], unique=False)
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("direction", sa.String(length=32), nullable=False),
+        sa.Column("kind", sa.String(length=32), nullable=False),
+        sa.Column("sender_member_id", sa.Uuid(), nullable=True),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.Column("gif_url", sa.String(), nullable=True),
+        sa.Column("details", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("failure_code", sa.String(), nullable=True),
+        sa.Column("external_id", sa.String(), nullable=True),
+        sa.Column("client_message_id", sa.Uuid(), nullable=True),
+        sa.Column("reply_to_message_id", sa.Uuid(), nullable=True),
+        sa.Column("reaction", sa.String(), nullable=True),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("search_tokens", postgresql.TSVECTOR(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_messages_conversation_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["sender_member_id"], ["members.id"], name=op.f("fk_messages_sender_member_id")),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_messages_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "conversation_id", "client_message_id", name=op.f("uq_messages_conversation_id_client_message_id")
+        ),
+        sa.UniqueConstraint("conversation_id", "external_id", name=op.f("uq_messages_conversation_id_external_id")),
+    )
+    op.create_index(
+        op.f("ix_messages_conversation_id_created_at_sequence"),
+        "messages",
+        ["conversation_id", "created_at", "sequence"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_messages_search_tokens"), "messages", ["search_tokens"], unique=False, postgresql_using="gin"
+    )
+    op.create_index(op.f("ix_messages_workspace_id"), "messages", ["workspace_id"], unique=False)
+    op.create_index(
+        op.f("ix_messages_workspace_id_updated_at"), "messages", ["workspace_id", "updated_at"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_messages_workspace_id_updated_at"), table_name="messages")
+    op.drop_index(op.f("ix_messages_workspace_id"), table_name="messages")
+    op.drop_index(op.f("ix_messages_search_tokens"), table_name="messages", postgresql_using="gin")
+    op.drop_index(op.f("ix_messages_conversation_id_created_at_sequence"), table_name="messages")
+    op.drop_table("messages")
+    op.drop_index(op.f("ix_bookings_workspace_id"), table_name="bookings")
+    op.drop_index(
+        op.f("ix_bookings_session_id_customer_id"), table_name="bookings", postgresql_where=sa.text("status = 'booked'")
+    )
+    op.drop_index(op.f("ix_bookings_session_id"), table_name="bookings")
+    op.drop_index(op.f("ix_bookings_customer_id"), table_name="bookings")
+    op.drop_index(op.f("ix_bookings_conversation_id"), table_name="bookings")
+    op.drop_table("bookings")
+    op.drop_index(op.f("ix_session_alerts_workspace_id"), table_name="session_alerts")
+    op.drop_index(op.f("ix_session_alerts_session_id_session_start"), table_name="session_alerts")
+    op.drop_table("session_alerts")
+    op.drop_index(op.f("ix_notifications_workspace_id"), table_name="notifications")
+    op.drop_index(
+        op.f("ix_notifications_target_id_member_id"),
+        table_name="notifications",
+        postgresql_where=sa.text("kind = 'message' AND NOT read"),
+    )
+    op.drop_index(op.f("ix_notifications_target_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_member_id_read"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_member_id_created_at_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_customer_id"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_index(op.f("ix_conversations_workspace_id_updated_at"), table_name="conversations")
+    op.drop_index(op.f("ix_conversations_workspace_id_status_last_message_at_id"), table_name="conversations")
+    op.drop_index(op.f("ix_conversations_workspace_id"), table_name="conversations")
+    op.drop_index(op.f("ix_conversations_search_tokens"), table_name="conversations", postgresql_using="gin")
+    op.drop_index(op.f("ix_conversations_customer_id"), table_name="conversations")
+    op.drop_table("conversations")
+    op.drop_index(op.f("ix_sessions_workspace_id_start"), table_name="sessions")
+    op.drop_index(op.f("ix_sessions_workspace_id"), table_name="sessions")
+    op.drop_table("sessions")
     op.drop_index(op.f("ix_members_workspace_id"), table_name="members")
     op.drop_table("members")
     op.drop_table("login_codes")
+    op.drop_index(op.f("ix_customers_workspace_id"), table_name="customers")
+    op.drop_index(op.f("ix_customers_search_tokens"), table_name="customers", postgresql_using="gin")
+    op.drop_index(op.f("ix_customers_phones"), table_name="customers", postgresql_using="gin")
+    op.drop_table("customers")
+    op.drop_index(op.f("ix_channel_connections_workspace_id"), table_name="channel_connections")
+    op.drop_index(
+        op.f("ix_channel_connections_platform_external_account_id"),
+        table_name="channel_connections",
+        postgresql_where=sa.text("status != 'disconnected'"),
+    )
+    op.drop_table("channel_connections")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("workspaces")

@@ -1,0 +1,37 @@
+from enum import StrEnum
+
+from sqlalchemy import Index, UniqueConstraint, text
+from sqlmodel import Field
+
+from app.models.base import WorkspaceRecord, create_enum_type
+
+
+class Platform(StrEnum):
+    WHATSAPP = "whatsapp"
+    INSTAGRAM = "instagram"
+    MESSENGER = "messenger"
+
+
+class ConnectionStatus(StrEnum):
+    CONNECTED = "connected"
+    ERROR = "error"
+    DISCONNECTED = "disconnected"
+
+
+class ChannelConnection(WorkspaceRecord, table=True):
+    """A Meta account of a workspace. Disconnecting keeps the row, so its conversations resume on reconnection."""
+
+    __tablename__ = "channel_connections"
+    __table_args__ = (
+        UniqueConstraint("workspace_id", "platform", "external_account_id"),
+        Index(None, "platform", "external_account_id", unique=True, postgresql_where=text("status != 'disconnected'")),
+    )
+
+    platform: Platform = Field(sa_type=create_enum_type(Platform))
+    # The WhatsApp phone_number_id, Page id or Instagram account id: the routing key of webhooks.
+    external_account_id: str
+    business_account_id: str | None = None
+    name: str
+    status: ConnectionStatus = Field(default=ConnectionStatus.CONNECTED, sa_type=create_enum_type(ConnectionStatus))
+    # The result of encrypt_secret; None while disconnected.
+    access_token_ref: str | None = None
