@@ -4,10 +4,12 @@ import { baseApi } from './api/baseApi';
 import { cachePersistConfig } from './api/cachePersistence';
 import { createHttpClient } from './api/httpClient';
 import { createPersistedReducer, MIDDLEWARE_OPTIONS } from './persistence';
+import { draftsSlice } from './slices/drafts';
+import { outboxSlice } from './slices/outbox';
 import { createWorkspaceStorage } from './workspaceStorage';
 
 /** Each is persisted under its own key, apart from the bounded API cache. */
-const PERSISTED_SLICES = [];
+const PERSISTED_SLICES = [draftsSlice, outboxSlice];
 
 /**
  * Creates the store for one user in one workspace; either id is null before it is known.

@@ -1,0 +1,69 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const MAX_FAILURE_COUNT = 3;
+
+/**
+ * A message that the server has not accepted yet.
+ *
+ * @typedef {object} OutboxEntry
+ * @property {string} id Sent as clientMessageId, which makes a repeated request harmless.
+ * @property {string} threadId Entries with the same threadId are sent in order.
+ * @property {{ type: string, id: string }} destination `type` is a key of src/outbox/destinations.js.
+ * @property {string} body
+ * @property {object[]} files Picked files, copied to the outbox directory.
+ * @property {string[]} attachmentIds The ids of the leading files that are already uploaded.
+ * @property {number | null} uploadProgress From 0 to 1 across all files; null unless an upload is running.
+ * @property {string | null} gifUrl
+ * @property {object | null} replyTo A preview of the quoted message.
+ * @property {string[]} mentions Member ids.
+ * @property {string | null} scheduledAt
+ * @property {string} createdAt
+ * @property {number} failureCount
+ * @property {{ code: string } | null} error Set once the entry has failed and waits for the user.
+ */
+
+const INITIAL_PROGRESS = { attachmentIds: [], uploadProgress: null, failureCount: 0, error: null };
+
+/** The user can discard an entry during a request, so a late action may find none. */
+function createEntryReducer(updateEntry) {
+  return (state, { payload }) => {
+    const entry = state.entries.find(({ id }) => id === payload.id);
+    if (entry) {
+      updateEntry(entry, payload);
+    }
+  };
+}
+
+export const outboxSlice = createSlice({
+  name: 'outbox',
+  initialState: { entries: [] },
+  reducers: {
+    messageQueued(state, { payload: entry }) {
+      state.entries.push({ ...entry, ...INITIAL_PROGRESS });
+    },
+    entryRemoved(state, { payload: { id } }) {
+      state.entries = state.entries.filter((entry) => entry.id !== id);
+    },
+    uploadProgressed: createEntryReducer((entry, { uploadProgress }) => {
+      entry.uploadProgress = uploadProgress;
+    }),
+    fileUploaded: createEntryReducer((entry, { attachmentId }) => {
+      entry.attachmentIds.push(attachmentId);
+    }),
+    attemptFailed: createEntryReducer((entry, { error, isPermanent }) => {
+      entry.failureCount += 1;
+      if (isPermanent || entry.failureCount >= MAX_FAILURE_COUNT) {
+        entry.error = { code: error.code };
+      }
+    }),
+    /** Files are uploaded again, because the server deletes uploads that stay unattached. */
+    entryRetried: createEntryReducer((entry) => {
+      Object.assign(entry, INITIAL_PROGRESS);
+    }),
+  },
+  selectors: { selectOutboxEntries: (state) => state.entries },
+});
+
+export const { attemptFailed, entryRemoved, entryRetried, fileUploaded, messageQueued, uploadProgressed } =
+  outboxSlice.actions;
+export const { selectOutboxEntries } = outboxSlice.selectors;
