@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { TextInput } from 'react-native';
+import { FakeDatePicker } from './fakeDatePicker';
 
 /** Stand-ins for src/services/deviceServices.js. */
 export function createFakeServices() {
@@ -7,6 +8,7 @@ export function createFakeServices() {
     apiUrl: 'http://api.test',
     socketUrl: 'http://api.test',
     applyColorScheme: jest.fn(),
+    DatePicker: FakeDatePicker,
     secureStorage: AsyncStorage,
     SheetTextInput: TextInput,
   };
