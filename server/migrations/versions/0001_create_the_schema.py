@@ -80,7 +80,9 @@ def upgrade() -> None:
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("name", sa.String(), nullable=False),
+        sa.Column("normalized_name", sa.String(), nullable=False),
         sa.Column("phones", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("handles", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False),
         sa.Column("notes", sa.String(), nullable=False),
         sa.Column("tags", sa.ARRAY(sa.Text()), nullable=False),
         sa.Column("is_opted_out", sa.Boolean(), nullable=False),
@@ -91,11 +93,26 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_customers")),
     )
+    op.create_index(
+        op.f("ix_customers_handles"),
+        "customers",
+        ["handles"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"handles": "jsonb_path_ops"},
+    )
     op.create_index(op.f("ix_customers_phones"), "customers", ["phones"], unique=False, postgresql_using="gin")
     op.create_index(
         op.f("ix_customers_search_tokens"), "customers", ["search_tokens"], unique=False, postgresql_using="gin"
     )
     op.create_index(op.f("ix_customers_workspace_id"), "customers", ["workspace_id"], unique=False)
+    op.create_index(
+        op.f("ix_customers_workspace_id_normalized_name_id"),
+        "customers",
+        ["workspace_id", "normalized_name", "id"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
     op.create_table(
         "login_codes",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -384,9 +401,20 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_members_workspace_id"), table_name="members")
     op.drop_table("members")
     op.drop_table("login_codes")
+    op.drop_index(
+        op.f("ix_customers_workspace_id_normalized_name_id"),
+        table_name="customers",
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
     op.drop_index(op.f("ix_customers_workspace_id"), table_name="customers")
     op.drop_index(op.f("ix_customers_search_tokens"), table_name="customers", postgresql_using="gin")
     op.drop_index(op.f("ix_customers_phones"), table_name="customers", postgresql_using="gin")
+    op.drop_index(
+        op.f("ix_customers_handles"),
+        table_name="customers",
+        postgresql_using="gin",
+        postgresql_ops={"handles": "jsonb_path_ops"},
+    )
     op.drop_table("customers")
     op.drop_index(op.f("ix_channel_connections_workspace_id"), table_name="channel_connections")
     op.drop_index(

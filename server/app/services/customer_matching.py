@@ -1,0 +1,75 @@
+"""Finds the customer that a sender, form submission or imported row refers to."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select
+from sqlmodel import col, or_
+
+from app.core.database import DatabaseSession
+from app.core.phones import list_equivalent_phones
+from app.core.search import normalize_text
+from app.models.connections import Platform
+from app.models.conversations import Conversation
+from app.models.customers import Customer
+from app.schemas.customers import normalize_handle
+from app.services.pagination import fetch_rows
+from app.services.scoping import select_columns_in_workspace
+
+
+def normalize_name(name: str) -> str:
+    return " ".join(normalize_text(name).split())
+
+
+def select_customer_columns(workspace_id: UUID, *columns: Any) -> Select[Any]:
+    """Select columns of the workspace's customers that are not deleted."""
+    return select_columns_in_workspace(Customer, workspace_id, *columns).where(col(Customer.deleted_at).is_(None))
+
+
+def match_phone(phone: str) -> ColumnElement[bool]:
+    return col(Customer.phones).bool_op("&&")(list_equivalent_phones(phone))
+
+
+def match_handle(platform: Platform, external_id: str) -> ColumnElement[bool]:
+    return col(Customer.handles).contains([{"platform": platform, "external_id": normalize_handle(external_id)}])
+
+
+def find_matching_customer_id(
+    db: DatabaseSession,
+    *,
+    workspace_id: UUID,
+    platform: Platform,
+    external_id: str,
+    phone: str | None,
+    username: str | None,
+) -> UUID | None:
+    """Return the one customer that fits a sender, or None if there are none or several.
+
+    A linked conversation of the same sender takes precedence over handles, and handles over phone, which is E.164.
+    """
+    customer_ids = select_customer_columns(workspace_id, Customer.id)
+    handle_conditions = [match_handle(platform, handle) for handle in (external_id, username) if handle]
+    statements = [
+        customer_ids.join(Conversation)
+        .where(col(Conversation.platform) == platform, col(Conversation.external_thread_id) == external_id)
+        .distinct(),
+        customer_ids.where(or_(*handle_conditions)),
+        *([customer_ids.where(match_phone(phone))] if phone else []),
+    ]
+    for statement in statements:
+        if rows := fetch_rows(db, statement):
+            return rows[0]["id"] if len(rows) == 1 else None
+    return None
+
+
+def find_customer_id_by_name_and_phone(
+    db: DatabaseSession, *, workspace_id: UUID, name: str, phone: str
+) -> UUID | None:
+    """Return the oldest customer with both, ignoring the case and accents of name."""
+    statement = (
+        select_customer_columns(workspace_id, Customer.id)
+        .where(col(Customer.normalized_name) == normalize_name(name), match_phone(phone))
+        .order_by(col(Customer.created_at))
+    )
+    rows = fetch_rows(db, statement)
+    return rows[0]["id"] if rows else None
