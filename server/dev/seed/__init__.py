@@ -4,6 +4,7 @@ from sqlmodel import select
 
 from app.core.database import open_transaction
 from app.models.accounts import User
+from dev.seed.customers import seed_customers
 from dev.seed.team import seed_team
 
 
@@ -12,4 +13,5 @@ def seed_database() -> None:
     with open_transaction() as db:
         if db.exec(select(User.id)).first():
             return
-        seed_team(db)
+        team = seed_team(db)
+        seed_customers(db, team)
