@@ -53,6 +53,11 @@ class Settings(BaseSettings):
     draft_model: str | None = None
 
     storage_directory: Path = Path("data/files")
+    s3_bucket: str | None = None
+    s3_endpoint_url: BaseUrl | None = None
+    s3_region: str = "us-east-1"
+    s3_access_key_id: str | None = None
+    s3_secret_access_key: Secret | None = None
 
 
 @cache

@@ -171,6 +171,22 @@ def upgrade() -> None:
     op.create_index(op.f("ix_sessions_workspace_id"), "sessions", ["workspace_id"], unique=False)
     op.create_index(op.f("ix_sessions_workspace_id_start"), "sessions", ["workspace_id", "start"], unique=False)
     op.create_table(
+        "team_channels",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_team_channels_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_team_channels")),
+        sa.UniqueConstraint("workspace_id", "name", name=op.f("uq_team_channels_workspace_id_name")),
+    )
+    op.create_index(op.f("ix_team_channels_workspace_id"), "team_channels", ["workspace_id"], unique=False)
+    op.create_table(
         "conversations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -279,6 +295,73 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_session_alerts_workspace_id"), "session_alerts", ["workspace_id"], unique=False)
     op.create_table(
+        "stickers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("uploader_member_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["uploader_member_id"], ["members.id"], name=op.f("fk_stickers_uploader_member_id")),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_stickers_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stickers")),
+    )
+    op.create_index(op.f("ix_stickers_workspace_id"), "stickers", ["workspace_id"], unique=False)
+    op.create_table(
+        "team_channel_cursors",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("last_read_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["channel_id"], ["team_channels.id"], name=op.f("fk_team_channel_cursors_channel_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_team_channel_cursors_member_id")),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_team_channel_cursors_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_team_channel_cursors")),
+        sa.UniqueConstraint("channel_id", "member_id", name=op.f("uq_team_channel_cursors_channel_id_member_id")),
+    )
+    op.create_index(
+        op.f("ix_team_channel_cursors_workspace_id"), "team_channel_cursors", ["workspace_id"], unique=False
+    )
+    op.create_table(
+        "team_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("client_message_id", sa.Uuid(), nullable=True),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.Column("mentions", sa.ARRAY(sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["channel_id"], ["team_channels.id"], name=op.f("fk_team_messages_channel_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_team_messages_member_id")),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_team_messages_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_team_messages")),
+        sa.UniqueConstraint(
+            "channel_id", "client_message_id", name=op.f("uq_team_messages_channel_id_client_message_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_team_messages_channel_id_sequence"), "team_messages", ["channel_id", "sequence"], unique=True
+    )
+    op.create_index(op.f("ix_team_messages_member_id"), "team_messages", ["member_id"], unique=False)
+    op.create_index(op.f("ix_team_messages_workspace_id"), "team_messages", ["workspace_id"], unique=False)
+    op.create_table(
         "bookings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -359,9 +442,73 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_messages_workspace_id_updated_at"), "messages", ["workspace_id", "updated_at"], unique=False
     )
+    op.create_table(
+        "attachments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("team_message_id", sa.Uuid(), nullable=True),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("uploader_member_id", sa.Uuid(), nullable=True),
+        sa.Column("source", sa.String(), nullable=True),
+        sa.Column("kind", sa.String(length=32), nullable=False),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("mime", sa.String(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("duration_ms", sa.Integer(), nullable=True),
+        sa.Column("has_thumbnail", sa.Boolean(), nullable=False),
+        sa.Column("has_playback_copy", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_attachments_message_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["team_message_id"], ["team_messages.id"], name=op.f("fk_attachments_team_message_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["uploader_member_id"], ["members.id"], name=op.f("fk_attachments_uploader_member_id")),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_attachments_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
+    )
+    op.create_index(
+        op.f("ix_attachments_created_at"),
+        "attachments",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("message_id IS NULL AND team_message_id IS NULL"),
+    )
+    op.create_index(op.f("ix_attachments_message_id"), "attachments", ["message_id"], unique=False)
+    op.create_index(op.f("ix_attachments_team_message_id"), "attachments", ["team_message_id"], unique=False)
+    op.create_index(
+        op.f("ix_attachments_updated_at"),
+        "attachments",
+        ["updated_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(op.f("ix_attachments_uploader_member_id"), "attachments", ["uploader_member_id"], unique=False)
+    op.create_index(op.f("ix_attachments_workspace_id"), "attachments", ["workspace_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_attachments_workspace_id"), table_name="attachments")
+    op.drop_index(op.f("ix_attachments_uploader_member_id"), table_name="attachments")
+    op.drop_index(
+        op.f("ix_attachments_updated_at"), table_name="attachments", postgresql_where=sa.text("status = 'pending'")
+    )
+    op.drop_index(op.f("ix_attachments_team_message_id"), table_name="attachments")
+    op.drop_index(op.f("ix_attachments_message_id"), table_name="attachments")
+    op.drop_index(
+        op.f("ix_attachments_created_at"),
+        table_name="attachments",
+        postgresql_where=sa.text("message_id IS NULL AND team_message_id IS NULL"),
+    )
+    op.drop_table("attachments")
     op.drop_index(op.f("ix_messages_workspace_id_updated_at"), table_name="messages")
     op.drop_index(op.f("ix_messages_workspace_id"), table_name="messages")
     op.drop_index(op.f("ix_messages_search_tokens"), table_name="messages", postgresql_using="gin")
@@ -375,6 +522,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_bookings_customer_id"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_conversation_id"), table_name="bookings")
     op.drop_table("bookings")
+    op.drop_index(op.f("ix_team_messages_workspace_id"), table_name="team_messages")
+    op.drop_index(op.f("ix_team_messages_member_id"), table_name="team_messages")
+    op.drop_index(op.f("ix_team_messages_channel_id_sequence"), table_name="team_messages")
+    op.drop_table("team_messages")
+    op.drop_index(op.f("ix_team_channel_cursors_workspace_id"), table_name="team_channel_cursors")
+    op.drop_table("team_channel_cursors")
+    op.drop_index(op.f("ix_stickers_workspace_id"), table_name="stickers")
+    op.drop_table("stickers")
     op.drop_index(op.f("ix_session_alerts_workspace_id"), table_name="session_alerts")
     op.drop_index(op.f("ix_session_alerts_session_id_session_start"), table_name="session_alerts")
     op.drop_table("session_alerts")
@@ -395,6 +550,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_conversations_search_tokens"), table_name="conversations", postgresql_using="gin")
     op.drop_index(op.f("ix_conversations_customer_id"), table_name="conversations")
     op.drop_table("conversations")
+    op.drop_index(op.f("ix_team_channels_workspace_id"), table_name="team_channels")
+    op.drop_table("team_channels")
     op.drop_index(op.f("ix_sessions_workspace_id_start"), table_name="sessions")
     op.drop_index(op.f("ix_sessions_workspace_id"), table_name="sessions")
     op.drop_table("sessions")

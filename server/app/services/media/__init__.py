@@ -1,0 +1,1 @@
+"""Inspects and converts files. Nothing in this package reads the database or the storage."""

@@ -1,0 +1,41 @@
+from dataclasses import dataclass
+from typing import IO
+
+from app.core.errors import ApiError
+from app.models.attachments import AttachmentKind
+
+
+class UnreadableFileError(ApiError):
+    status_code = 422
+    code = "file_unreadable"
+
+
+class FileTooLargeError(ApiError):
+    status_code = 413
+    code = "file_too_large"
+
+
+class ImageTooLargeError(ApiError):
+    status_code = 422
+    code = "image_too_large"
+
+
+@dataclass(frozen=True)
+class FileContent:
+    content: bytes
+    mime: str
+    name: str
+
+
+@dataclass(frozen=True)
+class PreparedFile:
+    """A file in the form in which it is stored, with its derived files."""
+
+    kind: AttachmentKind
+    mime: str
+    original: IO[bytes]
+    thumbnail: IO[bytes] | None = None
+    playback_copy: IO[bytes] | None = None
+    width: int | None = None
+    height: int | None = None
+    duration_ms: int | None = None

@@ -1,0 +1,7 @@
+from app.services import attachment_files
+from app.workers.periodic import register_periodic_task
+
+
+@register_periodic_task(interval_seconds=10 * 60)
+def delete_unlinked_attachments() -> None:
+    attachment_files.delete_unlinked_attachments()
