@@ -32,6 +32,8 @@ class ChannelConnection(WorkspaceRecord, table=True):
     external_account_id: str
     business_account_id: str | None = None
     name: str
+    # The phone number or @username that customers write to.
+    handle: str | None = None
     status: ConnectionStatus = Field(default=ConnectionStatus.CONNECTED, sa_type=create_enum_type(ConnectionStatus))
     # The result of encrypt_secret; None while disconnected.
     access_token_ref: str | None = None

@@ -9,12 +9,19 @@ from app.core.errors import ConflictError
 from app.core.security import decrypt_secret
 from app.models.connections import ChannelConnection, ConnectionStatus
 from app.services.events import publish_resource_change
+from app.services.scoping import select_in_workspace
 
 CONNECTIONS_TAG = "connections"
 
 
 class ChannelDisconnectedError(ConflictError):
     code = "channel_disconnected"
+
+
+def list_connections(db: DatabaseSession, *, workspace_id: UUID) -> list[ChannelConnection]:
+    """Return the workspace's connections, disconnected ones included, oldest first."""
+    statement = select_in_workspace(ChannelConnection, workspace_id)
+    return list(db.exec(statement.order_by(col(ChannelConnection.created_at), col(ChannelConnection.id))))
 
 
 def get_access_token(connection: ChannelConnection) -> str:

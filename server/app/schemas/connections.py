@@ -1,0 +1,28 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import StringConstraints
+
+from app.models.connections import ConnectionStatus, Platform
+from app.schemas.base import Schema
+
+MetaId = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[0-9]+$", max_length=32)]
+AccessToken = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[!-~]+$", max_length=2048)]
+
+
+class ConnectionCreate(Schema):
+    platform: Platform
+    external_account_id: MetaId
+    # Required for WhatsApp.
+    business_account_id: MetaId | None = None
+    access_token: AccessToken
+
+
+class ConnectionRead(Schema):
+    id: UUID
+    platform: Platform
+    external_account_id: str
+    business_account_id: str | None
+    name: str
+    handle: str | None
+    status: ConnectionStatus
