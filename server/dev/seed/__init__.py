@@ -4,6 +4,7 @@ from sqlmodel import select
 
 from app.core.database import open_transaction
 from app.models.accounts import User
+from dev.seed.connections import seed_connections
 from dev.seed.customers import seed_customers
 from dev.seed.team import seed_team
 
@@ -14,4 +15,5 @@ def seed_database() -> None:
         if db.exec(select(User.id)).first():
             return
         team = seed_team(db)
+        seed_connections(db, team.workspace)
         seed_customers(db, team)

@@ -10,6 +10,7 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from app.core.settings import get_settings
 from dev.stand_ins import accounts, emitter, mail
+from dev.stand_ins.meta.main import create_simulator
 
 
 @asynccontextmanager
@@ -26,5 +27,6 @@ def create_app() -> FastAPI:
     app.include_router(accounts.router)
     app.include_router(emitter.router)
     app.include_router(mail.router)
+    app.mount("/meta", create_simulator())
     app.mount("/socket.io", socketio.ASGIApp(emitter.socket_server))
     return app

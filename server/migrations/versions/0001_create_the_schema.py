@@ -52,6 +52,7 @@ def upgrade() -> None:
         sa.Column("external_account_id", sa.String(), nullable=False),
         sa.Column("business_account_id", sa.String(), nullable=True),
         sa.Column("name", sa.String(), nullable=False),
+        sa.Column("handle", sa.String(), nullable=True),
         sa.Column("status", sa.String(length=32), nullable=False),
         sa.Column("access_token_ref", sa.String(), nullable=True),
         sa.ForeignKeyConstraint(
