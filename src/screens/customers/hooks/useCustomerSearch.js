@@ -1,0 +1,19 @@
+import { useState } from 'react';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useCustomerPagesInfiniteQuery } from '../../../redux/api/customersApi';
+
+const MAX_SEARCH_LENGTH = 200;
+
+/** Returns the props of a SearchField, the debounced `searchTerm`, and the paged `query` of its results. */
+export function useCustomerSearch() {
+  const [text, setText] = useState('');
+  const searchTerm = useDebouncedValue(text.trim());
+  const query = useCustomerPagesInfiniteQuery({ q: searchTerm });
+  const searchFieldProps = {
+    value: text,
+    onChangeText: setText,
+    maxLength: MAX_SEARCH_LENGTH,
+    placeholder: 'Search name, phone or tag',
+  };
+  return { query, searchFieldProps, searchTerm };
+}
