@@ -75,6 +75,22 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_channel_connections_workspace_id"), "channel_connections", ["workspace_id"], unique=False)
     op.create_table(
+        "customer_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("new_row_count", sa.Integer(), nullable=False),
+        sa.Column("processed_row_count", sa.Integer(), nullable=False),
+        sa.Column("created_customer_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_customer_imports_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_customer_imports")),
+    )
+    op.create_index(op.f("ix_customer_imports_workspace_id"), "customer_imports", ["workspace_id"], unique=False)
+    op.create_table(
         "customers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -234,6 +250,34 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_conversations_workspace_id_updated_at"), "conversations", ["workspace_id", "updated_at"], unique=False
+    )
+    op.create_table(
+        "customer_import_batches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("import_id", sa.Uuid(), nullable=False),
+        sa.Column("rows", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["import_id"],
+            ["customer_imports.id"],
+            name=op.f("fk_customer_import_batches_import_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_customer_import_batches_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_customer_import_batches")),
+    )
+    op.create_index(
+        op.f("ix_customer_import_batches_import_id"), "customer_import_batches", ["import_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_customer_import_batches_workspace_id"), "customer_import_batches", ["workspace_id"], unique=False
     )
     op.create_table(
         "notifications",
@@ -545,6 +589,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_member_id_created_at_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_customer_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_customer_import_batches_workspace_id"), table_name="customer_import_batches")
+    op.drop_index(op.f("ix_customer_import_batches_import_id"), table_name="customer_import_batches")
+    op.drop_table("customer_import_batches")
     op.drop_index(op.f("ix_conversations_workspace_id_updated_at"), table_name="conversations")
     op.drop_index(op.f("ix_conversations_workspace_id_status_last_message_at_id"), table_name="conversations")
     op.drop_index(op.f("ix_conversations_workspace_id"), table_name="conversations")
@@ -574,6 +621,8 @@ def downgrade() -> None:
         postgresql_ops={"handles": "jsonb_path_ops"},
     )
     op.drop_table("customers")
+    op.drop_index(op.f("ix_customer_imports_workspace_id"), table_name="customer_imports")
+    op.drop_table("customer_imports")
     op.drop_index(op.f("ix_channel_connections_workspace_id"), table_name="channel_connections")
     op.drop_index(
         op.f("ix_channel_connections_platform_external_account_id"),

@@ -1,0 +1,81 @@
+"""Imports previewed rows, one batch per transaction, so that an interrupted import resumes where it stopped."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlmodel import col, delete, insert, select
+
+from app.core.clock import get_current_time
+from app.core.database import DatabaseSession, open_transaction
+from app.core.task_queue import enqueue_task
+from app.models.customer_imports import CustomerImport, CustomerImportBatch, ImportStatus
+from app.models.customers import Customer
+from app.schemas.customers import CustomerDetails
+from app.services.customer_csv.duplicates import exclude_duplicates
+from app.services.customer_matching import lock_customer_key
+from app.services.customers import normalize_customer
+from app.services.events import publish_resource_change
+from app.services.scoping import get_in_workspace
+
+STALL_TIMEOUT = timedelta(seconds=30)
+RETENTION_PERIOD = timedelta(hours=24)
+
+
+def start_import(db: DatabaseSession, import_id: UUID, *, workspace_id: UUID) -> CustomerImport:
+    customer_import = get_in_workspace(db, CustomerImport, import_id, workspace_id=workspace_id, lock=True)
+    if customer_import.status == ImportStatus.PREVIEW:
+        customer_import.status = ImportStatus.RUNNING
+        enqueue_task(db, "import_customer_batch", str(import_id))
+    return customer_import
+
+
+def insert_batch(db: DatabaseSession, batch: CustomerImportBatch) -> int:
+    """Return the number of customers created. Duplicates are checked again, since the preview can be stale."""
+    lock_customer_key(db, "import", workspace_id=batch.workspace_id)
+    rows = [CustomerDetails.model_validate(row) for row in batch.rows]
+    values = [
+        normalize_customer(Customer(workspace_id=batch.workspace_id, **row.model_dump(mode="json"))).model_dump()
+        for row in exclude_duplicates(db, rows, workspace_id=batch.workspace_id)
+    ]
+    if values:
+        db.connection().execute(insert(Customer), values)
+    return len(values)
+
+
+def import_next_batch(import_id: UUID) -> None:
+    """Import one batch and enqueue the next, so that a large import does not occupy a worker."""
+    with open_transaction() as db:
+        customer_import = db.exec(
+            select(CustomerImport)
+            .where(CustomerImport.id == import_id, CustomerImport.status == ImportStatus.RUNNING)
+            .with_for_update(skip_locked=True)
+        ).first()
+        if customer_import is None:
+            return
+        batch = db.exec(select(CustomerImportBatch).where(CustomerImportBatch.import_id == import_id).limit(1)).first()
+        if batch is None:
+            customer_import.status = ImportStatus.COMPLETED
+            publish_resource_change(db, customer_import.workspace_id, "customers")
+            return
+        customer_import.created_customer_count += insert_batch(db, batch)
+        customer_import.processed_row_count += len(batch.rows)
+        db.delete(batch)
+        enqueue_task(db, "import_customer_batch", str(import_id))
+
+
+def resume_stalled_imports(db: DatabaseSession) -> None:
+    statement = select(CustomerImport.id).where(
+        CustomerImport.status == ImportStatus.RUNNING, CustomerImport.updated_at < get_current_time() - STALL_TIMEOUT
+    )
+    for import_id in db.exec(statement):
+        enqueue_task(db, "import_customer_batch", str(import_id))
+
+
+def delete_expired_imports(db: DatabaseSession) -> None:
+    """An unconfirmed preview holds personal data, so it is not kept."""
+    db.exec(
+        delete(CustomerImport).where(
+            col(CustomerImport.status) != ImportStatus.RUNNING,
+            col(CustomerImport.updated_at) < get_current_time() - RETENTION_PERIOD,
+        )
+    )
