@@ -1,4 +1,5 @@
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlmodel import col, select
 
@@ -10,6 +11,10 @@ from app.schemas.workspaces import WorkspaceCreate, WorkspaceSummary
 
 def get_workspace(db: DatabaseSession, workspace_id: UUID) -> Workspace:
     return db.get_one(Workspace, workspace_id)
+
+
+def get_time_zone(db: DatabaseSession, workspace_id: UUID) -> ZoneInfo:
+    return ZoneInfo(get_workspace(db, workspace_id).time_zone)
 
 
 def list_user_workspaces(db: DatabaseSession, *, user_id: UUID) -> list[WorkspaceSummary]:

@@ -167,26 +167,34 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_members_workspace_id"), "members", ["workspace_id"], unique=False)
     op.create_table(
-        "sessions",
+        "services",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("title", sa.String(), nullable=False),
-        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("location", sa.String(), nullable=False),
-        sa.Column("capacity", sa.Integer(), nullable=False),
-        sa.Column("status", sa.String(length=32), nullable=False),
-        sa.Column("notes", sa.String(), nullable=False),
-        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("colour", sa.String(), nullable=False),
+        sa.Column("is_public", sa.Boolean(), nullable=False),
+        sa.Column("is_retired", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
-            ["workspace_id"], ["workspaces.id"], name=op.f("fk_sessions_workspace_id"), ondelete="CASCADE"
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_services_workspace_id"), ondelete="CASCADE"
         ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_sessions")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_services")),
     )
-    op.create_index(op.f("ix_sessions_workspace_id"), "sessions", ["workspace_id"], unique=False)
-    op.create_index(op.f("ix_sessions_workspace_id_start"), "sessions", ["workspace_id", "start"], unique=False)
+    op.create_index(op.f("ix_services_workspace_id"), "services", ["workspace_id"], unique=False)
+    op.create_table(
+        "session_series",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_session_series_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_session_series")),
+    )
+    op.create_index(op.f("ix_session_series_workspace_id"), "session_series", ["workspace_id"], unique=False)
     op.create_table(
         "team_channels",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -203,6 +211,32 @@ def upgrade() -> None:
         sa.UniqueConstraint("workspace_id", "name", name=op.f("uq_team_channels_workspace_id_name")),
     )
     op.create_index(op.f("ix_team_channels_workspace_id"), "team_channels", ["workspace_id"], unique=False)
+    op.create_table(
+        "availability_exceptions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(length=32), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("note", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_availability_exceptions_member_id")),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_availability_exceptions_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_availability_exceptions")),
+    )
+    op.create_index(
+        op.f("ix_availability_exceptions_member_id_end"), "availability_exceptions", ["member_id", "end"], unique=False
+    )
+    op.create_index(
+        op.f("ix_availability_exceptions_workspace_id"), "availability_exceptions", ["workspace_id"], unique=False
+    )
     op.create_table(
         "conversations",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -317,28 +351,59 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_notifications_workspace_id"), "notifications", ["workspace_id"], unique=False)
     op.create_table(
-        "session_alerts",
+        "roster_blocks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("session_id", sa.Uuid(), nullable=False),
-        sa.Column("session_start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("weekday", sa.Integer(), nullable=False),
+        sa.Column("start_time", sa.String(), nullable=False),
+        sa.Column("end_time", sa.String(), nullable=False),
+        sa.Column("for_booking", sa.Boolean(), nullable=False),
+        sa.Column("for_rostering", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_roster_blocks_member_id")),
         sa.ForeignKeyConstraint(
-            ["session_id"], ["sessions.id"], name=op.f("fk_session_alerts_session_id"), ondelete="CASCADE"
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_roster_blocks_workspace_id"), ondelete="CASCADE"
         ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_roster_blocks")),
+    )
+    op.create_index(op.f("ix_roster_blocks_member_id"), "roster_blocks", ["member_id"], unique=False)
+    op.create_index(op.f("ix_roster_blocks_workspace_id"), "roster_blocks", ["workspace_id"], unique=False)
+    op.create_table(
+        "sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("service_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("staff_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("location", sa.String(), nullable=False),
+        sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("notes", sa.String(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
+        sa.Column("client_session_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint('"end" > start', name=op.f("ck_sessions_end_after_start")),
+        sa.ForeignKeyConstraint(["series_id"], ["session_series.id"], name=op.f("fk_sessions_series_id")),
         sa.ForeignKeyConstraint(
-            ["workspace_id"], ["workspaces.id"], name=op.f("fk_session_alerts_workspace_id"), ondelete="CASCADE"
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_sessions_workspace_id"), ondelete="CASCADE"
         ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_session_alerts")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sessions")),
+        sa.UniqueConstraint(
+            "workspace_id", "client_session_id", name=op.f("uq_sessions_workspace_id_client_session_id")
+        ),
     )
     op.create_index(
-        op.f("ix_session_alerts_session_id_session_start"),
-        "session_alerts",
-        ["session_id", "session_start"],
-        unique=True,
+        op.f("ix_sessions_end"), "sessions", ["end"], unique=False, postgresql_where=sa.text("status = 'scheduled'")
     )
-    op.create_index(op.f("ix_session_alerts_workspace_id"), "session_alerts", ["workspace_id"], unique=False)
+    op.create_index(op.f("ix_sessions_series_id"), "sessions", ["series_id"], unique=False)
+    op.create_index(op.f("ix_sessions_workspace_id"), "sessions", ["workspace_id"], unique=False)
+    op.create_index(op.f("ix_sessions_workspace_id_start"), "sessions", ["workspace_id", "start"], unique=False)
     op.create_table(
         "stickers",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -418,6 +483,9 @@ def upgrade() -> None:
         sa.Column("source", sa.String(length=32), nullable=False),
         sa.Column("conversation_id", sa.Uuid(), nullable=True),
         sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("booked_by_id", sa.Uuid(), nullable=True),
+        sa.Column("attendance", sa.String(length=32), nullable=True),
+        sa.ForeignKeyConstraint(["booked_by_id"], ["members.id"], name=op.f("fk_bookings_booked_by_id")),
         sa.ForeignKeyConstraint(["conversation_id"], ["conversations.id"], name=op.f("fk_bookings_conversation_id")),
         sa.ForeignKeyConstraint(["customer_id"], ["customers.id"], name=op.f("fk_bookings_customer_id")),
         sa.ForeignKeyConstraint(["session_id"], ["sessions.id"], name=op.f("fk_bookings_session_id")),
@@ -488,6 +556,53 @@ def upgrade() -> None:
         op.f("ix_messages_workspace_id_updated_at"), "messages", ["workspace_id", "updated_at"], unique=False
     )
     op.create_table(
+        "session_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("session_start", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["sessions.id"], name=op.f("fk_session_alerts_session_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_session_alerts_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_session_alerts")),
+    )
+    op.create_index(
+        op.f("ix_session_alerts_session_id_session_start"),
+        "session_alerts",
+        ["session_id", "session_start"],
+        unique=True,
+    )
+    op.create_index(op.f("ix_session_alerts_workspace_id"), "session_alerts", ["workspace_id"], unique=False)
+    op.create_table(
+        "waitlist_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("guest_count", sa.Integer(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_waitlist_entries_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(["customer_id"], ["customers.id"], name=op.f("fk_waitlist_entries_customer_id")),
+        sa.ForeignKeyConstraint(["session_id"], ["sessions.id"], name=op.f("fk_waitlist_entries_session_id")),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_waitlist_entries_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_waitlist_entries")),
+        sa.UniqueConstraint("session_id", "customer_id", name=op.f("uq_waitlist_entries_session_id_customer_id")),
+    )
+    op.create_index(op.f("ix_waitlist_entries_conversation_id"), "waitlist_entries", ["conversation_id"], unique=False)
+    op.create_index(op.f("ix_waitlist_entries_customer_id"), "waitlist_entries", ["customer_id"], unique=False)
+    op.create_index(op.f("ix_waitlist_entries_workspace_id"), "waitlist_entries", ["workspace_id"], unique=False)
+    op.create_table(
         "attachments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -554,6 +669,13 @@ def downgrade() -> None:
         postgresql_where=sa.text("message_id IS NULL AND team_message_id IS NULL"),
     )
     op.drop_table("attachments")
+    op.drop_index(op.f("ix_waitlist_entries_workspace_id"), table_name="waitlist_entries")
+    op.drop_index(op.f("ix_waitlist_entries_customer_id"), table_name="waitlist_entries")
+    op.drop_index(op.f("ix_waitlist_entries_conversation_id"), table_name="waitlist_entries")
+    op.drop_table("waitlist_entries")
+    op.drop_index(op.f("ix_session_alerts_workspace_id"), table_name="session_alerts")
+    op.drop_index(op.f("ix_session_alerts_session_id_session_start"), table_name="session_alerts")
+    op.drop_table("session_alerts")
     op.drop_index(op.f("ix_messages_workspace_id_updated_at"), table_name="messages")
     op.drop_index(op.f("ix_messages_workspace_id"), table_name="messages")
     op.drop_index(op.f("ix_messages_search_tokens"), table_name="messages", postgresql_using="gin")
@@ -575,9 +697,14 @@ def downgrade() -> None:
     op.drop_table("team_channel_cursors")
     op.drop_index(op.f("ix_stickers_workspace_id"), table_name="stickers")
     op.drop_table("stickers")
-    op.drop_index(op.f("ix_session_alerts_workspace_id"), table_name="session_alerts")
-    op.drop_index(op.f("ix_session_alerts_session_id_session_start"), table_name="session_alerts")
-    op.drop_table("session_alerts")
+    op.drop_index(op.f("ix_sessions_workspace_id_start"), table_name="sessions")
+    op.drop_index(op.f("ix_sessions_workspace_id"), table_name="sessions")
+    op.drop_index(op.f("ix_sessions_series_id"), table_name="sessions")
+    op.drop_index(op.f("ix_sessions_end"), table_name="sessions", postgresql_where=sa.text("status = 'scheduled'"))
+    op.drop_table("sessions")
+    op.drop_index(op.f("ix_roster_blocks_workspace_id"), table_name="roster_blocks")
+    op.drop_index(op.f("ix_roster_blocks_member_id"), table_name="roster_blocks")
+    op.drop_table("roster_blocks")
     op.drop_index(op.f("ix_notifications_workspace_id"), table_name="notifications")
     op.drop_index(
         op.f("ix_notifications_target_id_member_id"),
@@ -598,11 +725,15 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_conversations_search_tokens"), table_name="conversations", postgresql_using="gin")
     op.drop_index(op.f("ix_conversations_customer_id"), table_name="conversations")
     op.drop_table("conversations")
+    op.drop_index(op.f("ix_availability_exceptions_workspace_id"), table_name="availability_exceptions")
+    op.drop_index(op.f("ix_availability_exceptions_member_id_end"), table_name="availability_exceptions")
+    op.drop_table("availability_exceptions")
     op.drop_index(op.f("ix_team_channels_workspace_id"), table_name="team_channels")
     op.drop_table("team_channels")
-    op.drop_index(op.f("ix_sessions_workspace_id_start"), table_name="sessions")
-    op.drop_index(op.f("ix_sessions_workspace_id"), table_name="sessions")
-    op.drop_table("sessions")
+    op.drop_index(op.f("ix_session_series_workspace_id"), table_name="session_series")
+    op.drop_table("session_series")
+    op.drop_index(op.f("ix_services_workspace_id"), table_name="services")
+    op.drop_table("services")
     op.drop_index(op.f("ix_members_workspace_id"), table_name="members")
     op.drop_table("members")
     op.drop_table("login_codes")

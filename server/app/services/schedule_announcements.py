@@ -1,0 +1,95 @@
+"""Reports scheduling changes in the bell feed and in conversations. A change to a series is reported once."""
+
+from collections.abc import Sequence
+from enum import StrEnum
+from uuid import UUID
+
+from app.core.database import DatabaseSession
+from app.core.wall_clock import format_local_time
+from app.models.customers import Customer
+from app.models.notifications import NotificationKind, TargetType
+from app.models.sessions import Booking, Session
+from app.services.notifications import NotificationContent, notify_members
+from app.services.workspaces import get_time_zone
+
+
+class ScheduleChange(StrEnum):
+    BOOKED = "booked"
+    BOOKING_MOVED = "bookingMoved"
+    BOOKING_CANCELLED = "bookingCancelled"
+    SESSION_MOVED = "sessionMoved"
+    SESSION_CANCELLED = "sessionCancelled"
+
+
+BOOKING_NOTIFICATIONS = {
+    ScheduleChange.BOOKED: (NotificationKind.BOOKING, "{name} booked"),
+    ScheduleChange.BOOKING_MOVED: (NotificationKind.BOOKING, "{name} moved a booking"),
+    ScheduleChange.BOOKING_CANCELLED: (NotificationKind.CANCELLATION, "{name} cancelled"),
+}
+SESSION_NOTIFICATIONS = {
+    ScheduleChange.SESSION_MOVED: (NotificationKind.BOOKING, "Session moved"),
+    ScheduleChange.SESSION_CANCELLED: (NotificationKind.CANCELLATION, "Session cancelled"),
+}
+
+
+def format_count(count: int, noun: str) -> str:
+    return f"{count} {noun}" if count == 1 else f"{count} {noun}s"
+
+
+def describe_sessions(db: DatabaseSession, sessions: Sequence[Session], *, guest_count: int = 0) -> str:
+    first = sessions[0]
+    text = f"{first.title}, {format_local_time(first.start, get_time_zone(db, first.workspace_id))}"
+    if len(sessions) > 1:
+        text += f" and {format_count(len(sessions) - 1, 'more date')}"
+    return f"{text} · +{format_count(guest_count, 'guest')}" if guest_count else text
+
+
+def notify_session_staff(
+    db: DatabaseSession,
+    sessions: Sequence[Session],
+    *,
+    kind: NotificationKind,
+    title: str,
+    text: str,
+    customer_id: UUID | None = None,
+    actor_id: UUID | None = None,
+) -> None:
+    """Notify the admins and the staff of sessions. The notification opens the first session."""
+    notify_members(
+        db,
+        NotificationContent(kind, TargetType.SESSION, sessions[0].id, title, text, customer_id),
+        workspace_id=sessions[0].workspace_id,
+        member_ids={member_id for session in sessions for member_id in session.staff_ids},
+        include_admins=True,
+        actor_id=actor_id,
+    )
+
+
+def get_booked_sessions(db: DatabaseSession, bookings: Sequence[Booking]) -> list[Session]:
+    sessions = [db.get_one(Session, booking.session_id) for booking in bookings]
+    return sorted(sessions, key=lambda session: session.start)
+
+
+def announce_booking_change(
+    db: DatabaseSession, change: ScheduleChange, bookings: Sequence[Booking], *, actor_id: UUID | None
+) -> None:
+    """Announce a change to bookings, which belong to one customer and are in start order."""
+    customer = db.get_one(Customer, bookings[0].customer_id)
+    sessions = get_booked_sessions(db, bookings)
+    kind, title = BOOKING_NOTIFICATIONS[change]
+    notify_session_staff(
+        db,
+        sessions,
+        kind=kind,
+        title=title.format(name=customer.name),
+        text=describe_sessions(db, sessions, guest_count=bookings[0].guest_count),
+        customer_id=customer.id,
+        actor_id=actor_id,
+    )
+
+
+def announce_session_change(
+    db: DatabaseSession, change: ScheduleChange, sessions: Sequence[Session], *, actor_id: UUID
+) -> None:
+    kind, title = SESSION_NOTIFICATIONS[change]
+    notify_session_staff(db, sessions, kind=kind, title=title, text=describe_sessions(db, sessions), actor_id=actor_id)
