@@ -1,7 +1,8 @@
 import logging
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Hashable, Iterator
 from contextlib import contextmanager
 from functools import cache
+from typing import TypeVar, cast
 
 from sqlalchemy import URL, Engine, make_url
 from sqlmodel import Session, create_engine
@@ -9,6 +10,8 @@ from sqlmodel import Session, create_engine
 from app.core.settings import get_settings
 
 logger = logging.getLogger(__name__)
+
+CallbackT = TypeVar("CallbackT", bound=Callable[[], object])
 
 # Requests hold at most database_pool_size connections; the overflow serves open_transaction() outside that limit.
 POOL_OVERFLOW_SIZE = 10
@@ -22,12 +25,19 @@ class DatabaseSession(Session):
     def __init__(self) -> None:
         super().__init__(get_engine(), expire_on_commit=False)
         self._commit_callbacks: list[Callable[[], object]] = []
+        self._before_commit_callbacks: dict[Hashable, Callable[[], object]] = {}
+
+    def call_before_commit(self, key: Hashable, callback: CallbackT) -> CallbackT:
+        """Run callback as the last step of the transaction. Return the callback that was registered first for key."""
+        return cast(CallbackT, self._before_commit_callbacks.setdefault(key, callback))
 
     def call_after_commit(self, callback: Callable[[], object]) -> None:
         """Run callback after the next commit. Its exception is logged, since the data is already stored."""
         self._commit_callbacks.append(callback)
 
     def commit(self) -> None:
+        while self._before_commit_callbacks:
+            self._before_commit_callbacks.pop(next(iter(self._before_commit_callbacks)))()
         callbacks, self._commit_callbacks = self._commit_callbacks, []
         super().commit()
         for callback in callbacks:
@@ -37,6 +47,7 @@ class DatabaseSession(Session):
                 logger.exception("after-commit callback failed")
 
     def rollback(self) -> None:
+        self._before_commit_callbacks.clear()
         self._commit_callbacks.clear()
         super().rollback()
 

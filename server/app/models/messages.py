@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Column, Identity, Index, UniqueConstraint
+from sqlalchemy import BigInteger, Column, Identity, Index, UniqueConstraint, text
 from sqlmodel import Field
 
 from app.models.base import JSON_TYPE, SEARCH_VECTOR_TYPE, WorkspaceRecord, create_enum_type
@@ -70,4 +70,6 @@ class Message(WorkspaceRecord, table=True):
     scheduled_at: datetime | None = None
     edited_at: datetime | None = None
     deleted_at: datetime | None = None
+    # Incremented by every update. Clients ignore a copy older than the one that they hold.
+    revision: int = Field(default=1, sa_column_kwargs={"onupdate": text("messages.revision + 1")})
     search_tokens: list[str] = Field(default_factory=list, sa_type=SEARCH_VECTOR_TYPE)

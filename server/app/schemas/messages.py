@@ -1,9 +1,16 @@
 from datetime import datetime
-from uuid import UUID
+from typing import Annotated, Self
+from uuid import UUID, uuid4
+
+from pydantic import AwareDatetime, Field, StringConstraints, model_validator
 
 from app.models.messages import Direction, MessageKind, MessageStatus
 from app.schemas.attachments import AttachmentKind, AttachmentRead
-from app.schemas.base import EventSchema, Schema
+from app.schemas.base import EventSchema, Page, Schema
+
+MAX_ATTACHMENT_COUNT = 10
+
+MessageBody = Annotated[str, StringConstraints(strip_whitespace=True, max_length=4096)]
 
 
 class LocationDetails(Schema):
@@ -34,6 +41,8 @@ class MessageDetails(Schema):
     referral: LinkDetails | None = None
     # The session of a bookingEvent.
     session_id: UUID | None = None
+    # The members that an internalNote mentions.
+    mentions: list[UUID] | None = None
 
 
 class MessagePreview(Schema):
@@ -45,6 +54,8 @@ class MessagePreview(Schema):
     status: MessageStatus
     body: str
     attachment_kind: AttachmentKind | None
+    attachment_name: str | None = None
+    attachment_duration_ms: int | None = None
     is_deleted: bool
 
 
@@ -69,6 +80,36 @@ class MessageRead(Schema):
     deleted_at: datetime | None
     created_at: datetime
     updated_at: datetime
+    revision: int
+
+
+class MessagePage(Page[MessageRead]):
+    """Newest first. next_cursor continues with older messages, and newer_cursor is passed as the after parameter."""
+
+    newer_cursor: str | None = None
+
+
+class MessageCreate(Schema):
+    """Repeating a client_message_id returns the message that it created."""
+
+    client_message_id: UUID = Field(default_factory=uuid4)
+    body: MessageBody = ""
+    attachment_ids: list[UUID] = Field(default=[], max_length=MAX_ATTACHMENT_COUNT)
+    gif_url: str | None = Field(default=None, min_length=1, max_length=2000)
+    reply_to_message_id: UUID | None = None
+    scheduled_at: AwareDatetime | None = None
+
+    @model_validator(mode="after")
+    def check_content(self) -> Self:
+        if not (self.body or self.attachment_ids or self.gif_url):
+            raise ValueError("one of body, attachmentIds and gifUrl is required")
+        return self
+
+
+class InternalNoteCreate(Schema):
+    client_message_id: UUID = Field(default_factory=uuid4)
+    body: MessageBody = Field(min_length=1)
+    mentions: list[UUID] = Field(default=[], max_length=50)
 
 
 class MessageNewEvent(EventSchema):

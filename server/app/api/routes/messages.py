@@ -1,0 +1,56 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from app.api.dependencies import CurrentMember, DatabaseSession, Pagination
+from app.schemas.messages import InternalNoteCreate, MessageCreate, MessagePage, MessageRead
+from app.services import internal_notes, sending, thread_pages
+from app.services.message_reads import get_message_read
+from app.services.threads import lock_conversation
+
+router = APIRouter(prefix="/conversations/{conversation_id}", tags=["messages"])
+
+
+@router.get("/messages")
+def list_messages(
+    conversation_id: UUID,
+    page: Pagination,
+    member: CurrentMember,
+    db: DatabaseSession,
+    around: Annotated[UUID | None, Query(description="A message to center the page on.")] = None,
+    after: Annotated[str | None, Query(max_length=1000, description="The newerCursor of a page.")] = None,
+) -> MessagePage:
+    return thread_pages.list_messages(
+        db, workspace_id=member.workspace_id, conversation_id=conversation_id, page=page, around=around, after=after
+    )
+
+
+@router.post("/messages", status_code=201)
+def send_message(
+    conversation_id: UUID, payload: MessageCreate, member: CurrentMember, db: DatabaseSession
+) -> MessageRead:
+    conversation = lock_conversation(db, conversation_id, workspace_id=member.workspace_id)
+    return get_message_read(db, sending.send_message(db, conversation=conversation, member=member, payload=payload))
+
+
+@router.post("/messages/{message_id}/retry")
+def retry_message(conversation_id: UUID, message_id: UUID, member: CurrentMember, db: DatabaseSession) -> MessageRead:
+    conversation = lock_conversation(db, conversation_id, workspace_id=member.workspace_id)
+    return get_message_read(db, sending.retry_failed_message(db, conversation=conversation, message_id=message_id))
+
+
+@router.post("/messages/{message_id}/cancel")
+def cancel_scheduled_message(
+    conversation_id: UUID, message_id: UUID, member: CurrentMember, db: DatabaseSession
+) -> MessageRead:
+    conversation = lock_conversation(db, conversation_id, workspace_id=member.workspace_id)
+    return get_message_read(db, sending.cancel_message(db, conversation=conversation, message_id=message_id))
+
+
+@router.post("/notes", status_code=201)
+def create_internal_note(
+    conversation_id: UUID, payload: InternalNoteCreate, member: CurrentMember, db: DatabaseSession
+) -> MessageRead:
+    note = internal_notes.create_internal_note(db, member=member, conversation_id=conversation_id, payload=payload)
+    return get_message_read(db, note)

@@ -1,0 +1,74 @@
+"""Builds the API representation of messages, in a constant number of queries."""
+
+from collections.abc import Collection, Sequence
+from typing import Any
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import Select
+from sqlmodel import col
+
+from app.core.database import DatabaseSession
+from app.models.messages import Message
+from app.schemas.attachments import AttachmentKind
+from app.schemas.messages import MessagePreview, MessageRead
+from app.services.attachments import list_attachment_reads
+from app.services.pagination import Row, fetch_rows
+from app.services.scoping import select_columns_in_workspace
+
+MAX_PREVIEW_LENGTH = 160
+MESSAGE_COLUMNS = [
+    *(getattr(Message, name) for name in MessageRead.model_fields if name in Message.model_fields),
+    Message.reply_to_message_id,
+]
+THREAD_ORDER = (col(Message.created_at), col(Message.sequence))
+MESSAGE_LIST_ADAPTER = TypeAdapter(list[MessageRead])
+
+
+def select_messages(workspace_id: UUID) -> Select[Any]:
+    return select_columns_in_workspace(Message, workspace_id, *MESSAGE_COLUMNS)
+
+
+def build_message_preview(message: MessageRead) -> MessagePreview:
+    attachment = message.attachments[0] if message.attachments else None
+    gif_kind = AttachmentKind.STICKER if message.gif_url else None
+    return MessagePreview(
+        id=message.id,
+        direction=message.direction,
+        kind=message.kind,
+        status=message.status,
+        body=message.body[:MAX_PREVIEW_LENGTH],
+        attachment_kind=attachment.kind if attachment else gif_kind,
+        attachment_name=attachment.name if attachment else None,
+        attachment_duration_ms=attachment.duration_ms if attachment else None,
+        is_deleted=message.deleted_at is not None,
+    )
+
+
+def build_message_reads(db: DatabaseSession, rows: Sequence[Row], *, workspace_id: UUID) -> list[MessageRead]:
+    """Add the attachments and quoted messages to rows of select_messages."""
+    if not rows:
+        return []
+    quoted_ids = {row["reply_to_message_id"] for row in rows if row["reply_to_message_id"]}
+    all_rows = list(rows)
+    if missing_ids := quoted_ids - {row["id"] for row in rows}:
+        all_rows += fetch_rows(db, select_messages(workspace_id).where(col(Message.id).in_(missing_ids)))
+    attachments = list_attachment_reads(db, [row["id"] for row in all_rows])
+    messages = MESSAGE_LIST_ADAPTER.validate_python(
+        [{**row, "attachments": attachments.get(row["id"], []), "reply_to": None} for row in all_rows]
+    )
+    previews = {message.id: build_message_preview(message) for message in messages if message.id in quoted_ids}
+    for message, row in zip(messages, rows, strict=False):
+        if row["reply_to_message_id"]:
+            message.reply_to = previews.get(row["reply_to_message_id"])
+    return messages[: len(rows)]
+
+
+def list_message_reads(db: DatabaseSession, message_ids: Collection[UUID], *, workspace_id: UUID) -> list[MessageRead]:
+    """Return the messages in thread order."""
+    statement = select_messages(workspace_id).where(col(Message.id).in_(message_ids)).order_by(*THREAD_ORDER)
+    return build_message_reads(db, fetch_rows(db, statement), workspace_id=workspace_id)
+
+
+def get_message_read(db: DatabaseSession, message: Message) -> MessageRead:
+    return list_message_reads(db, [message.id], workspace_id=message.workspace_id)[0]

@@ -1,0 +1,86 @@
+"""Completes a transaction's changes to a thread: updates its last message, notifies and publishes, once each."""
+
+from dataclasses import dataclass, field
+from uuid import UUID
+
+from sqlmodel import col
+
+from app.core.clock import get_current_time
+from app.core.database import DatabaseSession
+from app.models.conversations import Conversation
+from app.models.messages import Direction, Message
+from app.schemas.conversations import ConversationUpdateEvent
+from app.schemas.messages import MessageNewEvent, MessageRead, MessageStatusEvent
+from app.services.conversation_notifications import notify_inbound_message
+from app.services.conversation_reads import get_conversation_read
+from app.services.events import publish_to_workspace
+from app.services.message_reads import THREAD_ORDER, build_message_preview, list_message_reads
+from app.services.pagination import fetch_rows
+from app.services.scoping import select_columns_in_workspace
+
+# Notes, booking events and messages that wait for their send time are not part of the exchange with the customer.
+IS_EXCHANGED_MESSAGE = (col(Message.direction) != Direction.INTERNAL) & col(Message.scheduled_at).is_(None)
+
+
+def find_last_message_id(db: DatabaseSession, conversation: Conversation) -> UUID | None:
+    statement = (
+        select_columns_in_workspace(Message, conversation.workspace_id, Message.id)
+        .where(col(Message.conversation_id) == conversation.id, IS_EXCHANGED_MESSAGE)
+        .order_by(*(column.desc() for column in THREAD_ORDER))
+        .limit(1)
+    )
+    return next((row["id"] for row in fetch_rows(db, statement)), None)
+
+
+def set_last_message(conversation: Conversation, message: MessageRead) -> None:
+    conversation.last_message_id = message.id
+    conversation.last_message_at = message.created_at
+    conversation.last_message_preview = build_message_preview(message).model_dump(mode="json")
+    conversation.needs_reply = message.direction == Direction.IN
+
+
+@dataclass
+class ThreadChanges:
+    """A before-commit callback. It runs last, so its events include attachments linked after a message was added."""
+
+    db: DatabaseSession
+    conversation: Conversation
+    new_message_ids: set[UUID] = field(default_factory=set)
+    changed_message_ids: set[UUID] = field(default_factory=set)
+
+    def __call__(self) -> None:
+        # Rolling back a savepoint removes the conversations created in it from the session.
+        if self.conversation not in self.db:
+            return
+        workspace_id = self.conversation.workspace_id
+        messages = self.refresh_messages()
+        self.conversation.updated_at = get_current_time()
+        conversation = get_conversation_read(self.db, self.conversation.id, workspace_id=workspace_id)
+        for message in messages:
+            event_class = MessageNewEvent if message.id in self.new_message_ids else MessageStatusEvent
+            publish_to_workspace(self.db, workspace_id, event_class(message=message))
+        publish_to_workspace(self.db, workspace_id, ConversationUpdateEvent(conversation=conversation))
+        if inbound_messages := [message for message in messages if self.is_new_inbound(message)]:
+            preview = build_message_preview(inbound_messages[-1])
+            notify_inbound_message(self.db, workspace_id=workspace_id, conversation=conversation, message=preview)
+
+    def is_new_inbound(self, message: MessageRead) -> bool:
+        return message.id in self.new_message_ids and message.direction == Direction.IN and not message.deleted_at
+
+    def refresh_messages(self) -> list[MessageRead]:
+        """Update the conversation's last message, and return the new and changed messages."""
+        message_ids = self.new_message_ids | self.changed_message_ids
+        if not message_ids:
+            return []
+        last_message_id = find_last_message_id(self.db, self.conversation)
+        loaded_ids = message_ids | {last_message_id} if last_message_id else message_ids
+        messages = list_message_reads(self.db, loaded_ids, workspace_id=self.conversation.workspace_id)
+        for message in messages:
+            if message.id == last_message_id:
+                set_last_message(self.conversation, message)
+        return [message for message in messages if message.id in message_ids]
+
+
+def track_thread_changes(db: DatabaseSession, conversation: Conversation) -> ThreadChanges:
+    db.add(conversation)
+    return db.call_before_commit((ThreadChanges, conversation.id), ThreadChanges(db, conversation))
