@@ -30,6 +30,7 @@ class Workspace(Record, table=True):
     time_zone: str
     country: str
     ai_voice: str = ""
+    ai_sample_phrases: str = ""
     deleted_at: datetime | None = None
 
 
