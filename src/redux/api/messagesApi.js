@@ -1,0 +1,49 @@
+import { generatedApi } from './generated/endpoints';
+import { applyLiveChange, createLiveMutationOptions, liveQueryOptions, updateCachedQueries } from './liveQueries';
+import { flattenPages } from './pagedQuery';
+import { addPageRange, mergeIntoPages } from './sortedPages';
+
+const getSortKey = (message) => [Date.parse(message.createdAt), message.sequence];
+
+/** Writes a MessageRead to the cached pages of its thread. Applying it twice or out of order is harmless. */
+export const applyMessage = (message) =>
+  applyLiveChange(
+    updateCachedQueries('thread', (data, { conversationId }) =>
+      conversationId === message.conversationId ? mergeIntoPages(data, message, { getKey: getSortKey }) : data,
+    ),
+  );
+
+/** Returns the messages newest first. A cancelled scheduled message is hidden, but stays cached for its revision. */
+export function flattenThread(data) {
+  return flattenPages(data)?.filter((message) => !(message.deletedAt && message.scheduledAt));
+}
+
+export const messagesApi = generatedApi
+  .enhanceEndpoints({
+    endpoints: {
+      cancelScheduledMessage: createLiveMutationOptions(applyMessage),
+      createInternalNote: createLiveMutationOptions(applyMessage),
+      retryMessage: createLiveMutationOptions(applyMessage),
+      sendMessage: createLiveMutationOptions(applyMessage),
+    },
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      /** Takes `{ conversationId, around? }`. The next page is older, and the previous page is newer. */
+      thread: build.infiniteQuery({
+        ...liveQueryOptions,
+        infiniteQueryOptions: {
+          initialPageParam: null,
+          getNextPageParam: (page) => (page.nextCursor ? { cursor: page.nextCursor } : undefined),
+          getPreviousPageParam: (page) => (page.newerCursor ? { after: page.newerCursor } : undefined),
+        },
+        query: ({ queryArg: { conversationId, around }, pageParam }) => ({
+          url: `/conversations/${encodeURIComponent(conversationId)}/messages`,
+          params: pageParam ?? { around },
+        }),
+        transformResponse: (page) => addPageRange(page, getSortKey),
+      }),
+    }),
+  });
+
+export const { useCancelScheduledMessageMutation, useRetryMessageMutation, useThreadInfiniteQuery } = messagesApi;
