@@ -6,10 +6,11 @@ import { createHttpClient } from './api/httpClient';
 import { createPersistedReducer, MIDDLEWARE_OPTIONS } from './persistence';
 import { draftsSlice } from './slices/drafts';
 import { outboxSlice } from './slices/outbox';
+import { syncSlice } from './slices/sync';
 import { createWorkspaceStorage } from './workspaceStorage';
 
 /** Each is persisted under its own key, apart from the bounded API cache. */
-const PERSISTED_SLICES = [draftsSlice, outboxSlice];
+const PERSISTED_SLICES = [draftsSlice, outboxSlice, syncSlice];
 
 /**
  * Creates the store for one user in one workspace; either id is null before it is known.

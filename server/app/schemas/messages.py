@@ -5,10 +5,8 @@ from uuid import UUID, uuid4
 from pydantic import AwareDatetime, Field, StringConstraints, model_validator
 
 from app.models.messages import Direction, MessageKind, MessageStatus
-from app.schemas.attachments import AttachmentKind, AttachmentRead
+from app.schemas.attachments import AttachmentIds, AttachmentKind, AttachmentRead
 from app.schemas.base import EventSchema, Page, Schema
-
-MAX_ATTACHMENT_COUNT = 10
 
 MessageBody = Annotated[str, StringConstraints(strip_whitespace=True, max_length=4096)]
 
@@ -94,7 +92,7 @@ class MessageCreate(Schema):
 
     client_message_id: UUID = Field(default_factory=uuid4)
     body: MessageBody = ""
-    attachment_ids: list[UUID] = Field(default=[], max_length=MAX_ATTACHMENT_COUNT)
+    attachment_ids: AttachmentIds = Field(default_factory=list)
     gif_url: str | None = Field(default=None, min_length=1, max_length=2000)
     reply_to_message_id: UUID | None = None
     scheduled_at: AwareDatetime | None = None

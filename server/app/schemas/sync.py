@@ -12,5 +12,5 @@ class SyncRead(Schema):
 
     timestamp: datetime = Field(description="The since parameter of the next request.")
     reset: bool = Field(description="The changes are omitted, and the client must refetch what it has cached.")
-    conversations: list[ConversationRead] = []
-    messages: list[MessageRead] = []
+    conversations: list[ConversationRead] = Field(default_factory=list)
+    messages: list[MessageRead] = Field(default_factory=list)

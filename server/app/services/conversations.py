@@ -1,6 +1,5 @@
 """Archives, assigns and links conversations."""
 
-from collections.abc import Collection
 from uuid import UUID
 
 from app.core.database import DatabaseSession
@@ -12,7 +11,7 @@ from app.schemas.conversations import ConversationRead, ConversationTypingEvent,
 from app.services.conversation_notifications import notify_assignee
 from app.services.conversation_reads import get_conversation_read
 from app.services.events import publish_resource_change, publish_to_workspace
-from app.services.scoping import get_in_workspace, get_many_in_workspace
+from app.services.scoping import get_in_workspace
 from app.services.threads import lock_conversation, save_conversation_change
 
 

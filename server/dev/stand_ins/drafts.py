@@ -34,7 +34,9 @@ async def create_completion(payload: CompletionRequest, request: Request) -> dic
         raise HTTPException(500, "injected fault")
     while "#stall" in prompt and not await request.is_disconnected():
         await asyncio.sleep(STALL_POLL_SECONDS)
-    answer = {"content": None, "refusal": "I can't help with that."} if "#refuse" in prompt else {"content": FIXED_DRAFT}
+    answer = (
+        {"content": None, "refusal": "I can't help with that."} if "#refuse" in prompt else {"content": FIXED_DRAFT}
+    )
     return {
         "id": "chatcmpl-fixed",
         "object": "chat.completion",

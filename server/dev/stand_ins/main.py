@@ -9,7 +9,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from app.core.settings import get_settings
-from dev.stand_ins import accounts, emitter, mail
+from dev.stand_ins import accounts, drafts, emitter, mail
 from dev.stand_ins.meta.main import create_simulator
 
 
@@ -25,6 +25,7 @@ def create_app() -> FastAPI:
     app = FastAPI(lifespan=lifespan, openapi_url=None)
     app.add_middleware(CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"])
     app.include_router(accounts.router)
+    app.include_router(drafts.router)
     app.include_router(emitter.router)
     app.include_router(mail.router)
     app.mount("/meta", create_simulator())

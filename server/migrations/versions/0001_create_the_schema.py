@@ -27,6 +27,7 @@ def upgrade() -> None:
         sa.Column("time_zone", sa.String(), nullable=False),
         sa.Column("country", sa.String(), nullable=False),
         sa.Column("ai_voice", sa.String(), nullable=False),
+        sa.Column("ai_sample_phrases", sa.String(), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_workspaces")),
     )
@@ -42,6 +43,20 @@ def upgrade() -> None:
         sa.UniqueConstraint("refresh_token_hash", name=op.f("uq_auth_sessions_refresh_token_hash")),
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "canned_responses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_canned_responses_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_canned_responses")),
+    )
+    op.create_index(op.f("ix_canned_responses_workspace_id"), "canned_responses", ["workspace_id"], unique=False)
     op.create_table(
         "channel_connections",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -253,10 +268,12 @@ def upgrade() -> None:
         sa.Column("status", sa.String(length=32), nullable=False),
         sa.Column("assignee_id", sa.Uuid(), nullable=True),
         sa.Column("last_message_id", sa.Uuid(), nullable=True),
+        sa.Column("last_message_preview", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
         sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("last_inbound_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("needs_reply", sa.Boolean(), nullable=False),
         sa.Column("unread_count", sa.Integer(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
         sa.Column("search_tokens", postgresql.TSVECTOR(), nullable=False),
         sa.ForeignKeyConstraint(["assignee_id"], ["members.id"], name=op.f("fk_conversations_assignee_id")),
         sa.ForeignKeyConstraint(
@@ -271,11 +288,37 @@ def upgrade() -> None:
             "connection_id", "external_thread_id", name=op.f("uq_conversations_connection_id_external_thread_id")
         ),
     )
+    op.create_index(
+        op.f("ix_conversations_assignee_id_status_last_message_at_id"),
+        "conversations",
+        ["assignee_id", "status", "last_message_at", "id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_conversations_customer_id"), "conversations", ["customer_id"], unique=False)
+    op.create_index(
+        "ix_conversations_needs_reply",
+        "conversations",
+        ["workspace_id", "status", "last_message_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("needs_reply"),
+    )
     op.create_index(
         op.f("ix_conversations_search_tokens"), "conversations", ["search_tokens"], unique=False, postgresql_using="gin"
     )
+    op.create_index(
+        "ix_conversations_unread",
+        "conversations",
+        ["workspace_id", "status", "last_message_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("unread_count > 0"),
+    )
     op.create_index(op.f("ix_conversations_workspace_id"), "conversations", ["workspace_id"], unique=False)
+    op.create_index(
+        op.f("ix_conversations_workspace_id_last_message_at_id"),
+        "conversations",
+        ["workspace_id", "last_message_at", "id"],
+        unique=False,
+    )
     op.create_index(
         op.f("ix_conversations_workspace_id_status_last_message_at_id"),
         "conversations",
@@ -528,6 +571,7 @@ def upgrade() -> None:
         sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
         sa.Column("search_tokens", postgresql.TSVECTOR(), nullable=False),
         sa.ForeignKeyConstraint(
             ["conversation_id"], ["conversations.id"], name=op.f("fk_messages_conversation_id"), ondelete="CASCADE"
@@ -555,6 +599,27 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_messages_workspace_id_updated_at"), "messages", ["workspace_id", "updated_at"], unique=False
     )
+    op.create_table(
+        "read_cursors",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("last_read_message_id", sa.Uuid(), nullable=True),
+        sa.Column("scroll_message_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_read_cursors_conversation_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_read_cursors_member_id")),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_read_cursors_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_read_cursors")),
+        sa.UniqueConstraint("conversation_id", "member_id", name=op.f("uq_read_cursors_conversation_id_member_id")),
+    )
+    op.create_index(op.f("ix_read_cursors_workspace_id"), "read_cursors", ["workspace_id"], unique=False)
     op.create_table(
         "session_alerts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -676,6 +741,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_session_alerts_workspace_id"), table_name="session_alerts")
     op.drop_index(op.f("ix_session_alerts_session_id_session_start"), table_name="session_alerts")
     op.drop_table("session_alerts")
+    op.drop_index(op.f("ix_read_cursors_workspace_id"), table_name="read_cursors")
+    op.drop_table("read_cursors")
     op.drop_index(op.f("ix_messages_workspace_id_updated_at"), table_name="messages")
     op.drop_index(op.f("ix_messages_workspace_id"), table_name="messages")
     op.drop_index(op.f("ix_messages_search_tokens"), table_name="messages", postgresql_using="gin")
@@ -721,9 +788,13 @@ def downgrade() -> None:
     op.drop_table("customer_import_batches")
     op.drop_index(op.f("ix_conversations_workspace_id_updated_at"), table_name="conversations")
     op.drop_index(op.f("ix_conversations_workspace_id_status_last_message_at_id"), table_name="conversations")
+    op.drop_index(op.f("ix_conversations_workspace_id_last_message_at_id"), table_name="conversations")
     op.drop_index(op.f("ix_conversations_workspace_id"), table_name="conversations")
+    op.drop_index("ix_conversations_unread", table_name="conversations", postgresql_where=sa.text("unread_count > 0"))
     op.drop_index(op.f("ix_conversations_search_tokens"), table_name="conversations", postgresql_using="gin")
+    op.drop_index("ix_conversations_needs_reply", table_name="conversations", postgresql_where=sa.text("needs_reply"))
     op.drop_index(op.f("ix_conversations_customer_id"), table_name="conversations")
+    op.drop_index(op.f("ix_conversations_assignee_id_status_last_message_at_id"), table_name="conversations")
     op.drop_table("conversations")
     op.drop_index(op.f("ix_availability_exceptions_workspace_id"), table_name="availability_exceptions")
     op.drop_index(op.f("ix_availability_exceptions_member_id_end"), table_name="availability_exceptions")
@@ -761,6 +832,8 @@ def downgrade() -> None:
         postgresql_where=sa.text("status != 'disconnected'"),
     )
     op.drop_table("channel_connections")
+    op.drop_index(op.f("ix_canned_responses_workspace_id"), table_name="canned_responses")
+    op.drop_table("canned_responses")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("workspaces")
