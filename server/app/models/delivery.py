@@ -68,6 +68,10 @@ class MessagePart(WorkspaceRecord, table=True):
     # The id of the failed call before a manual retry. Its repeated events must not fail the retry.
     previous_external_id: str | None = None
 
+    @property
+    def has_content(self) -> bool:
+        return bool(self.body or self.attachment_id or self.gif_url or self.template)
+
 
 class Watermark(WorkspaceRecord, table=True):
     """The times up to which a Messenger or Instagram contact has received and read the account's messages."""

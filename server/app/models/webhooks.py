@@ -48,13 +48,10 @@ class ContactAlias(WorkspaceRecord, table=True):
 
 
 class MediaDownload(WorkspaceRecord, table=True):
-    """The source of a pending attachment. The row is deleted when the download succeeds or fails finally."""
+    """The schedule of a pending attachment's download. The row is deleted when the download succeeds or fails finally."""
 
     __tablename__ = "media_downloads"
 
     attachment_id: UUID = Field(foreign_key="attachments.id", ondelete="CASCADE", unique=True)
-    connection_id: UUID = Field(foreign_key="channel_connections.id", ondelete="CASCADE")
-    # A WhatsApp media id, or a Messenger or Instagram URL.
-    source: str
     due_at: datetime = Field(index=True)
     attempt_count: int = 0

@@ -1,13 +1,12 @@
 """Builds and makes the send calls of the three platforms."""
 
 from dataclasses import dataclass
-from typing import IO
 
 from app.integrations.meta.events import SHAPE_ERRORS, JsonObject
 from app.integrations.meta.graph import GraphOutcomeUnknownError, call_graph
 from app.integrations.meta.message_ids import LOCAL_ID_PREFIX, normalize_message_id
 from app.models.connections import Platform
-from app.schemas.attachments import AttachmentKind
+from app.models.attachments import AttachmentKind
 
 MESSAGING_ATTACHMENT_TYPES = {AttachmentKind.DOCUMENT: "file", AttachmentKind.STICKER: "image"}
 
@@ -49,15 +48,15 @@ def build_url_content(kind: AttachmentKind, url: str) -> JsonObject:
 
 
 def upload_whatsapp_content(
-    account: Account, kind: AttachmentKind, *, file: IO[bytes], mime: str, name: str
+    account: Account, kind: AttachmentKind, *, content: bytes, mime: str, name: str
 ) -> JsonObject:
-    """Upload file and return the content that refers to it. The customer sees nothing, so repeating it is safe."""
+    """Upload a file and return the message content that refers to it. Repeating an upload is safe."""
     response = call_graph(
         "POST",
         f"{account.external_id}/media",
         access_token=account.access_token,
         data={"messaging_product": "whatsapp", "type": mime},
-        files={"file": (name, file, mime)},
+        files={"file": (name, content, mime)},
     )
     media = {"id": response["id"], "filename": name} if kind == AttachmentKind.DOCUMENT else {"id": response["id"]}
     return {"type": kind, kind: media}

@@ -1,0 +1,106 @@
+"""Applies stored webhook events, each in its own transaction, so that one failure affects no other event."""
+
+import json
+import logging
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy.exc import OperationalError
+from sqlmodel import col, select
+
+from app.core.advisory_locks import acquire_advisory_lock
+from app.core.clock import get_current_time
+from app.core.database import DatabaseSession, open_transaction
+from app.integrations.meta import events
+from app.integrations.meta.envelopes import parse_item
+from app.models.connections import ChannelConnection, ConnectionStatus
+from app.models.webhooks import WebhookEvent
+from app.services import contacts, inbound_changes, inbound_messages, receipts
+from app.services.webhook_queue import Deferral
+
+logger = logging.getLogger(__name__)
+
+MAX_RETRY_DELAY_SECONDS = 60 * 60
+# About four days, in which a corrected deployment recovers the event.
+MAX_ATTEMPT_COUNT = 100
+
+
+def apply_platform_event(
+    db: DatabaseSession, connection: ChannelConnection, event: events.PlatformEvent
+) -> Deferral | None:
+    match event:
+        case events.MessageEvent():
+            return inbound_messages.apply_message(db, connection, event)
+        case events.StatusEvent():
+            return receipts.apply_status(db, connection, event)
+        case events.WatermarkEvent():
+            receipts.apply_watermark(db, connection, event)
+            return None
+        case events.IdentityChangeEvent():
+            return contacts.apply_identity_change(db, connection, event)
+    return inbound_changes.apply_message_change(db, connection, event)
+
+
+def apply_webhook_event(db: DatabaseSession, event: WebhookEvent) -> None:
+    statement = select(ChannelConnection).where(
+        ChannelConnection.platform == event.platform,
+        ChannelConnection.external_account_id == event.account_id,
+        ChannelConnection.status != ConnectionStatus.DISCONNECTED,
+    )
+    connection = db.exec(statement).first()
+    if connection is None:
+        db.delete(event)
+        return
+    platform_event = parse_item(
+        json.loads(str(event.payload)),
+        platform=event.platform,
+        account_id=event.account_id,
+        received_at=event.created_at,
+    )
+    deferral = apply_platform_event(db, connection, platform_event) if platform_event else None
+    if deferral:
+        event.sqlmodel_update({"awaited_id": deferral.awaited_id, "due_at": deferral.due_at})
+    else:
+        event.sqlmodel_update({"awaited_id": None, "due_at": None, "payload": None})
+
+
+def schedule_event_retry(event_id: UUID) -> None:
+    with open_transaction() as db:
+        event = db.get(WebhookEvent, event_id, with_for_update=True)
+        if event is None or event.due_at is None:
+            return
+        event.attempt_count += 1
+        delay = timedelta(seconds=min(2**event.attempt_count, MAX_RETRY_DELAY_SECONDS))
+        event.due_at = get_current_time() + delay if event.attempt_count < MAX_ATTEMPT_COUNT else None
+
+
+def process_next_event(thread_key: int) -> bool:
+    """Apply the earliest due event of thread_key, and return whether another is due."""
+    with DatabaseSession() as db:
+        acquire_advisory_lock(db, thread_key)
+        statement = (
+            select(WebhookEvent)
+            .where(WebhookEvent.thread_key == thread_key, col(WebhookEvent.payload).is_not(None))
+            .where(col(WebhookEvent.due_at) <= get_current_time())
+            .order_by(col(WebhookEvent.sequence))
+        )
+        due_events = db.exec(statement.limit(2)).all()
+        if not due_events:
+            return False
+        event_id = due_events[0].id
+        try:
+            apply_webhook_event(db, due_events[0])
+            db.commit()
+        except Exception as error:
+            # An outage is not the event's fault: it stays due, ahead of the events that arrived after it.
+            if isinstance(error, OperationalError) and error.connection_invalidated:
+                raise
+            db.rollback()
+            logger.exception("webhook event %s failed", event_id)
+            schedule_event_retry(event_id)
+        return len(due_events) > 1
+
+
+def process_thread_events(thread_key: int) -> None:
+    while process_next_event(thread_key):
+        pass

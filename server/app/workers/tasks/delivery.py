@@ -1,0 +1,16 @@
+from uuid import UUID
+
+from celery import shared_task
+
+from app.services import delivery_queue, part_sending
+from app.workers.periodic import register_periodic_task
+
+
+@shared_task(name="deliver_messages")
+def deliver_messages(conversation_id: str) -> None:
+    part_sending.send_due_parts(UUID(conversation_id))
+
+
+@register_periodic_task(interval_seconds=2)
+def enqueue_due_deliveries() -> None:
+    delivery_queue.enqueue_due_deliveries()
