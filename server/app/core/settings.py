@@ -47,6 +47,7 @@ class Settings(BaseSettings):
     meta_graph_version: str = "v26.0"
     meta_human_agent_enabled: bool = False
     meta_timeout_seconds: float = Field(default=30, gt=0)
+    meta_media_hosts: list[str] = ["*.fbcdn.net", "*.fbsbx.com", "*.cdninstagram.com", "*.whatsapp.net"]
 
     draft_api_url: BaseUrl | None = None
     draft_api_key: Secret | None = None

@@ -48,7 +48,7 @@ class ContactAlias(WorkspaceRecord, table=True):
 
 
 class MediaDownload(WorkspaceRecord, table=True):
-    """The schedule of a pending attachment's download. The row is deleted when the download succeeds or fails finally."""
+    """The schedule of a pending attachment's download. The row is deleted after the last attempt."""
 
     __tablename__ = "media_downloads"
 

@@ -147,9 +147,10 @@ def update_contact(db: DatabaseSession, conversation: Conversation, contact: Con
         if value and value != stored_value and (is_latest or not stored_value):
             setattr(conversation, field, value)
             save_conversation_change(db, conversation)
-    if contact.phone and conversation.external_thread_id in contact_ids:
-        if contact.phone != conversation.external_thread_id or conversation.contact_phone is None:
-            change_routing_id(db, conversation, contact)
+    has_new_phone = contact.phone and f"+{contact.phone}" != conversation.contact_phone
+    # A late message from an identity that the contact has since replaced does not contain the routing id.
+    if has_new_phone and conversation.external_thread_id in contact_ids:
+        change_routing_id(db, conversation, contact)
 
 
 def apply_identity_change(

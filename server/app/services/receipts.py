@@ -54,9 +54,11 @@ def confirm_part(
     elif external_id != part.external_id or sent_at is None:
         return
     part.sent_at = sent_at or part.sent_at
-    if conversation.platform != Platform.WHATSAPP:
-        if watermark := find_watermark(db, conversation.connection_id, conversation.external_thread_id):
-            advance_to_watermark(part, watermark)
+    has_watermarks = conversation.platform != Platform.WHATSAPP
+    if has_watermarks and (
+        watermark := find_watermark(db, conversation.connection_id, conversation.external_thread_id)
+    ):
+        advance_to_watermark(part, watermark)
     update_message_status(db, conversation, part.message_id)
 
 

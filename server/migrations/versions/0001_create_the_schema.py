@@ -20,6 +20,44 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "webhook_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("digest", sa.LargeBinary(), nullable=False),
+        sa.Column("platform", sa.String(length=32), nullable=False),
+        sa.Column("account_id", sa.String(), nullable=False),
+        sa.Column("thread_key", sa.BigInteger(), nullable=False),
+        sa.Column("payload", sa.String(), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("awaited_id", sa.String(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_webhook_events")),
+        sa.UniqueConstraint("digest", name=op.f("uq_webhook_events_digest")),
+    )
+    op.create_index(
+        op.f("ix_webhook_events_awaited_id"),
+        "webhook_events",
+        ["awaited_id"],
+        unique=False,
+        postgresql_where=sa.text("awaited_id IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_webhook_events_created_at"), "webhook_events", ["created_at"], unique=False)
+    op.create_index(
+        op.f("ix_webhook_events_due_at"),
+        "webhook_events",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_webhook_events_thread_key_sequence"),
+        "webhook_events",
+        ["thread_key", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("payload IS NOT NULL"),
+    )
+    op.create_table(
         "workspaces",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -515,6 +553,28 @@ def upgrade() -> None:
     op.create_index(op.f("ix_team_messages_member_id"), "team_messages", ["member_id"], unique=False)
     op.create_index(op.f("ix_team_messages_workspace_id"), "team_messages", ["workspace_id"], unique=False)
     op.create_table(
+        "watermarks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("connection_id", sa.Uuid(), nullable=False),
+        sa.Column("external_thread_id", sa.String(), nullable=False),
+        sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["connection_id"], ["channel_connections.id"], name=op.f("fk_watermarks_connection_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_watermarks_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_watermarks")),
+        sa.UniqueConstraint(
+            "connection_id", "external_thread_id", name=op.f("uq_watermarks_connection_id_external_thread_id")
+        ),
+    )
+    op.create_index(op.f("ix_watermarks_workspace_id"), "watermarks", ["workspace_id"], unique=False)
+    op.create_table(
         "bookings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -548,6 +608,35 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'booked'"),
     )
     op.create_index(op.f("ix_bookings_workspace_id"), "bookings", ["workspace_id"], unique=False)
+    op.create_table(
+        "contact_aliases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("connection_id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("external_id", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["connection_id"],
+            ["channel_connections.id"],
+            name=op.f("fk_contact_aliases_connection_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_contact_aliases_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_contact_aliases_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contact_aliases")),
+        sa.UniqueConstraint("connection_id", "external_id", name=op.f("uq_contact_aliases_connection_id_external_id")),
+    )
+    op.create_index(op.f("ix_contact_aliases_conversation_id"), "contact_aliases", ["conversation_id"], unique=False)
+    op.create_index(op.f("ix_contact_aliases_workspace_id"), "contact_aliases", ["workspace_id"], unique=False)
     op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -718,9 +807,92 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_attachments_uploader_member_id"), "attachments", ["uploader_member_id"], unique=False)
     op.create_index(op.f("ix_attachments_workspace_id"), "attachments", ["workspace_id"], unique=False)
+    op.create_table(
+        "message_parts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("body", sa.String(), nullable=True),
+        sa.Column("attachment_id", sa.Uuid(), nullable=True),
+        sa.Column("gif_url", sa.String(), nullable=True),
+        sa.Column("template", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("failure_code", sa.String(length=32), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("external_id", sa.String(), nullable=True),
+        sa.Column("previous_external_id", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_message_parts_conversation_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_message_parts_message_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_message_parts_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_message_parts")),
+        sa.UniqueConstraint("message_id", "position", name=op.f("uq_message_parts_message_id_position")),
+    )
+    op.create_index(
+        op.f("ix_message_parts_conversation_id_external_id"),
+        "message_parts",
+        ["conversation_id", "external_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_message_parts_due_at"),
+        "message_parts",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("due_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_message_parts_queue",
+        "message_parts",
+        ["conversation_id"],
+        unique=False,
+        postgresql_where=sa.text("due_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_message_parts_workspace_id"), "message_parts", ["workspace_id"], unique=False)
+    op.create_table(
+        "media_downloads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attachment_id", sa.Uuid(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["attachment_id"], ["attachments.id"], name=op.f("fk_media_downloads_attachment_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_media_downloads_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media_downloads")),
+        sa.UniqueConstraint("attachment_id", name=op.f("uq_media_downloads_attachment_id")),
+    )
+    op.create_index(op.f("ix_media_downloads_due_at"), "media_downloads", ["due_at"], unique=False)
+    op.create_index(op.f("ix_media_downloads_workspace_id"), "media_downloads", ["workspace_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_media_downloads_workspace_id"), table_name="media_downloads")
+    op.drop_index(op.f("ix_media_downloads_due_at"), table_name="media_downloads")
+    op.drop_table("media_downloads")
+    op.drop_index(op.f("ix_message_parts_workspace_id"), table_name="message_parts")
+    op.drop_index("ix_message_parts_queue", table_name="message_parts", postgresql_where=sa.text("due_at IS NOT NULL"))
+    op.drop_index(
+        op.f("ix_message_parts_due_at"), table_name="message_parts", postgresql_where=sa.text("due_at IS NOT NULL")
+    )
+    op.drop_index(op.f("ix_message_parts_conversation_id_external_id"), table_name="message_parts")
+    op.drop_table("message_parts")
     op.drop_index(op.f("ix_attachments_workspace_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_uploader_member_id"), table_name="attachments")
     op.drop_index(
@@ -748,6 +920,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_messages_search_tokens"), table_name="messages", postgresql_using="gin")
     op.drop_index(op.f("ix_messages_conversation_id_created_at_sequence"), table_name="messages")
     op.drop_table("messages")
+    op.drop_index(op.f("ix_contact_aliases_workspace_id"), table_name="contact_aliases")
+    op.drop_index(op.f("ix_contact_aliases_conversation_id"), table_name="contact_aliases")
+    op.drop_table("contact_aliases")
     op.drop_index(op.f("ix_bookings_workspace_id"), table_name="bookings")
     op.drop_index(
         op.f("ix_bookings_session_id_customer_id"), table_name="bookings", postgresql_where=sa.text("status = 'booked'")
@@ -756,6 +931,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_bookings_customer_id"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_conversation_id"), table_name="bookings")
     op.drop_table("bookings")
+    op.drop_index(op.f("ix_watermarks_workspace_id"), table_name="watermarks")
+    op.drop_table("watermarks")
     op.drop_index(op.f("ix_team_messages_workspace_id"), table_name="team_messages")
     op.drop_index(op.f("ix_team_messages_member_id"), table_name="team_messages")
     op.drop_index(op.f("ix_team_messages_channel_id_sequence"), table_name="team_messages")
@@ -837,4 +1014,19 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("workspaces")
+    op.drop_index(
+        op.f("ix_webhook_events_thread_key_sequence"),
+        table_name="webhook_events",
+        postgresql_where=sa.text("payload IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_webhook_events_due_at"), table_name="webhook_events", postgresql_where=sa.text("due_at IS NOT NULL")
+    )
+    op.drop_index(op.f("ix_webhook_events_created_at"), table_name="webhook_events")
+    op.drop_index(
+        op.f("ix_webhook_events_awaited_id"),
+        table_name="webhook_events",
+        postgresql_where=sa.text("awaited_id IS NOT NULL"),
+    )
+    op.drop_table("webhook_events")
     op.drop_table("users")

@@ -72,7 +72,11 @@ def split_whatsapp_change(change: JsonObject) -> Iterator[WebhookItem]:
         phone_key, user_id_key = whatsapp_events.CONTACT_KEYS[field]
         for item in list_objects(value, field):
             phone, user_id = item.get(phone_key), item.get(user_id_key)
-            payload = {"field": field, "item": item, "contact": find_sender_profile(value, phone=phone, user_id=user_id)}
+            payload = {
+                "field": field,
+                "item": item,
+                "contact": find_sender_profile(value, phone=phone, user_id=user_id),
+            }
             yield WebhookItem(Platform.WHATSAPP, account_id, str(phone or user_id), payload)
 
 

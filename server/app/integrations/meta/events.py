@@ -5,8 +5,8 @@ from typing import Any
 
 from pydantic import BaseModel
 
-from app.models.messages import MessageKind, MessageStatus
 from app.models.attachments import AttachmentKind
+from app.models.messages import MessageKind, MessageStatus
 from app.schemas.messages import MessageDetails
 
 JsonObject = dict[str, Any]

@@ -19,8 +19,8 @@ from app.integrations.meta.events import (
     parse_timestamp,
 )
 from app.integrations.meta.message_ids import LOCAL_ID_PREFIX, normalize_message_id
-from app.models.messages import MessageKind, MessageStatus
 from app.models.attachments import AttachmentKind
+from app.models.messages import MessageKind, MessageStatus
 from app.schemas.messages import LinkDetails, LocationDetails, MessageDetails
 
 MILLISECONDS_PER_SECOND = 1000

@@ -5,8 +5,8 @@ from dataclasses import dataclass
 from app.integrations.meta.events import SHAPE_ERRORS, JsonObject
 from app.integrations.meta.graph import GraphOutcomeUnknownError, call_graph
 from app.integrations.meta.message_ids import LOCAL_ID_PREFIX, normalize_message_id
-from app.models.connections import Platform
 from app.models.attachments import AttachmentKind
+from app.models.connections import Platform
 
 MESSAGING_ATTACHMENT_TYPES = {AttachmentKind.DOCUMENT: "file", AttachmentKind.STICKER: "image"}
 
@@ -93,7 +93,11 @@ def build_messaging_body(platform: Platform, content: JsonObject, options: SendO
 def send_content(account: Account, content: JsonObject, options: SendOptions) -> str:
     """Send one message and return its id."""
     is_whatsapp = account.platform == Platform.WHATSAPP
-    body = build_whatsapp_body(content, options) if is_whatsapp else build_messaging_body(account.platform, content, options)
+    body = (
+        build_whatsapp_body(content, options)
+        if is_whatsapp
+        else build_messaging_body(account.platform, content, options)
+    )
     response = call_graph("POST", f"{account.external_id}/messages", access_token=account.access_token, json=body)
     try:
         return normalize_message_id(response["messages"][0]["id"] if is_whatsapp else response["message_id"])

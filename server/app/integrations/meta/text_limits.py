@@ -5,7 +5,7 @@ import unicodedata
 
 from app.models.connections import Platform
 
-# Meta does not define "character" for WhatsApp (4,096) and Messenger (under 2,000); UTF-16 units are the stricter count.
+# Meta does not define "character" for WhatsApp (4,096) and Messenger (under 2,000); UTF-16 units are stricter.
 BYTE_LIMITS = {
     Platform.WHATSAPP: ("utf-16-le", 2 * 4096),
     Platform.MESSENGER: ("utf-16-le", 2 * 1999),

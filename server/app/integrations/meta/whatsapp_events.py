@@ -18,8 +18,8 @@ from app.integrations.meta.events import (
     UnsendEvent,
     parse_timestamp,
 )
-from app.models.messages import MessageKind, MessageStatus
 from app.models.attachments import AttachmentKind
+from app.models.messages import MessageKind, MessageStatus
 from app.schemas.messages import ContactCardDetails, LinkDetails, LocationDetails, MessageDetails
 
 # The keys of the contact's phone and user id, by the array that holds the item.
