@@ -62,7 +62,7 @@ class MessagePart(WorkspaceRecord, table=True):
     # When a scheduled or pending part may start, or an in-flight one fails as unconfirmed. None in other statuses.
     due_at: datetime | None = None
     attempt_count: int = 0
-    # The start of the latest call, until an echo supplies the platform's own timestamp.
+    # The start of the latest call, or its echo's timestamp if that is earlier. Watermarks are compared with it.
     sent_at: datetime | None = None
     external_id: str | None = None
     # The id of the failed call before a manual retry. Its repeated events must not fail the retry.

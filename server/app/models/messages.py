@@ -66,6 +66,8 @@ class Message(WorkspaceRecord, table=True):
     reply_to_message_id: UUID | None = None
     # The customer's emoji.
     reaction: str | None = None
+    # The time of the latest reaction or removal, against which a late event is compared.
+    reacted_at: datetime | None = None
     # Set while a queued message waits for its send time.
     scheduled_at: datetime | None = None
     edited_at: datetime | None = None

@@ -4,6 +4,7 @@ from uuid import UUID, uuid4
 
 from pydantic import AwareDatetime, Field, StringConstraints, model_validator
 
+from app.models.delivery import FailureCode
 from app.models.messages import Direction, MessageKind, MessageStatus
 from app.schemas.attachments import AttachmentIds, AttachmentKind, AttachmentRead
 from app.schemas.base import EventSchema, Page, Schema
@@ -69,7 +70,7 @@ class MessageRead(Schema):
     gif_url: str | None
     details: MessageDetails | None
     status: MessageStatus
-    failure_code: str | None
+    failure_code: FailureCode | None
     client_message_id: UUID | None
     reply_to: MessagePreview | None
     reaction: str | None

@@ -53,7 +53,7 @@ def confirm_part(
         advance_part(part, PartStatus.SENT)
     elif external_id != part.external_id or sent_at is None:
         return
-    part.sent_at = sent_at or part.sent_at
+    part.sent_at = min(filter(None, (sent_at, part.sent_at)), default=None)
     has_watermarks = conversation.platform != Platform.WHATSAPP
     if has_watermarks and (
         watermark := find_watermark(db, conversation.connection_id, conversation.external_thread_id)

@@ -12,6 +12,7 @@ from app.models.conversations import Conversation
 from app.models.messages import Direction, Message, MessageKind, MessageStatus
 from app.models.workspaces import Member
 from app.schemas.messages import MessageCreate
+from app.services import delivery
 from app.services.attachments import link_attachments
 from app.services.reply_windows import check_reply_window
 from app.services.scoping import get_in_workspace
@@ -88,6 +89,7 @@ def send_message(
     if member:
         attachment_ids, platform = payload.attachment_ids, conversation.platform
         link_attachments(db, member=member, attachment_ids=attachment_ids, message_id=message.id, platform=platform)
+    delivery.queue_message(db, conversation=conversation, message=message, template=template)
     return message
 
 
@@ -98,9 +100,11 @@ def retry_failed_message(db: DatabaseSession, *, conversation: Conversation, mes
         check_connection(db, conversation)
         if message.kind != MessageKind.TEMPLATE:
             check_reply_window(conversation, is_automated=message.sender_member_id is None)
+        delivery.retry_message(db, conversation=conversation, message=message)
     return message
 
 
 def cancel_message(db: DatabaseSession, *, conversation: Conversation, message_id: UUID) -> Message:
     message = get_thread_message(db, conversation, message_id)
+    delivery.cancel_scheduled_message(db, conversation=conversation, message=message)
     return message

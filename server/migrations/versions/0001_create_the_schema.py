@@ -657,6 +657,7 @@ def upgrade() -> None:
         sa.Column("client_message_id", sa.Uuid(), nullable=True),
         sa.Column("reply_to_message_id", sa.Uuid(), nullable=True),
         sa.Column("reaction", sa.String(), nullable=True),
+        sa.Column("reacted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
