@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { TextInput } from 'react-native';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFiles, browserMediaPicker } from './browserFiles';
 
 function applyColorScheme(preference) {
   document.documentElement.style.colorScheme = preference === 'system' ? 'light dark' : preference;
@@ -10,6 +11,8 @@ function applyColorScheme(preference) {
 export const browserServices = {
   applyColorScheme,
   DatePicker: BrowserDatePicker,
+  files: browserFiles,
+  mediaPicker: browserMediaPicker,
   secureStorage: AsyncStorage,
   SheetTextInput: TextInput,
 };

@@ -1,12 +1,16 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { DatePicker } from './DatePicker';
 import { applyColorScheme } from './colorScheme';
+import { files } from './files';
+import { mediaPicker } from './mediaPicker';
 import { secureStorage } from './secureStorage';
 
 /** The adapters that need native code. */
 export const deviceServices = {
   applyColorScheme,
   DatePicker,
+  files,
+  mediaPicker,
   secureStorage,
   SheetTextInput: BottomSheetTextInput,
 };

@@ -1,6 +1,7 @@
 """Receives a multipart upload after authentication. FastAPI would read a declared UploadFile before it."""
 
 from typing import IO, Protocol, TypeVar
+from urllib.parse import unquote
 
 from anyio import CapacityLimiter, to_thread
 from fastapi import Request
@@ -37,6 +38,8 @@ async def process_upload(
             raise InvalidFieldError("file", "must be a file that is not empty")
         if upload.size > max_size_bytes:
             raise FileTooLargeError(f"file has {upload.size} bytes; the limit is {max_size_bytes}")
+        # React Native's FormData percent-encodes the file name.
+        name = unquote(upload.filename or "")
         return await to_thread.run_sync(
-            lambda: handler(member=member, file=upload.file, name=upload.filename or ""), limiter=processing_limiter
+            lambda: handler(member=member, file=upload.file, name=name), limiter=processing_limiter
         )

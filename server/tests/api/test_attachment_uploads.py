@@ -79,6 +79,10 @@ def test_size_limit_is_exact(post_file, extra_bytes, expected_status):
     assert post_file(bytes(MAX_ATTACHMENT_BYTES + extra_bytes)).status_code == expected_status
 
 
+def test_name_encoded_by_react_native_is_decoded(post_file):
+    assert post_file(PDF_CONTENT, "Caf%C3%A9%20menu.pdf").json()["name"] == "Café menu.pdf"
+
+
 def test_empty_file_is_refused(post_file):
     assert post_file(b"").status_code == 422
 
