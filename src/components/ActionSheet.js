@@ -6,21 +6,28 @@ import { Sheet } from './Sheet';
 export function ActionSheet({ isVisible, onClose, title, actions }) {
   return (
     <Sheet isVisible={isVisible} onClose={onClose} title={title}>
-      <Card>
-        {actions.filter(Boolean).map(({ label, description, onPress, ...props }) => (
-          <ListRow
-            key={label}
-            title={label}
-            subtitle={description}
-            hasChevron={false}
-            onPress={() => {
-              onClose();
-              onPress();
-            }}
-            {...props}
-          />
-        ))}
-      </Card>
+      <ActionList actions={actions} onClose={onClose} />
     </Sheet>
+  );
+}
+
+/** The rows of an ActionSheet, for a sheet that also has other content. */
+export function ActionList({ actions, onClose }) {
+  return (
+    <Card>
+      {actions.filter(Boolean).map(({ label, description, onPress, ...props }) => (
+        <ListRow
+          key={label}
+          title={label}
+          subtitle={description}
+          hasChevron={false}
+          onPress={() => {
+            onClose();
+            onPress();
+          }}
+          {...props}
+        />
+      ))}
+    </Card>
   );
 }
