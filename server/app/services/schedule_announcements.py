@@ -1,15 +1,22 @@
 """Reports scheduling changes in the bell feed and in conversations. A change to a series is reported once."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from enum import StrEnum
 from uuid import UUID
 
+from sqlmodel import col
+
 from app.core.database import DatabaseSession
 from app.core.wall_clock import format_local_time
+from app.models.conversations import Conversation
 from app.models.customers import Customer
 from app.models.notifications import NotificationKind, TargetType
 from app.models.sessions import Booking, Session
 from app.services.notifications import NotificationContent, notify_members
+from app.services.scoping import select_in_workspace
+from app.services.session_queries import IS_ACTIVE_BOOKING
+from app.services.threads import add_booking_event
 from app.services.workspaces import get_time_zone
 
 
@@ -29,6 +36,13 @@ BOOKING_NOTIFICATIONS = {
 SESSION_NOTIFICATIONS = {
     ScheduleChange.SESSION_MOVED: (NotificationKind.BOOKING, "Session moved"),
     ScheduleChange.SESSION_CANCELLED: (NotificationKind.CANCELLATION, "Session cancelled"),
+}
+THREAD_LABELS = {
+    ScheduleChange.BOOKED: "Booked",
+    ScheduleChange.BOOKING_MOVED: "Booking moved",
+    ScheduleChange.BOOKING_CANCELLED: "Booking cancelled",
+    ScheduleChange.SESSION_MOVED: "Session moved",
+    ScheduleChange.SESSION_CANCELLED: "Session cancelled",
 }
 
 
@@ -70,6 +84,28 @@ def get_booked_sessions(db: DatabaseSession, bookings: Sequence[Booking]) -> lis
     return sorted(sessions, key=lambda session: session.start)
 
 
+def announce_to_conversation(
+    db: DatabaseSession, change: ScheduleChange, bookings: Sequence[Booking], *, actor_id: UUID | None
+) -> None:
+    """Record a change to the bookings of one customer in the conversation that they came from."""
+    conversation_id = next((booking.conversation_id for booking in bookings if booking.conversation_id), None)
+    if conversation_id is None:
+        return
+    customer = db.get_one(Customer, bookings[0].customer_id)
+    label = THREAD_LABELS[change]
+    if db.get_one(Conversation, conversation_id).customer_id != customer.id:
+        label += f" for {customer.name}"
+    sessions = get_booked_sessions(db, bookings)
+    add_booking_event(
+        db,
+        conversation_id=conversation_id,
+        workspace_id=customer.workspace_id,
+        text=f"{label}: {describe_sessions(db, sessions, guest_count=bookings[0].guest_count)}",
+        session_id=sessions[0].id,
+        member_id=actor_id,
+    )
+
+
 def announce_booking_change(
     db: DatabaseSession, change: ScheduleChange, bookings: Sequence[Booking], *, actor_id: UUID | None
 ) -> None:
@@ -77,6 +113,7 @@ def announce_booking_change(
     customer = db.get_one(Customer, bookings[0].customer_id)
     sessions = get_booked_sessions(db, bookings)
     kind, title = BOOKING_NOTIFICATIONS[change]
+    announce_to_conversation(db, change, bookings, actor_id=actor_id)
     notify_session_staff(
         db,
         sessions,
@@ -91,5 +128,17 @@ def announce_booking_change(
 def announce_session_change(
     db: DatabaseSession, change: ScheduleChange, sessions: Sequence[Session], *, actor_id: UUID
 ) -> None:
+    statement = (
+        select_in_workspace(Booking, sessions[0].workspace_id)
+        .join(Session)
+        .where(col(Session.id).in_([session.id for session in sessions]), IS_ACTIVE_BOOKING)
+        .order_by(col(Session.start))
+    )
+    bookings_by_customer = defaultdict(list)
+    for booking in db.exec(statement):
+        bookings_by_customer[booking.customer_id].append(booking)
+    # Conversations are locked in id order.
+    for bookings in sorted(bookings_by_customer.values(), key=lambda group: str(group[0].conversation_id)):
+        announce_to_conversation(db, change, bookings, actor_id=actor_id)
     kind, title = SESSION_NOTIFICATIONS[change]
     notify_session_staff(db, sessions, kind=kind, title=title, text=describe_sessions(db, sessions), actor_id=actor_id)
