@@ -6,6 +6,7 @@ from app.core.database import open_transaction
 from app.models.accounts import User
 from dev.seed.connections import seed_connections
 from dev.seed.customers import seed_customers
+from dev.seed.schedule import seed_schedule
 from dev.seed.team import seed_team
 
 
@@ -16,4 +17,5 @@ def seed_database() -> None:
             return
         team = seed_team(db)
         seed_connections(db, team.workspace)
-        seed_customers(db, team)
+        customers = seed_customers(db, team)
+        seed_schedule(db, team, customers)
