@@ -40,6 +40,7 @@ def build_environment(*, database_url: str, redis_url: str, ports: Ports, public
         "PUBLIC_BASE_URL": f"http://{public_host}:{ports.api}",
         "CORS_ORIGIN_REGEX": ".*",
         "AUTH_REQUESTS_PER_MINUTE": "1000",
+        "FORM_SUBMISSIONS_PER_MINUTE": "1000",
         "SMTP_HOST": "127.0.0.1",
         "SMTP_PORT": str(ports.smtp),
         "SMTP_SECURITY": "none",

@@ -32,6 +32,7 @@ class Settings(BaseSettings):
     public_base_url: BaseUrl
     cors_origin_regex: str | None = None
     auth_requests_per_minute: int = Field(default=60, ge=1)
+    form_submissions_per_minute: int = Field(default=10, ge=1)
 
     smtp_host: str
     smtp_port: int = 587

@@ -184,6 +184,24 @@ def upgrade() -> None:
         postgresql_where=sa.text("deleted_at IS NULL"),
     )
     op.create_table(
+        "forms",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("description", sa.String(), nullable=False),
+        sa.Column("fields", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False),
+        sa.Column("public_slug", sa.String(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_forms_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_forms")),
+        sa.UniqueConstraint("public_slug", name=op.f("uq_forms_public_slug")),
+    )
+    op.create_index(op.f("ix_forms_workspace_id"), "forms", ["workspace_id"], unique=False)
+    op.create_table(
         "login_codes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -638,6 +656,42 @@ def upgrade() -> None:
     op.create_index(op.f("ix_contact_aliases_conversation_id"), "contact_aliases", ["conversation_id"], unique=False)
     op.create_index(op.f("ix_contact_aliases_workspace_id"), "contact_aliases", ["workspace_id"], unique=False)
     op.create_table(
+        "form_submissions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("form_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.String(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("phone", sa.String(), nullable=False),
+        sa.Column("has_consented", sa.Boolean(), nullable=False),
+        sa.Column("answers", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=True),
+        sa.Column("guest_count", sa.Integer(), nullable=False),
+        sa.Column("was_already_booked", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["customer_id"], ["customers.id"], name=op.f("fk_form_submissions_customer_id")),
+        sa.ForeignKeyConstraint(
+            ["form_id"], ["forms.id"], name=op.f("fk_form_submissions_form_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["session_id"], ["sessions.id"], name=op.f("fk_form_submissions_session_id")),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_form_submissions_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_form_submissions")),
+        sa.UniqueConstraint("form_id", "idempotency_key", name=op.f("uq_form_submissions_form_id_idempotency_key")),
+    )
+    op.create_index(op.f("ix_form_submissions_customer_id"), "form_submissions", ["customer_id"], unique=False)
+    op.create_index(
+        op.f("ix_form_submissions_form_id_created_at_id"),
+        "form_submissions",
+        ["form_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_form_submissions_session_id"), "form_submissions", ["session_id"], unique=False)
+    op.create_index(op.f("ix_form_submissions_workspace_id"), "form_submissions", ["workspace_id"], unique=False)
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -921,6 +975,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_messages_search_tokens"), table_name="messages", postgresql_using="gin")
     op.drop_index(op.f("ix_messages_conversation_id_created_at_sequence"), table_name="messages")
     op.drop_table("messages")
+    op.drop_index(op.f("ix_form_submissions_workspace_id"), table_name="form_submissions")
+    op.drop_index(op.f("ix_form_submissions_session_id"), table_name="form_submissions")
+    op.drop_index(op.f("ix_form_submissions_form_id_created_at_id"), table_name="form_submissions")
+    op.drop_index(op.f("ix_form_submissions_customer_id"), table_name="form_submissions")
+    op.drop_table("form_submissions")
     op.drop_index(op.f("ix_contact_aliases_workspace_id"), table_name="contact_aliases")
     op.drop_index(op.f("ix_contact_aliases_conversation_id"), table_name="contact_aliases")
     op.drop_table("contact_aliases")
@@ -986,6 +1045,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_members_workspace_id"), table_name="members")
     op.drop_table("members")
     op.drop_table("login_codes")
+    op.drop_index(op.f("ix_forms_workspace_id"), table_name="forms")
+    op.drop_table("forms")
     op.drop_index(
         op.f("ix_customers_workspace_id_normalized_name_id"),
         table_name="customers",

@@ -1,0 +1,87 @@
+"""Turns a visitor's input into a submission, a customer and a booking, in one transaction."""
+
+import json
+from collections.abc import Mapping
+from uuid import UUID
+
+from sqlmodel import col
+
+from app.core.database import DatabaseSession
+from app.core.security import hash_secret
+from app.models.forms import FormSubmission
+from app.schemas.bookings import BookingCreate
+from app.schemas.customers import CustomerDetails
+from app.services.bookings import AlreadyBookedError, create_booking
+from app.services.capacity import SessionFullError
+from app.services.customer_matching import find_customer_id_by_name_and_phone, lock_customer_key
+from app.services.customers import create_customer, get_customer
+from app.services.events import publish_resource_change
+from app.services.forms.answers import (
+    SESSION_UNAVAILABLE_MESSAGE,
+    InvalidSubmissionError,
+    ParsedSubmission,
+    build_session_full_message,
+    parse_submission,
+)
+from app.services.forms.public_forms import PublicForm
+from app.services.schedule_locks import SessionClosedError
+from app.services.scoping import select_in_workspace
+
+
+def get_or_create_customer_id(db: DatabaseSession, parsed: ParsedSubmission, *, workspace_id: UUID) -> UUID:
+    """Anyone can type any name and phone, so an existing customer is left unchanged, including their opt-out."""
+    lock_customer_key(db, parsed.phone, workspace_id=workspace_id)
+    customer_id = find_customer_id_by_name_and_phone(
+        db, workspace_id=workspace_id, name=parsed.name, phone=parsed.phone
+    )
+    if customer_id is not None:
+        return get_customer(db, customer_id, workspace_id=workspace_id, lock=True).id
+    details = CustomerDetails(name=parsed.name, phones=[parsed.phone], is_opted_out=not parsed.has_consented)
+    return create_customer(db, workspace_id=workspace_id, payload=details).id
+
+
+def book_session(db: DatabaseSession, submission: FormSubmission, *, session_id: UUID, input_name: str) -> None:
+    payload = BookingCreate(customer_id=submission.customer_id, guest_count=submission.guest_count)
+    try:
+        create_booking(db, workspace_id=submission.workspace_id, session_id=session_id, payload=payload, member_id=None)
+    except AlreadyBookedError:
+        # An error would tell the visitor that this person is booked.
+        submission.was_already_booked = True
+    except SessionFullError as error:
+        available_seat_count = (error.details or {})["availableSeatCount"]
+        raise InvalidSubmissionError({input_name: build_session_full_message(available_seat_count)}) from error
+    except SessionClosedError as error:
+        raise InvalidSubmissionError({input_name: SESSION_UNAVAILABLE_MESSAGE}) from error
+
+
+def submit_form(db: DatabaseSession, form: PublicForm, values: Mapping[str, str]) -> FormSubmission:
+    """Store a submission, or return the earlier one with the same values. Roll back after InvalidSubmissionError.
+
+    values includes a random token of the rendered page, so the same answers on a reloaded page count as new.
+    """
+    idempotency_key = hash_secret(json.dumps(sorted(values.items())))
+    lock_customer_key(db, idempotency_key, workspace_id=form.workspace_id)
+    statement = select_in_workspace(FormSubmission, form.workspace_id).where(
+        col(FormSubmission.form_id) == form.id, col(FormSubmission.idempotency_key) == idempotency_key
+    )
+    if earlier_submission := db.exec(statement).first():
+        return earlier_submission
+
+    parsed = parse_submission(db, form, values)
+    submission = FormSubmission(
+        workspace_id=form.workspace_id,
+        form_id=form.id,
+        customer_id=get_or_create_customer_id(db, parsed, workspace_id=form.workspace_id),
+        idempotency_key=idempotency_key,
+        name=parsed.name,
+        phone=parsed.phone,
+        has_consented=parsed.has_consented,
+        answers=[answer.model_dump() for answer in parsed.answers],
+        session_id=parsed.session_id,
+        guest_count=parsed.guest_count,
+    )
+    if parsed.session_id and form.session_picker:
+        book_session(db, submission, session_id=parsed.session_id, input_name=form.session_picker.input_name)
+    db.add(submission)
+    publish_resource_change(db, form.workspace_id, "forms")
+    return submission
