@@ -58,6 +58,10 @@ class CustomerUpdate(Schema):
     is_opted_out: bool | None = None
 
 
+class CustomerMerge(Schema):
+    duplicate_id: UUID
+
+
 class CustomerSummary(Schema):
     id: UUID
     name: str

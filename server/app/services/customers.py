@@ -87,18 +87,10 @@ def dump_details(
     return values
 
 
-def create_customer(db: DatabaseSession, *, workspace_id: UUID, payload: CustomerDetails) -> Customer:
-    values = dump_details(db, payload, workspace_id=workspace_id)
+def add_customer(db: DatabaseSession, *, workspace_id: UUID, details: CustomerDetails) -> Customer:
+    values = dump_details(db, details, workspace_id=workspace_id)
     customer = normalize_customer(Customer(workspace_id=workspace_id, **values))
     db.add(customer)
     db.flush()
-    publish_resource_change(db, workspace_id, "customers")
-    return customer
-
-
-def update_customer(db: DatabaseSession, customer_id: UUID, *, workspace_id: UUID, payload: CustomerUpdate) -> Customer:
-    customer = get_customer(db, customer_id, workspace_id=workspace_id, lock=True)
-    customer.sqlmodel_update(dump_details(db, payload, workspace_id=workspace_id))
-    normalize_customer(customer)
     publish_resource_change(db, workspace_id, "customers")
     return customer

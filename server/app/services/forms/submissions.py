@@ -14,7 +14,7 @@ from app.schemas.customers import CustomerDetails
 from app.services.bookings import AlreadyBookedError, create_booking
 from app.services.capacity import SessionFullError
 from app.services.customer_matching import find_customer_id_by_name_and_phone, lock_customer_key
-from app.services.customers import create_customer, get_customer
+from app.services.customers import add_customer, get_customer
 from app.services.events import publish_resource_change
 from app.services.forms.answers import (
     SESSION_UNAVAILABLE_MESSAGE,
@@ -37,7 +37,7 @@ def get_or_create_customer_id(db: DatabaseSession, parsed: ParsedSubmission, *, 
     if customer_id is not None:
         return get_customer(db, customer_id, workspace_id=workspace_id, lock=True).id
     details = CustomerDetails(name=parsed.name, phones=[parsed.phone], is_opted_out=not parsed.has_consented)
-    return create_customer(db, workspace_id=workspace_id, payload=details).id
+    return add_customer(db, workspace_id=workspace_id, details=details).id
 
 
 def book_session(db: DatabaseSession, submission: FormSubmission, *, session_id: UUID, input_name: str) -> None:
