@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select
-from sqlmodel import col, func, or_, select
+from sqlmodel import col, or_
 
 from app.core.database import DatabaseSession
 from app.core.phones import list_equivalent_phones
@@ -24,11 +24,6 @@ def normalize_name(name: str) -> str:
 def select_customer_columns(workspace_id: UUID, *columns: Any) -> Select[Any]:
     """Select columns of the workspace's customers that are not deleted."""
     return select_columns_in_workspace(Customer, workspace_id, *columns).where(col(Customer.deleted_at).is_(None))
-
-
-def lock_customer_key(db: DatabaseSession, key: str, *, workspace_id: UUID) -> None:
-    """Serialize find-or-create for key until commit. No unique constraint can, since names and phones repeat."""
-    db.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(f"customers:{workspace_id}:{key}", 0))))
 
 
 def match_phone(phone: str) -> ColumnElement[bool]:

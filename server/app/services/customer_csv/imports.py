@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlmodel import col, delete, insert, select
 
+from app.core.advisory_locks import acquire_advisory_lock, create_lock_key
 from app.core.clock import get_current_time
 from app.core.database import DatabaseSession, open_transaction
 from app.core.task_queue import enqueue_task
@@ -12,7 +13,6 @@ from app.models.customer_imports import CustomerImport, CustomerImportBatch, Imp
 from app.models.customers import Customer
 from app.schemas.customers import CustomerDetails
 from app.services.customer_csv.duplicates import exclude_duplicates
-from app.services.customer_matching import lock_customer_key
 from app.services.customers import normalize_customer
 from app.services.events import publish_resource_change
 from app.services.scoping import get_in_workspace
@@ -31,7 +31,7 @@ def start_import(db: DatabaseSession, import_id: UUID, *, workspace_id: UUID) ->
 
 def insert_batch(db: DatabaseSession, batch: CustomerImportBatch) -> int:
     """Return the number of customers created. Duplicates are checked again, since the preview can be stale."""
-    lock_customer_key(db, "import", workspace_id=batch.workspace_id)
+    acquire_advisory_lock(db, create_lock_key("customer-import", batch.workspace_id))
     rows = [CustomerDetails.model_validate(row) for row in batch.rows]
     values = [
         normalize_customer(Customer(workspace_id=batch.workspace_id, **row.model_dump(mode="json"))).model_dump()

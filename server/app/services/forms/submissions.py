@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlmodel import col
 
+from app.core.advisory_locks import acquire_advisory_lock, create_lock_key
 from app.core.database import DatabaseSession
 from app.core.security import hash_secret
 from app.models.forms import FormSubmission
@@ -13,7 +14,7 @@ from app.schemas.bookings import BookingCreate
 from app.schemas.customers import CustomerDetails
 from app.services.bookings import AlreadyBookedError, create_booking
 from app.services.capacity import SessionFullError
-from app.services.customer_matching import find_customer_id_by_name_and_phone, lock_customer_key
+from app.services.customer_matching import find_customer_id_by_name_and_phone
 from app.services.customers import add_customer, get_customer
 from app.services.events import publish_resource_change
 from app.services.forms.answers import (
@@ -30,7 +31,7 @@ from app.services.scoping import select_in_workspace
 
 def get_or_create_customer_id(db: DatabaseSession, parsed: ParsedSubmission, *, workspace_id: UUID) -> UUID:
     """Anyone can type any name and phone, so an existing customer is left unchanged, including their opt-out."""
-    lock_customer_key(db, parsed.phone, workspace_id=workspace_id)
+    acquire_advisory_lock(db, create_lock_key("customer-phone", workspace_id, parsed.phone))
     customer_id = find_customer_id_by_name_and_phone(
         db, workspace_id=workspace_id, name=parsed.name, phone=parsed.phone
     )
@@ -60,7 +61,7 @@ def submit_form(db: DatabaseSession, form: PublicForm, values: Mapping[str, str]
     values includes a random token of the rendered page, so the same answers on a reloaded page count as new.
     """
     idempotency_key = hash_secret(json.dumps(sorted(values.items())))
-    lock_customer_key(db, idempotency_key, workspace_id=form.workspace_id)
+    acquire_advisory_lock(db, create_lock_key("form-submission", form.id, idempotency_key))
     statement = select_in_workspace(FormSubmission, form.workspace_id).where(
         col(FormSubmission.form_id) == form.id, col(FormSubmission.idempotency_key) == idempotency_key
     )
