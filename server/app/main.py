@@ -8,7 +8,9 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from app.api.body_limits import BodyLimitMiddleware
 from app.api.error_handlers import add_error_handlers
+from app.api.request_logging import RequestLoggingMiddleware
 from app.api.sockets import SocketServer
+from app.core.logs import configure_logging
 from app.core.modules import import_submodules
 from app.core.settings import get_settings
 from app.schemas.base import ErrorRead
@@ -34,11 +36,13 @@ def create_http_app() -> FastAPI:
 def create_app() -> FastAPI:
     """Create the ASGI app. Serve it with: uvicorn --factory app.main:create_app"""
     settings = get_settings()
+    configure_logging()
     app = create_http_app()
     app.state.pool_semaphore = asyncio.Semaphore(settings.database_pool_size)
     app.state.socket_server = SocketServer()
     app.mount("/socket.io", socketio.ASGIApp(app.state.socket_server.server))
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLoggingMiddleware)
     if settings.cors_origin_regex:
         app.add_middleware(
             CORSMiddleware, allow_origin_regex=settings.cors_origin_regex, allow_methods=["*"], allow_headers=["*"]

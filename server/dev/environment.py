@@ -41,6 +41,8 @@ def build_environment(*, database_url: str, redis_url: str, ports: Ports, public
         "CORS_ORIGIN_REGEX": ".*",
         "AUTH_REQUESTS_PER_MINUTE": "1000",
         "FORM_SUBMISSIONS_PER_MINUTE": "1000",
+        "LOG_FORMAT": "text",
+        "LOG_LEVEL": "WARNING",
         "SMTP_HOST": "127.0.0.1",
         "SMTP_PORT": str(ports.smtp),
         "SMTP_SECURITY": "none",

@@ -18,7 +18,7 @@ def build_uvicorn_command(factory: str, *, host: str, port: int) -> list[str]:
 
 
 def build_celery_command(*arguments: str) -> list[str]:
-    return [sys.executable, "-m", "celery", "--quiet", "--app", "app.workers.main", *arguments, "--loglevel", "WARNING"]
+    return [sys.executable, "-m", "celery", "--quiet", "--app", "app.workers.main", *arguments]
 
 
 def stop_processes(processes: Sequence[subprocess.Popen[bytes]]) -> None:

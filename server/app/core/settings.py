@@ -33,6 +33,8 @@ class Settings(BaseSettings):
     cors_origin_regex: str | None = None
     auth_requests_per_minute: int = Field(default=60, ge=1)
     form_submissions_per_minute: int = Field(default=10, ge=1)
+    log_format: Literal["json", "text"] = "json"
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
 
     smtp_host: str
     smtp_port: int = 587

@@ -20,7 +20,6 @@ def get_celery_app() -> Celery:
         task_queues={DEFAULT_QUEUE: {}, WEBHOOK_QUEUE: {"exchange": WEBHOOK_QUEUE, "routing_key": WEBHOOK_QUEUE}},
         task_ignore_result=True,
         task_publish_retry=False,
-        worker_hijack_root_logger=False,
         worker_prefetch_multiplier=1,
     )
     return celery_app
