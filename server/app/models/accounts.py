@@ -22,6 +22,7 @@ class AuthSession(Record, table=True):
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
     refresh_token_hash: str = Field(unique=True)
     expires_at: datetime
+    is_code_login: bool = False
 
 
 class LoginCode(Record, table=True):

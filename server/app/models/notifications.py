@@ -53,3 +53,13 @@ class SessionAlert(WorkspaceRecord, table=True):
 
     session_id: UUID = Field(foreign_key="sessions.id", ondelete="CASCADE")
     session_start: datetime
+
+
+class WaitingEmail(WorkspaceRecord, table=True):
+    """Records that a member was emailed about the first unanswered message of a conversation."""
+
+    __tablename__ = "waiting_emails"
+    __table_args__ = (Index(None, "message_id", "member_id", unique=True),)
+
+    member_id: UUID = Field(foreign_key="members.id")
+    message_id: UUID = Field(foreign_key="messages.id", ondelete="CASCADE")

@@ -49,3 +49,13 @@ class LoginRead(AccessTokenRead):
     refresh_token: str
     user: UserRead
     workspaces: list[WorkspaceSummary]
+
+
+class PasswordStatus(Schema):
+    has_password: bool
+    requires_current_password: bool
+
+
+class PasswordUpdate(Schema):
+    current_password: str = Field(default="", max_length=MAX_PASSWORD_LENGTH)
+    new_password: NewPassword

@@ -26,3 +26,10 @@ class NotificationNewEvent(EventSchema):
     event_name = "notification:new"
 
     notification: NotificationRead
+
+
+class SessionAlertRead(Schema):
+    session_id: UUID
+    alert_at: datetime
+    title: str
+    text: str

@@ -48,3 +48,7 @@ class WorkspaceRead(Schema):
     country: str
     ai_voice: str
     created_at: datetime
+
+
+class WorkspaceDeletion(Schema):
+    confirmation_name: Name

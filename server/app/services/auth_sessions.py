@@ -9,7 +9,7 @@ from app.core.database import DatabaseSession
 from app.core.errors import UnauthorizedError
 from app.core.realtime import publish_access_change
 from app.core.security import decode_token, encode_token, hash_secret
-from app.models.accounts import AuthSession, User
+from app.models.accounts import AuthSession, LoginCode, User
 from app.schemas.auth import LoginRead, UserRead
 from app.services import workspaces
 
@@ -26,12 +26,13 @@ def get_auth_session_id(access_token: str) -> UUID:
     return UUID(decode_token(access_token, purpose="access")["sid"])
 
 
-def create_auth_session(db: DatabaseSession, user: User) -> LoginRead:
+def create_auth_session(db: DatabaseSession, user: User, *, is_code_login: bool = False) -> LoginRead:
     refresh_token = secrets.token_urlsafe(32)
     auth_session = AuthSession(
         user_id=user.id,
         refresh_token_hash=hash_secret(refresh_token),
         expires_at=get_current_time() + REFRESH_TOKEN_IDLE_LIFETIME,
+        is_code_login=is_code_login,
     )
     db.add(auth_session)
     return LoginRead(
@@ -60,3 +61,18 @@ def revoke_auth_session(db: DatabaseSession, refresh_token: str) -> None:
     result = db.exec(delete(AuthSession).where(col(AuthSession.refresh_token_hash) == hash_secret(refresh_token)))
     if result.rowcount:
         publish_access_change(db)
+
+
+def revoke_other_auth_sessions(db: DatabaseSession, auth_session: AuthSession) -> None:
+    db.exec(
+        delete(AuthSession).where(
+            col(AuthSession.user_id) == auth_session.user_id, col(AuthSession.id) != auth_session.id
+        )
+    )
+    publish_access_change(db)
+
+
+def delete_expired_credentials(db: DatabaseSession) -> None:
+    current_time = get_current_time()
+    db.exec(delete(AuthSession).where(col(AuthSession.expires_at) < current_time))
+    db.exec(delete(LoginCode).where(col(LoginCode.expires_at) < current_time))

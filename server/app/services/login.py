@@ -19,6 +19,7 @@ from app.models.accounts import LoginCode
 from app.schemas.auth import CodeLogin, LoginRead, PasswordLogin
 from app.services.accounts import find_user_by_email
 from app.services.auth_sessions import create_auth_session
+from app.services.invitations import create_invited_account
 
 CODE_LIFETIME_MINUTES = 10
 MAX_CODE_ATTEMPT_COUNT = 5
@@ -56,7 +57,7 @@ def send_login_code(email: str) -> None:
     """Replace the account's login code and mail the new one."""
     code = f"{secrets.randbelow(1_000_000):06d}"
     with open_transaction() as db:
-        user = find_user_by_email(db, email)
+        user = find_user_by_email(db, email) or create_invited_account(db, email)
         if user is None:
             return
         db.refresh(user, with_for_update={"key_share": True})
@@ -74,7 +75,7 @@ def log_in_with_code(payload: CodeLogin) -> LoginRead:
         if user and login_code and is_code_usable(login_code):
             if hmac.compare_digest(login_code.code_hash, hash_secret(payload.code)):
                 db.delete(login_code)
-                return create_auth_session(db, user)
+                return create_auth_session(db, user, is_code_login=True)
             login_code.attempt_count += 1
     # Raised outside the transaction, so that attempt_count is committed.
     raise WrongCodeError("code is wrong, expired or already used")

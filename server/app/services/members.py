@@ -10,6 +10,8 @@ from app.services.events import publish_resource_change
 from app.services.pagination import fetch_rows
 from app.services.scoping import select_columns_in_workspace
 
+MAX_PUSH_TOKEN_COUNT = 10
+
 
 def list_members(db: DatabaseSession, *, workspace_id: UUID) -> list[MemberRead]:
     columns = (Member.id, Member.name, User.email, Member.role, Member.removed_at)
@@ -22,3 +24,9 @@ def update_current_member(db: DatabaseSession, *, member: Member, payload: Curre
     if payload.name is not None:
         publish_resource_change(db, member.workspace_id, "members", "profile")
     return member
+
+
+def add_push_token(member: Member, token: str) -> None:
+    """Store token as the newest, and drop the oldest beyond MAX_PUSH_TOKEN_COUNT."""
+    other_tokens = [stored_token for stored_token in member.push_tokens if stored_token != token]
+    member.push_tokens = [*other_tokens, token][-MAX_PUSH_TOKEN_COUNT:]

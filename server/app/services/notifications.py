@@ -89,6 +89,10 @@ def mark_notifications_read(db: DatabaseSession, *conditions: ColumnElement[bool
     publish_feed_changes(db, db.connection().scalars(statement))
 
 
+def mark_own_notifications_read(db: DatabaseSession, *conditions: ColumnElement[bool], member: Member) -> None:
+    mark_notifications_read(db, col(Notification.member_id) == member.id, *conditions, workspace_id=member.workspace_id)
+
+
 def mark_target_read(db: DatabaseSession, *, member: Member, target_id: UUID) -> None:
     """Clear member's notifications for a target that member has opened, and everyone's message notifications for it."""
     is_cleared = or_(col(Notification.member_id) == member.id, col(Notification.kind) == NotificationKind.MESSAGE)

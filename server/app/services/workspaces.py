@@ -7,6 +7,7 @@ from app.core.database import DatabaseSession
 from app.models.accounts import User
 from app.models.workspaces import Member, Role, Workspace
 from app.schemas.workspaces import WorkspaceCreate, WorkspaceSummary
+from app.services.events import publish_resource_change
 
 
 def get_workspace(db: DatabaseSession, workspace_id: UUID) -> Workspace:
@@ -15,6 +16,11 @@ def get_workspace(db: DatabaseSession, workspace_id: UUID) -> Workspace:
 
 def get_time_zone(db: DatabaseSession, workspace_id: UUID) -> ZoneInfo:
     return ZoneInfo(get_workspace(db, workspace_id).time_zone)
+
+
+def update_workspace(db: DatabaseSession, *, workspace_id: UUID, payload: WorkspaceCreate) -> Workspace:
+    publish_resource_change(db, workspace_id, "workspaces")
+    return get_workspace(db, workspace_id).sqlmodel_update(payload.model_dump())
 
 
 def list_user_workspaces(db: DatabaseSession, *, user_id: UUID) -> list[WorkspaceSummary]:

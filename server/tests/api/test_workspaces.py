@@ -46,3 +46,11 @@ def test_calendar_view_is_stored_for_other_devices(staff_client, create_client, 
     staff_client.patch("/me", json={"calendarSpan": 7})
 
     assert create_client(staff).get("/me").json()["calendarSpan"] == 7
+
+
+def test_admin_edits_the_workspace(admin_client):
+    changes = {"name": "Oak Pilates", "timeZone": "Europe/London", "country": "GB"}
+
+    admin_client.put("/workspaces/current", json=changes)
+
+    assert admin_client.get("/workspaces/current").json().items() >= changes.items()

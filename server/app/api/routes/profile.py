@@ -1,8 +1,8 @@
 from fastapi import APIRouter
 
 from app.api.dependencies import CurrentMember, DatabaseSession
-from app.schemas.members import CurrentMemberRead, CurrentMemberUpdate
-from app.services import members
+from app.schemas.members import CurrentMemberRead, CurrentMemberUpdate, PushTokenCreate
+from app.services import members, team
 
 router = APIRouter(prefix="/me", tags=["profile"])
 
@@ -17,3 +17,13 @@ def update_current_member(
     payload: CurrentMemberUpdate, member: CurrentMember, db: DatabaseSession
 ) -> CurrentMemberRead:
     return CurrentMemberRead.model_validate(members.update_current_member(db, member=member, payload=payload))
+
+
+@router.delete("", status_code=204)
+def leave_workspace(member: CurrentMember, db: DatabaseSession) -> None:
+    team.remove_member(db, actor=member, member_id=member.id)
+
+
+@router.post("/push-tokens", status_code=204)
+def add_push_token(payload: PushTokenCreate, member: CurrentMember) -> None:
+    members.add_push_token(member, payload.token)

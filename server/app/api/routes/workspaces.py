@@ -1,10 +1,10 @@
 from fastapi import APIRouter
 
-from app.api.dependencies import CurrentMember, CurrentUser, DatabaseSession
+from app.api.dependencies import CurrentAdmin, CurrentMember, CurrentOwner, CurrentUser, DatabaseSession
 from app.models.workspaces import Role
 from app.schemas.base import Page
-from app.schemas.workspaces import WorkspaceCreate, WorkspaceRead, WorkspaceSummary
-from app.services import workspaces
+from app.schemas.workspaces import WorkspaceCreate, WorkspaceDeletion, WorkspaceRead, WorkspaceSummary
+from app.services import workspace_erasure, workspaces
 
 router = APIRouter(prefix="/workspaces", tags=["workspaces"])
 
@@ -23,3 +23,18 @@ def create_workspace(payload: WorkspaceCreate, user: CurrentUser, db: DatabaseSe
 @router.get("/current")
 def get_current_workspace(member: CurrentMember, db: DatabaseSession) -> WorkspaceRead:
     return WorkspaceRead.model_validate(workspaces.get_workspace(db, member.workspace_id))
+
+
+@router.put("/current")
+def update_workspace(payload: WorkspaceCreate, member: CurrentAdmin, db: DatabaseSession) -> WorkspaceRead:
+    return WorkspaceRead.model_validate(
+        workspaces.update_workspace(db, workspace_id=member.workspace_id, payload=payload)
+    )
+
+
+@router.post("/current/deletion", status_code=204)
+def delete_workspace(payload: WorkspaceDeletion, member: CurrentOwner, db: DatabaseSession) -> None:
+    """Ends access and webhooks at once. A periodic task erases the data."""
+    workspace_erasure.delete_workspace(
+        db, workspace_id=member.workspace_id, confirmation_name=payload.confirmation_name
+    )
