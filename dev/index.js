@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { App } from '../App';
+import { fakePushService } from './fakePushService';
 
 const API_PORT = 8000;
 const STAND_INS_PORT = 8001;
@@ -18,6 +19,6 @@ const host = isBrowser ? window.location.hostname : Constants.expoConfig.hostUri
 const apiUrl = globalThis.foyerApiUrl ?? `http://${host}:${API_PORT}`;
 const socketUrl = Constants.expoConfig.extra.usesSocketStandIn ? `http://${host}:${STAND_INS_PORT}` : apiUrl;
 
-const services = { ...platformServices, apiUrl, socketUrl };
+const services = { ...platformServices, apiUrl, socketUrl, push: fakePushService };
 
 registerRootComponent(() => <App services={services} />);

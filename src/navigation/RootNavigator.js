@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { BackgroundSync } from '../realtime/BackgroundSync';
 import { RealtimeProvider } from '../realtime/RealtimeProvider';
 import { useDeviceSelector } from '../redux/DeviceStoreProvider';
-import { signInScreens, workspaceSetupScreens } from '../screens/auth/screens';
+import { passwordResetScreens, signInScreens, workspaceSetupScreens } from '../screens/auth/screens';
 import { useTheme } from '../theme/ThemeProvider';
 import { ScreenStack } from './ScreenStack';
 import { WorkspaceGate } from './WorkspaceGate';
@@ -16,28 +16,37 @@ function getNavigationTheme({ colors, isDark }) {
   return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 }
 
+function selectEntryScreens({ user, isPasswordReset }) {
+  if (!user) {
+    return signInScreens;
+  }
+  return isPasswordReset ? passwordResetScreens : workspaceSetupScreens;
+}
+
 export function RootNavigator() {
   const theme = useTheme();
-  const { user, workspaceId } = useDeviceSelector((state) => state.auth);
+  const auth = useDeviceSelector((state) => state.auth);
+  const isInWorkspace = auth.workspaceId !== null && !auth.isPasswordReset;
 
   useEffect(() => {
     hideAsync();
   }, []);
 
   return (
-    <NavigationContainer theme={getNavigationTheme(theme)} linking={workspaceId ? linking : undefined}>
-      {workspaceId ? (
+    <NavigationContainer theme={getNavigationTheme(theme)} linking={isInWorkspace ? linking : undefined}>
+      {isInWorkspace ? (
         <WorkspaceGate>
           <RealtimeProvider>
-            <BackgroundSync />
             <BottomSheetModalProvider>
               <ScreenStack screens={workspaceScreens} />
             </BottomSheetModalProvider>
+            {/* After the stack, so that its effects can navigate. */}
+            <BackgroundSync />
           </RealtimeProvider>
         </WorkspaceGate>
       ) : (
         <BottomSheetModalProvider>
-          <ScreenStack screens={user ? workspaceSetupScreens : signInScreens} />
+          <ScreenStack screens={selectEntryScreens(auth)} />
         </BottomSheetModalProvider>
       )}
     </NavigationContainer>

@@ -1,4 +1,6 @@
 import { useMemberTheme } from '../hooks/useMemberTheme';
+import { useNotificationSync } from '../screens/notifications/hooks/useNotificationSync';
+import { usePushNotifications } from '../screens/notifications/hooks/usePushNotifications';
 import { useInboxSync } from './useInboxSync';
 import { useResourceChanges } from './useResourceChanges';
 
@@ -7,5 +9,7 @@ export function BackgroundSync() {
   useResourceChanges();
   useInboxSync();
   useMemberTheme();
+  useNotificationSync();
+  usePushNotifications();
   return null;
 }

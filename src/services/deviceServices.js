@@ -3,6 +3,7 @@ import { DatePicker } from './DatePicker';
 import { applyColorScheme } from './colorScheme';
 import { files } from './files';
 import { mediaPicker } from './mediaPicker';
+import { pushService } from './pushService';
 import { secureStorage } from './secureStorage';
 
 /** The adapters that need native code. */
@@ -11,6 +12,7 @@ export const deviceServices = {
   DatePicker,
   files,
   mediaPicker,
+  push: pushService,
   secureStorage,
   SheetTextInput: BottomSheetTextInput,
 };

@@ -3,6 +3,17 @@ import { TextInput } from 'react-native';
 import { FakeDatePicker } from './fakeDatePicker';
 import { createFakeFiles, createFakeMediaPicker } from './fakeFiles';
 
+export function createFakePush({ isGranted = true } = {}) {
+  return {
+    register: async () => isGranted,
+    isPermitted: async () => isGranted,
+    getDeviceToken: async () => 'device-token',
+    onReceive: () => () => {},
+    onOpen: () => () => {},
+    scheduleAlerts: jest.fn(),
+  };
+}
+
 /** Stand-ins for src/services/deviceServices.js. */
 export function createFakeServices() {
   return {
@@ -12,6 +23,7 @@ export function createFakeServices() {
     DatePicker: FakeDatePicker,
     files: createFakeFiles(),
     mediaPicker: createFakeMediaPicker(),
+    push: createFakePush(),
     secureStorage: AsyncStorage,
     SheetTextInput: TextInput,
   };

@@ -18,7 +18,14 @@ export const createPage = (items, nextCursor = null) => ({ items, nextCursor });
 export function createTeamResponses(role) {
   return {
     'GET /workspaces/current': workspace,
-    'GET /me': { ...members[role], theme: 'system', calendarSpan: 3, calendarAnchor: null },
+    'GET /me': {
+      ...members[role],
+      theme: 'system',
+      calendarSpan: 3,
+      calendarAnchor: null,
+      mutedNotificationKinds: [],
+      isWaitingEmailEnabled: false,
+    },
     'GET /members': createPage(Object.values(members)),
   };
 }

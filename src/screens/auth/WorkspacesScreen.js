@@ -11,19 +11,25 @@ import { Tag } from '../../components/Tag';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSignOut } from '../../hooks/useSignOut';
 import { useDeviceDispatch, useDeviceSelector } from '../../redux/DeviceStoreProvider';
-import { useListWorkspacesQuery } from '../../redux/api/generated/endpoints';
+import { useListReceivedInvitationsQuery, useListWorkspacesQuery } from '../../redux/api/generated/endpoints';
 import { workspaceSelected } from '../../redux/slices/auth';
 import { ROLE_NAMES } from '../../utils/roles';
 import { AuthHeading } from './components/AuthHeading';
 import { CreateWorkspaceForm } from './components/CreateWorkspaceForm';
+import { ReceivedInvitations } from './components/ReceivedInvitations';
 
-/** Chooses or switches the workspace. A user who has none creates one here. */
+/** Chooses, switches or joins a workspace. A user with none and no invitation creates one here. */
 export function WorkspacesScreen({ navigation }) {
   const dispatch = useDeviceDispatch();
   const { user, workspaceId } = useDeviceSelector((state) => state.auth);
   const signOut = useSignOut();
   const query = useListWorkspacesQuery();
-  const refreshControl = usePullToRefresh(query.refetch);
+  const invitationsQuery = useListReceivedInvitationsQuery();
+  const invitations = invitationsQuery.data?.items ?? [];
+  const refreshControl = usePullToRefresh(() => {
+    invitationsQuery.refetch();
+    return query.refetch();
+  });
 
   const renderWorkspace = ({ id, name, role }) => (
     <ListRow
@@ -42,15 +48,16 @@ export function WorkspacesScreen({ navigation }) {
         action={workspaceId ? undefined : { label: 'Sign out', onPress: signOut }}
         offlineMessage="You're offline"
       />
-      <QueryContent query={query} subject="your workspaces">
+      <QueryContent query={invitationsQuery.isLoading ? invitationsQuery : query} subject="your workspaces">
         {({ items }) => (
           <ScrollContent refreshControl={refreshControl}>
-            {items.length === 0 ? (
+            {items.length === 0 && invitations.length === 0 ? (
               <CreateWorkspaceForm />
             ) : (
               <>
                 <AuthHeading icon={DoorMark} title="Choose a workspace" message={`Signed in as ${user?.email}`} />
-                <Card>{items.map(renderWorkspace)}</Card>
+                {items.length > 0 && <Card>{items.map(renderWorkspace)}</Card>}
+                <ReceivedInvitations invitations={invitations} />
                 <Button
                   variant="secondary"
                   label="New workspace"

@@ -1,1 +1,5 @@
-export const notificationScreens = {};
+import { NotificationsScreen } from './NotificationsScreen';
+
+export const notificationScreens = {
+  Notifications: { component: NotificationsScreen, path: 'notifications' },
+};

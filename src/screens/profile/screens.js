@@ -1,1 +1,13 @@
-export const profileScreens = {};
+import { TeamScreen } from '../team/TeamScreen';
+import { WorkspaceSettingsScreen } from '../workspace/WorkspaceSettingsScreen';
+import { AccountScreen } from './AccountScreen';
+import { PasswordScreen } from './PasswordScreen';
+import { PreferencesScreen } from './PreferencesScreen';
+
+export const profileScreens = {
+  Account: { component: AccountScreen, path: 'account' },
+  Password: { component: PasswordScreen, path: 'account/password' },
+  Preferences: { component: PreferencesScreen, path: 'preferences' },
+  Team: { component: TeamScreen, path: 'team' },
+  WorkspaceSettings: { component: WorkspaceSettingsScreen, path: 'workspace' },
+};

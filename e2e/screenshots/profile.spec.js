@@ -1,0 +1,59 @@
+import { getButton, getVisibleText, signIn } from '../support/actions';
+import { createAccount } from '../support/api';
+import { test } from '../support/fixtures';
+import { captureNarrowScreen, captureScreen, logInToSeed } from './capture';
+
+const SCREENS = [
+  { name: 'profile', path: '/profile', text: 'Preferences' },
+  { name: 'preferences', path: '/preferences', text: 'Session alerts' },
+  { name: 'account', path: '/account', text: 'Change password' },
+  { name: 'password', path: '/account/password', text: 'New password' },
+  { name: 'notifications', path: '/notifications', text: 'Mark all read' },
+];
+
+for (const { name, path, text } of SCREENS) {
+  test(name, async ({ openApp }) => {
+    const page = await openApp(await logInToSeed(), path);
+    await getVisibleText(page, text).first().waitFor();
+    await captureScreen(page, name);
+    await captureNarrowScreen(page, name);
+  });
+}
+
+test('empty notifications', async ({ openApp, owner }) => {
+  const page = await openApp(owner, '/notifications');
+  await getVisibleText(page, "You're all caught up").waitFor();
+  await captureScreen(page, 'notifications-empty');
+});
+
+test('team', async ({ openApp }) => {
+  const owner = await logInToSeed();
+  await owner.api.post('/invitations', { email: 'lee.park@oakstudio.example', role: 'staff' });
+  const page = await openApp(owner, '/team');
+  await getVisibleText(page, 'Pending invitations').waitFor();
+  await captureScreen(page, 'team');
+  await getButton(page, 'Invite a teammate').click();
+  await captureScreen(page, 'team-invite');
+  await getButton(page, 'Close').click();
+  await getButton(page, /^Tom Chen/).click();
+  await captureScreen(page, 'team-member');
+  await getButton(page, 'Remove from team').click();
+  await captureScreen(page, 'team-remove');
+});
+
+test('received invitation', async ({ openApp, owner }) => {
+  const account = await createAccount();
+  await owner.api.post('/invitations', { email: account.email, role: 'staff' });
+  const page = await openApp(null);
+  await signIn(page, account);
+  await getButton(page, /^Oak Studio/).click();
+  await captureScreen(page, 'invitation');
+});
+
+test('business details', async ({ openApp }) => {
+  const page = await openApp(await logInToSeed(), '/workspace');
+  await getButton(page, 'Delete workspace').waitFor();
+  await captureScreen(page, 'workspace-settings');
+  await getButton(page, 'Delete workspace').click();
+  await captureScreen(page, 'workspace-delete');
+});

@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { PasswordField } from '../../../components/PasswordField';
+import { QueryContent } from '../../../components/QueryContent';
+import { ScrollContent } from '../../../components/ScrollContent';
+import { ListSkeleton } from '../../../components/Skeleton';
+import { useToast } from '../../../components/Toast';
+import { useGetPasswordStatusQuery, useSetPasswordMutation } from '../../../redux/api/generated/endpoints';
+import { limits } from '../../../redux/api/generated/limits';
+import { getErrorMessage } from '../../../utils/errorMessages';
+
+const { minLength, maxLength } = limits.PasswordUpdate.newPassword;
+const WRONG_PASSWORD_MESSAGE = "That isn't your current password. Forgot it? Sign out and tap “Forgot password?”.";
+
+const passwordSchema = z.object({
+  currentPassword: z.string(),
+  newPassword: z
+    .string()
+    .min(minLength, `Use at least ${minLength} characters`)
+    .max(maxLength, `Use ${maxLength} characters or fewer`),
+});
+
+export function PasswordForm({ onSaved }) {
+  const showToast = useToast();
+  const statusQuery = useGetPasswordStatusQuery();
+  const [setPassword, { error, isLoading }] = useSetPasswordMutation();
+  const form = useForm({
+    resolver: zodResolver(passwordSchema),
+    defaultValues: { currentPassword: '', newPassword: '' },
+  });
+
+  const submitForm = form.handleSubmit(async (passwordUpdate) => {
+    const result = await setPassword({ passwordUpdate });
+    if (result.error?.code === 'wrong_password') {
+      form.setError('currentPassword', { message: WRONG_PASSWORD_MESSAGE }, { shouldFocus: true });
+    } else if (!result.error) {
+      showToast({ message: 'Password saved' });
+      onSaved();
+    }
+  });
+
+  return (
+    <QueryContent query={statusQuery} subject="your account" skeleton={<ListSkeleton rowCount={2} />}>
+      {({ requiresCurrentPassword }) => (
+        <ScrollContent>
+          {requiresCurrentPassword && (
+            <PasswordField
+              control={form.control}
+              name="currentPassword"
+              label="Current password"
+              autoComplete="current-password"
+              enterKeyHint="next"
+              onSubmitEditing={() => form.setFocus('newPassword')}
+            />
+          )}
+          <PasswordField
+            control={form.control}
+            name="newPassword"
+            label="New password"
+            hint={`At least ${minLength} characters. Your other devices will be signed out.`}
+            autoComplete="new-password"
+            enterKeyHint="done"
+            onSubmitEditing={submitForm}
+          />
+          <Banner message={error && error.code !== 'wrong_password' && getErrorMessage(error)} />
+          <Button label="Save password" isBusy={isLoading} onPress={submitForm} />
+        </ScrollContent>
+      )}
+    </QueryContent>
+  );
+}
