@@ -11,6 +11,8 @@ import { installFakeApi } from './fakeApi';
 import { createFakeServices } from './fakeServices';
 import { createTeamResponses, members, workspace } from './team';
 
+const EmptyScreen = () => null;
+
 function storeDeviceSlice(name, state) {
   const entries = Object.entries(state).map(([key, value]) => [key, JSON.stringify(value)]);
   return AsyncStorage.setItem(`device.${name}`, JSON.stringify(Object.fromEntries(entries)));
@@ -34,7 +36,7 @@ export async function renderInProviders(element, { role = 'owner', responses, se
  */
 export async function renderScreen(component, { params, background, ...options } = {}) {
   const navigations = [];
-  const screens = { Previous: { component: () => null }, Subject: { component } };
+  const screens = { Previous: { component: EmptyScreen }, Subject: { component } };
   const initialState = { index: 1, routes: [{ name: 'Previous' }, { name: 'Subject', params }] };
   const result = await renderInProviders(
     <NavigationContainer

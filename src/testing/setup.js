@@ -38,6 +38,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 
+const consoleWarning = jest.spyOn(console, 'warn');
+const consoleError = jest.spyOn(console, 'error');
+
 // Fake timers keep cache and persistence timers from outliving a test. The queries of Testing Library advance them.
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date('2027-01-12T10:41:00+08:00'), doNotFake: ['nextTick', 'setImmediate'] });
@@ -46,4 +49,9 @@ beforeEach(async () => {
 
 afterEach(() => {
   jest.clearAllTimers();
+  // A test that expects a warning clears the mock.
+  const messages = [...consoleWarning.mock.calls, ...consoleError.mock.calls].map(([message]) => String(message));
+  consoleWarning.mockClear();
+  consoleError.mockClear();
+  expect(messages).toEqual([]);
 });

@@ -76,6 +76,7 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("refresh_token_hash", sa.String(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_code_login", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
         sa.UniqueConstraint("refresh_token_hash", name=op.f("uq_auth_sessions_refresh_token_hash")),
@@ -412,6 +413,24 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_customer_import_batches_workspace_id"), "customer_import_batches", ["workspace_id"], unique=False
     )
+    op.create_table(
+        "invitations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("role", sa.String(length=32), nullable=False),
+        sa.Column("inviter_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["inviter_id"], ["members.id"], name=op.f("fk_invitations_inviter_id")),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_invitations_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invitations")),
+        sa.UniqueConstraint("email", "workspace_id", name=op.f("uq_invitations_email_workspace_id")),
+    )
+    op.create_index(op.f("ix_invitations_workspace_id"), "invitations", ["workspace_id"], unique=False)
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -916,6 +935,27 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_message_parts_workspace_id"), "message_parts", ["workspace_id"], unique=False)
     op.create_table(
+        "waiting_emails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_waiting_emails_member_id")),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_waiting_emails_message_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_waiting_emails_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_waiting_emails")),
+    )
+    op.create_index(
+        op.f("ix_waiting_emails_message_id_member_id"), "waiting_emails", ["message_id", "member_id"], unique=True
+    )
+    op.create_index(op.f("ix_waiting_emails_workspace_id"), "waiting_emails", ["workspace_id"], unique=False)
+    op.create_table(
         "media_downloads",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -941,6 +981,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_media_downloads_workspace_id"), table_name="media_downloads")
     op.drop_index(op.f("ix_media_downloads_due_at"), table_name="media_downloads")
     op.drop_table("media_downloads")
+    op.drop_index(op.f("ix_waiting_emails_workspace_id"), table_name="waiting_emails")
+    op.drop_index(op.f("ix_waiting_emails_message_id_member_id"), table_name="waiting_emails")
+    op.drop_table("waiting_emails")
     op.drop_index(op.f("ix_message_parts_workspace_id"), table_name="message_parts")
     op.drop_index("ix_message_parts_queue", table_name="message_parts", postgresql_where=sa.text("due_at IS NOT NULL"))
     op.drop_index(
@@ -1020,6 +1063,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_member_id_created_at_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_customer_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_invitations_workspace_id"), table_name="invitations")
+    op.drop_table("invitations")
     op.drop_index(op.f("ix_customer_import_batches_workspace_id"), table_name="customer_import_batches")
     op.drop_index(op.f("ix_customer_import_batches_import_id"), table_name="customer_import_batches")
     op.drop_table("customer_import_batches")
