@@ -10,6 +10,7 @@ from sqlalchemy import make_url
 SERVER_DIRECTORY = Path(__file__).parent.parent
 ACCOUNTS: dict[str, Any] = json.loads((SERVER_DIRECTORY.parent / "dev" / "accounts.json").read_text())
 META_APP_ID = "600000000000001"
+META_CONFIG_IDS = {"whatsapp": "700000000000001", "instagram": "700000000000002", "messenger": "700000000000003"}
 DEFAULT_DATABASE_URL = "postgresql:///foyer_dev"
 DEFAULT_REDIS_URL = "redis://127.0.0.1:6379/0"
 
@@ -51,6 +52,8 @@ def build_environment(*, database_url: str, redis_url: str, ports: Ports, public
         "META_APP_SECRET": ACCOUNTS["metaAppSecret"],
         "META_VERIFY_TOKEN": "development-verify-token",
         "META_GRAPH_URL": f"{stand_ins_url}/meta",
+        "META_DIALOG_URL": f"http://{public_host}:{ports.stand_ins}/meta",
+        **{f"META_{platform.upper()}_CONFIG_ID": config_id for platform, config_id in META_CONFIG_IDS.items()},
         "META_HUMAN_AGENT_ENABLED": "true",
         "DRAFT_API_URL": f"{stand_ins_url}/drafts/v1",
         "DRAFT_MODEL": "fixed-draft",

@@ -48,6 +48,10 @@ class Settings(BaseSettings):
     meta_verify_token: Secret
     meta_graph_url: BaseUrl = "https://graph.facebook.com"
     meta_graph_version: str = "v26.0"
+    meta_dialog_url: BaseUrl = "https://www.facebook.com"
+    meta_whatsapp_config_id: str | None = None
+    meta_instagram_config_id: str | None = None
+    meta_messenger_config_id: str | None = None
     meta_human_agent_enabled: bool = False
     meta_timeout_seconds: float = Field(default=30, gt=0)
     meta_media_hosts: list[str] = ["*.fbcdn.net", "*.fbsbx.com", "*.cdninstagram.com", "*.whatsapp.net"]

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import StringConstraints
+from pydantic import Field, StringConstraints
 
 from app.models.connections import ConnectionStatus, Platform
 from app.schemas.base import Schema
@@ -26,3 +26,33 @@ class ConnectionRead(Schema):
     name: str
     handle: str | None
     status: ConnectionStatus
+
+
+class MetaLoginCreate(Schema):
+    platform: Platform
+
+
+class MetaLoginRead(Schema):
+    authorization_url: str
+    # The browser session ends when it reaches this URL.
+    return_url: str
+
+
+class MetaLoginResult(Schema):
+    code: str = Field(min_length=1, max_length=4096)
+    state: str = Field(min_length=1, max_length=1024)
+
+
+class AccountOption(Schema):
+    external_account_id: str
+    name: str
+    handle: str | None
+
+
+class AccountOptionsRead(Schema):
+    login_id: UUID
+    accounts: list[AccountOption]
+
+
+class AccountSelection(Schema):
+    external_account_id: MetaId

@@ -108,9 +108,9 @@ def parse_response(response: httpx.Response) -> dict[str, Any]:
     )
 
 
-def iterate_edge(path: str, *, access_token: str, fields: str) -> Iterator[dict[str, Any]]:
-    """Yield the items of a paged edge, up to MAX_PAGE_COUNT pages."""
-    params: dict[str, Any] = {"fields": fields, "limit": PAGE_SIZE}
+def iterate_edge(path: str, *, access_token: str, **params: Any) -> Iterator[dict[str, Any]]:
+    """Yield the items of a paged edge, up to MAX_PAGE_COUNT pages. params are query parameters."""
+    params["limit"] = PAGE_SIZE
     for _ in range(MAX_PAGE_COUNT):
         page = call_graph("GET", path, access_token=access_token, params=params)
         yield from page["data"]

@@ -1,0 +1,49 @@
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import AfterValidator, Field, StringConstraints
+
+from app.schemas.base import Schema
+
+MAX_PARAMETER_COUNT = 50
+
+
+def collapse_whitespace(text: str) -> str:
+    """WhatsApp refuses a parameter with a line break, a tab or five consecutive spaces."""
+    return " ".join(text.split())
+
+
+class TemplateParameterRead(Schema):
+    key: str
+    component: Literal["header", "body"]
+    name: str
+
+
+class TemplateRead(Schema):
+    id: str
+    name: str
+    language: str
+    header: str
+    body: str
+    footer: str
+    buttons: list[str]
+    parameters: list[TemplateParameterRead]
+    is_supported: bool
+
+
+class TemplateValue(Schema):
+    key: str = Field(max_length=100)
+    text: Annotated[str, StringConstraints(max_length=500), AfterValidator(collapse_whitespace)]
+
+
+class TemplateMessageCreate(Schema):
+    client_message_id: UUID
+    name: str = Field(pattern=r"^[a-z0-9_]+$", max_length=512)
+    language: str = Field(max_length=16)
+    values: list[TemplateValue] = Field(default_factory=list, max_length=MAX_PARAMETER_COUNT)
+
+
+class FirstMessageCreate(TemplateMessageCreate):
+    connection_id: UUID
+    # One of the customer's phones, in E.164.
+    phone: str = Field(max_length=16)
