@@ -1,0 +1,14 @@
+import Plug from 'lucide-react-native/icons/plug';
+import { EmptyState } from '../../../components/EmptyState';
+
+/** Without `onConnect`, it tells the member to ask an admin. */
+export function NoWhatsAppState({ onConnect }) {
+  return (
+    <EmptyState
+      icon={Plug}
+      title="WhatsApp isn't connected"
+      message={`Writing to customers first needs your business number.${onConnect ? '' : ' Ask an admin to connect it.'}`}
+      action={onConnect && { label: 'Open Channels', onPress: onConnect }}
+    />
+  );
+}

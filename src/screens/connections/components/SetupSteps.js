@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { Tag } from '../../../components/Tag';
+import { Text } from '../../../components/Text';
+import { createStyles } from '../../../theme/ThemeProvider';
+
+export function SetupSteps({ steps }) {
+  const styles = useStyles();
+  return (
+    <Card>
+      {steps.map((step, index) => (
+        <View key={step} style={styles.step}>
+          <Tag label={String(index + 1)} />
+          <Text style={styles.text}>{step}</Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  step: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, padding: 14 },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { Section } from '../../../components/Section';
+import { ControlledTextField } from '../../../components/TextField';
+import { limits } from '../../../redux/api/generated/limits';
+import { getErrorMessage } from '../../../utils/errorMessages';
+import { createTextSchema } from '../../../utils/validation';
+import { formatIdentifier, getInitialValues, getParameterLabel, TEMPLATE_ERROR_MESSAGES } from '../templateText';
+import { TemplatePreview } from './TemplatePreview';
+
+const valueSchema = createTextSchema({ ...limits.TemplateValue.text, minLength: 1 }, 'Fill this in');
+
+/** `onSend` takes a TemplateMessageCreate and resolves to `{ error? }`. */
+export function TemplateForm({ template, firstName, onSend, onBack }) {
+  // One id for every attempt, so that repeating a request whose response was lost sends nothing twice.
+  const [clientMessageId] = useState(randomUUID);
+  const [error, setError] = useState(null);
+  const { control, formState, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(z.record(z.string(), valueSchema)),
+    defaultValues: getInitialValues(template, firstName),
+  });
+  const values = useWatch({ control });
+
+  const submitForm = handleSubmit(async (validValues) => {
+    const { name, language } = template;
+    const entries = Object.entries(validValues).map(([key, text]) => ({ key, text }));
+    setError((await onSend({ clientMessageId, name, language, values: entries })).error);
+  });
+
+  return (
+    <>
+      <Section
+        title={formatIdentifier(template.name)}
+        action={{ label: 'Change', 'aria-label': 'Change template', onPress: onBack }}
+      >
+        <TemplatePreview template={template} values={values} />
+      </Section>
+      {template.parameters.map((parameter, index) => {
+        const nextParameter = template.parameters[index + 1];
+        return (
+          <ControlledTextField
+            key={parameter.key}
+            control={control}
+            name={parameter.key}
+            label={getParameterLabel(parameter)}
+            returnKeyType={nextParameter ? 'next' : 'done'}
+            submitBehavior={nextParameter ? 'submit' : 'blurAndSubmit'}
+            onSubmitEditing={() => nextParameter && setFocus(nextParameter.key)}
+          />
+        );
+      })}
+      <Banner message={error && getErrorMessage(error, TEMPLATE_ERROR_MESSAGES)} />
+      <Button label="Send template" icon={SendHorizontal} isBusy={formState.isSubmitting} onPress={submitForm} />
+    </>
+  );
+}
