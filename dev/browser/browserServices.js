@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { TextInput } from 'react-native';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles, browserMediaPicker } from './browserFiles';
+import { openAuthSession } from './browserAuthSession';
 
 function applyColorScheme(preference) {
   document.documentElement.style.colorScheme = preference === 'system' ? 'light dark' : preference;
@@ -13,6 +14,7 @@ export const browserServices = {
   DatePicker: BrowserDatePicker,
   files: browserFiles,
   mediaPicker: browserMediaPicker,
+  openAuthSession,
   secureStorage: AsyncStorage,
   SheetTextInput: TextInput,
 };

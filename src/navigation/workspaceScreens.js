@@ -1,5 +1,6 @@
 import { workspaceSetupScreens } from '../screens/auth/screens';
 import { channelScreens } from '../screens/channels/screens';
+import { connectionScreens } from '../screens/connections/screens';
 import { customerScreens } from '../screens/customers/screens';
 import { inboxScreens } from '../screens/inbox/screens';
 import { notificationScreens } from '../screens/notifications/screens';
@@ -17,6 +18,7 @@ const detailScreens = {
   ...notificationScreens,
   ...profileScreens,
   ...settingsScreens,
+  ...connectionScreens,
   ...workspaceSetupScreens,
 };
 

@@ -1,5 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { DatePicker } from './DatePicker';
+import { openAuthSession } from './authSession';
 import { applyColorScheme } from './colorScheme';
 import { files } from './files';
 import { mediaPicker } from './mediaPicker';
@@ -13,6 +14,7 @@ export const deviceServices = {
   files,
   mediaPicker,
   push: pushService,
+  openAuthSession,
   secureStorage,
   SheetTextInput: BottomSheetTextInput,
 };

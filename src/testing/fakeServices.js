@@ -24,6 +24,7 @@ export function createFakeServices() {
     files: createFakeFiles(),
     mediaPicker: createFakeMediaPicker(),
     push: createFakePush(),
+    openAuthSession: jest.fn(),
     secureStorage: AsyncStorage,
     SheetTextInput: TextInput,
   };

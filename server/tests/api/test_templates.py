@@ -71,7 +71,9 @@ def test_template_is_delivered_outside_the_reply_window(staff_client, whatsapp_c
 
 
 def test_named_and_header_parameters_are_delivered_on_one_line(staff_client, whatsapp_channel, send_path, run_tasks):
-    payload = build_payload("spot_available", header_day="Friday", body_first_name="Maya", body_class_name="Mat\n\tYoga")
+    payload = build_payload(
+        "spot_available", header_day="Friday", body_first_name="Maya", body_class_name="Mat\n\tYoga"
+    )
 
     staff_client.post(send_path, json=payload)
     run_tasks()

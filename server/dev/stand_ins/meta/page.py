@@ -48,7 +48,9 @@ def submit_message(
 ) -> Response:
     contact = load_contacts(load_account(account_id)).get(sender_id)
     media = customer.InboundMedia() if has_photo or not text else None
-    message = customer.InboundMessage(text=text, name=contact.name if contact else name, sender_id=sender_id, media=media)
+    message = customer.InboundMessage(
+        text=text, name=contact.name if contact else name, sender_id=sender_id, media=media
+    )
     return redirect_to_page(account_id, customer.receive_message(account_id, message).sender_id)
 
 

@@ -20,7 +20,9 @@ export function useDisconnect() {
     });
     if (isConfirmed) {
       const { error } = await disconnectConnection({ connectionId: id });
-      showToast(error ? { message: getErrorMessage(error), tone: 'danger' } : { message: `${platformName} disconnected` });
+      showToast(
+        error ? { message: getErrorMessage(error), tone: 'danger' } : { message: `${platformName} disconnected` },
+      );
     }
   }
 

@@ -36,7 +36,12 @@ export function FirstMessageComposer({ customer, connections, onSent }) {
           onSelect={setConnectionId}
         />
       )}
-      <TemplateComposer key={connectionId} connectionId={connectionId} customerName={customer.name} onSend={handleSend} />
+      <TemplateComposer
+        key={connectionId}
+        connectionId={connectionId}
+        customerName={customer.name}
+        onSend={handleSend}
+      />
     </>
   );
 }

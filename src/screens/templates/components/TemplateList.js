@@ -18,7 +18,8 @@ function getTitle(template, templates) {
 }
 
 export function TemplateList({ connectionId, onSelect }) {
-  const { currentData, error, isFetching, hasNextPage, fetchNextPage, refetch } = useTemplatesInfiniteQuery(connectionId);
+  const { currentData, error, isFetching, hasNextPage, fetchNextPage, refetch } =
+    useTemplatesInfiniteQuery(connectionId);
   const templates = flattenPages(currentData);
   return (
     <>

@@ -1,0 +1,7 @@
+import { ConnectChannelScreen } from './ConnectChannelScreen';
+import { ConnectionsScreen } from './ConnectionsScreen';
+
+export const connectionScreens = {
+  Connections: { component: ConnectionsScreen, path: 'settings/channels' },
+  ConnectChannel: { component: ConnectChannelScreen },
+};
