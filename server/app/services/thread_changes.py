@@ -60,7 +60,8 @@ class ThreadChanges:
             event_class = MessageNewEvent if message.id in self.new_message_ids else MessageStatusEvent
             publish_to_workspace(self.db, workspace_id, event_class(message=message))
         publish_to_workspace(self.db, workspace_id, ConversationUpdateEvent(conversation=conversation))
-        if inbound_messages := [message for message in messages if self.is_new_inbound(message)]:
+        inbound_messages = [message for message in messages if self.is_new_inbound(message)]
+        if inbound_messages and conversation.unread_count:
             preview = build_message_preview(inbound_messages[-1])
             notify_inbound_message(self.db, workspace_id=workspace_id, conversation=conversation, message=preview)
 
