@@ -4,6 +4,7 @@ import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Hash from 'lucide-react-native/icons/hash';
 import MessageSquareMore from 'lucide-react-native/icons/message-square-more';
 import UsersRound from 'lucide-react-native/icons/users-round';
+import { useGetInboxSummaryQuery } from '../redux/api/conversationsApi';
 import { ChannelsScreen } from '../screens/channels/ChannelsScreen';
 import { CustomersScreen } from '../screens/customers/CustomersScreen';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
@@ -22,7 +23,7 @@ export const tabs = {
 };
 
 export function TabNavigator() {
-  const unreadCounts = {};
+  const unreadCounts = { Inbox: useGetInboxSummaryQuery().data?.unreadCount };
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {Object.entries(tabs).map(([name, { component, icon }]) => (

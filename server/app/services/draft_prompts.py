@@ -1,7 +1,6 @@
 """Builds the prompt of an AI draft. Only the business's own settings are instructions; the rest is JSON data."""
 
 import json
-from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -9,10 +8,12 @@ from sqlmodel import col
 
 from app.core.clock import get_current_time
 from app.core.database import DatabaseSession
+from app.core.wall_clock import format_local_time
 from app.integrations.chat_completions import ChatMessage
 from app.models.messages import Direction, Message
 from app.models.workspaces import Workspace
 from app.schemas.messages import MessageRead
+from app.services.availability_summary import describe_open_slots
 from app.services.conversation_notifications import get_content_label
 from app.services.conversation_reads import get_conversation_read
 from app.services.message_reads import THREAD_ORDER, build_message_preview, build_message_reads, select_messages
@@ -38,10 +39,6 @@ def build_instructions(workspace: Workspace) -> str:
     return "\n\n".join(sections)
 
 
-def format_local_time(instant: datetime, workspace: Workspace) -> str:
-    return instant.astimezone(ZoneInfo(workspace.time_zone)).strftime("%A %Y-%m-%d %H:%M")
-
-
 def list_recent_messages(db: DatabaseSession, conversation_id: UUID, *, workspace_id: UUID) -> list[MessageRead]:
     """Return the last messages exchanged with the customer, oldest first."""
     statement = (
@@ -53,10 +50,10 @@ def list_recent_messages(db: DatabaseSession, conversation_id: UUID, *, workspac
     return build_message_reads(db, fetch_rows(db, statement), workspace_id=workspace_id)[::-1]
 
 
-def describe_message(message: MessageRead, workspace: Workspace) -> dict[str, str]:
+def describe_message(message: MessageRead, zone: ZoneInfo) -> dict[str, str]:
     return {
         "from": "customer" if message.direction == Direction.IN else "business",
-        "time": format_local_time(message.created_at, workspace),
+        "time": format_local_time(message.created_at, zone),
         "text": message.body or f"[{get_content_label(build_message_preview(message))}]",
     }
 
@@ -64,11 +61,13 @@ def describe_message(message: MessageRead, workspace: Workspace) -> dict[str, st
 def build_draft_prompt(db: DatabaseSession, *, workspace_id: UUID, conversation_id: UUID) -> list[ChatMessage]:
     conversation = get_conversation_read(db, conversation_id, workspace_id=workspace_id)
     workspace = get_workspace(db, workspace_id)
+    zone = ZoneInfo(workspace.time_zone)
     messages = list_recent_messages(db, conversation_id, workspace_id=workspace_id)
     data = {
-        "currentTime": format_local_time(get_current_time(), workspace),
+        "currentTime": format_local_time(get_current_time(), zone),
         "customerName": conversation.customer_name,
-        "messages": [describe_message(message, workspace) for message in messages],
+        "availability": describe_open_slots(db, workspace_id=workspace_id),
+        "messages": [describe_message(message, zone) for message in messages],
     }
     return [
         {"role": "system", "content": build_instructions(workspace)},

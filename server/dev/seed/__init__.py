@@ -5,6 +5,7 @@ from sqlmodel import select
 from app.core.database import open_transaction
 from app.models.accounts import User
 from dev.seed.connections import seed_connections
+from dev.seed.conversations import seed_conversations
 from dev.seed.customers import seed_customers
 from dev.seed.schedule import seed_schedule
 from dev.seed.team import seed_team
@@ -16,6 +17,7 @@ def seed_database() -> None:
         if db.exec(select(User.id)).first():
             return
         team = seed_team(db)
-        seed_connections(db, team.workspace)
+        connections = seed_connections(db, team.workspace)
         customers = seed_customers(db, team)
+        seed_conversations(db, team, connections, customers)
         seed_schedule(db, team, customers)

@@ -20,7 +20,9 @@ def draw_studio(wall_color: str, floor_color: str) -> Image.Image:
     canvas = ImageDraw.Draw(image, "RGBA")
     canvas.rectangle((0, 340, 640, 480), fill=floor_color)
     for left in (90, 260, 430):
-        canvas.rounded_rectangle((left, 60, left + 120, 280), 60, (255, 255, 255, 120), corners=(True, True, False, False))
+        canvas.rounded_rectangle(
+            (left, 60, left + 120, 280), 60, (255, 255, 255, 120), corners=(True, True, False, False)
+        )
         canvas.rounded_rectangle((left - 10, 380, left + 130, 408), 10, (255, 255, 255, 170))
     return image
 

@@ -13,7 +13,6 @@ from app.models.messages import Message, MessageStatus
 from app.services.attachment_files import write_files
 from app.services.attachments import create_pending_attachment
 from app.services.media.preparation import prepare_file
-from app.services.thread_changes import track_thread_changes
 from app.services.threads import add_message
 from dev.seed.conversation_data import CANNED_RESPONSES, THREADS, Entry, Thread
 from dev.seed.conversation_files import FILE_BUILDERS

@@ -59,7 +59,18 @@ export const applyConversation = (conversation) => (dispatch, getState, extra) =
       dispatch(generatedApi.util.invalidateTags([SUMMARY_TAG]));
     }, SUMMARY_REFRESH_DELAY_MS);
   }
-  dispatch(applyLiveChange(writeConversation(conversation)));
+  // A search match belongs to the one list that it came from.
+  const { matchedMessage, ...sharedFields } = conversation;
+  dispatch(applyLiveChange(writeConversation(sharedFields)));
+};
+
+/** Stores a list item as the result of getConversation, so that its screen opens at once and offline. */
+export const cacheConversation = (conversation) => (dispatch, getState) => {
+  const arg = { conversationId: conversation.id };
+  const cached = generatedApi.endpoints.getConversation.select(arg)(getState()).data;
+  if (!cached || cached.revision < conversation.revision) {
+    dispatch(generatedApi.util.upsertQueryEntries([{ endpointName: 'getConversation', arg, value: conversation }]));
+  }
 };
 
 const applyReadCursor = (cursor, { conversationId }) =>

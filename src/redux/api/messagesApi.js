@@ -1,7 +1,7 @@
 import { generatedApi } from './generated/endpoints';
 import { applyLiveChange, createLiveMutationOptions, liveQueryOptions, updateCachedQueries } from './liveQueries';
 import { flattenPages } from './pagedQuery';
-import { addPageRange, mergeIntoPages } from './sortedPages';
+import { addPageRange, findInPages, mergeIntoPages } from './sortedPages';
 
 const getSortKey = (message) => [Date.parse(message.createdAt), message.sequence];
 
@@ -45,5 +45,15 @@ export const messagesApi = generatedApi
       }),
     }),
   });
+
+/** Fetches the newest page of a conversation's thread, unless the cache already has its last message. */
+export const prefetchThread =
+  ({ id: conversationId, lastMessage }) =>
+  (dispatch, getState) => {
+    const { initiate, select } = messagesApi.endpoints.thread;
+    if (lastMessage && !findInPages(select({ conversationId })(getState()).data, lastMessage.id)) {
+      dispatch(initiate({ conversationId }, { subscribe: false, forceRefetch: true }));
+    }
+  };
 
 export const { useCancelScheduledMessageMutation, useRetryMessageMutation, useThreadInfiniteQuery } = messagesApi;
