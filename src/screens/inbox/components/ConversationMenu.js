@@ -35,7 +35,11 @@ function getAssignAction(conversation, actions, memberId) {
 export function ConversationMenu({ conversation, isVisible, onClose, actions }) {
   const memberId = useCurrentMember().id;
   const menuActions = conversation
-    ? [getUnreadAction, getAssignAction, getArchiveAction].map((getAction) => getAction(conversation, actions, memberId))
+    ? [getUnreadAction, getAssignAction, getArchiveAction].map((getAction) =>
+        getAction(conversation, actions, memberId),
+      )
     : [];
-  return <ActionSheet isVisible={isVisible} onClose={onClose} title={conversation?.displayName} actions={menuActions} />;
+  return (
+    <ActionSheet isVisible={isVisible} onClose={onClose} title={conversation?.displayName} actions={menuActions} />
+  );
 }

@@ -18,10 +18,10 @@ import { getArchiveAction, getUnreadAction } from './ConversationMenu';
 import { Snippet } from './Snippet';
 import { SwipeAction } from './SwipeAction';
 
-/** Prefers a failed entry, and skips notes, which the customer is not waiting for. */
+/** Returns an entry that has failed, or else the last queued reply. */
 function selectUnsentEntry(state, conversationId) {
   const entries = selectOutboxEntries(state).filter(
-    (entry) => entry.threadId === conversationId && (entry.error || entry.destination.type === 'conversation'),
+    (entry) => entry.threadId === conversationId && (entry.error || entry.destination.type === 'reply'),
   );
   return entries.find((entry) => entry.error) ?? entries.at(-1);
 }

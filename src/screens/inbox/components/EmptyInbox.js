@@ -48,7 +48,11 @@ function describeEmptyView(params, onReset) {
     const message = 'Swipe a conversation to the left to archive it. It comes back when the customer writes again.';
     return { icon: Archive, tone: 'neutral', title: 'Nothing archived', message };
   }
-  return { icon: CheckCheck, title: 'All caught up', message: 'Every conversation is archived. New messages appear here.' };
+  return {
+    icon: CheckCheck,
+    title: 'All caught up',
+    message: 'Every conversation is archived. New messages appear here.',
+  };
 }
 
 /** Tells an empty workspace, with or without a connection, from a view that matches nothing. */
