@@ -1,14 +1,14 @@
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import StringConstraints
 
 from app.schemas.base import Name, Schema
-from app.schemas.messages import MessageBody
 
 
 class CannedResponseWrite(Schema):
     title: Name
-    body: MessageBody = Field(min_length=1, max_length=2000)
+    body: Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=2000)]
 
 
 class CannedResponseRead(Schema):
