@@ -12,7 +12,7 @@ export const MAX_FAILURE_COUNT = 3;
  * @property {string} body
  * @property {object[]} files Picked files, copied to the outbox directory.
  * @property {string[]} attachmentIds The ids of the leading files that are already uploaded.
- * @property {number | null} uploadProgress From 0 to 1 across all files; null unless an upload is running.
+ * @property {number} uploadPercent The progress of the file being uploaded.
  * @property {string | null} gifUrl
  * @property {object | null} replyTo A preview of the quoted message.
  * @property {string[]} mentions Member ids.
@@ -22,7 +22,7 @@ export const MAX_FAILURE_COUNT = 3;
  * @property {{ code: string } | null} error Set once the entry has failed and waits for the user.
  */
 
-const INITIAL_PROGRESS = { attachmentIds: [], uploadProgress: null, failureCount: 0, error: null };
+const INITIAL_PROGRESS = { attachmentIds: [], uploadPercent: 0, failureCount: 0, error: null };
 
 /** The user can discard an entry during a request, so a late action may find none. */
 function createEntryReducer(updateEntry) {
@@ -44,11 +44,12 @@ export const outboxSlice = createSlice({
     entryRemoved(state, { payload: { id } }) {
       state.entries = state.entries.filter((entry) => entry.id !== id);
     },
-    uploadProgressed: createEntryReducer((entry, { uploadProgress }) => {
-      entry.uploadProgress = uploadProgress;
+    uploadProgressed: createEntryReducer((entry, { uploadPercent }) => {
+      entry.uploadPercent = uploadPercent;
     }),
     fileUploaded: createEntryReducer((entry, { attachmentId }) => {
       entry.attachmentIds.push(attachmentId);
+      entry.uploadPercent = 0;
     }),
     attemptFailed: createEntryReducer((entry, { error, isPermanent }) => {
       entry.failureCount += 1;

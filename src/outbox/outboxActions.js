@@ -1,0 +1,34 @@
+import { randomUUID } from 'expo-crypto';
+import { draftTextInserted, hasDraftContent, selectDraft } from '../redux/slices/drafts';
+import { entryRemoved, messageQueued } from '../redux/slices/outbox';
+
+/** Moves the draft of `threadId` to the outbox. Does nothing for an empty draft, so a double tap sends once. */
+export const queueDraft =
+  ({ threadId, destination, mentions = [], scheduledAt = null }) =>
+  (dispatch, getState) => {
+    const draft = selectDraft(getState(), threadId);
+    if (!hasDraftContent(draft)) {
+      return;
+    }
+    const { text, ...content } = draft;
+    const createdAt = new Date().toISOString();
+    dispatch(
+      messageQueued({ ...content, id: randomUUID(), threadId, destination, body: text.trim(), mentions, scheduledAt, createdAt }),
+    );
+  };
+
+/** Removes an entry and its files. A running request for it is aborted. */
+export const removeEntry =
+  (entry) =>
+  (dispatch, getState, { services }) => {
+    dispatch(entryRemoved({ id: entry.id }));
+    entry.files.forEach((file) => services.files.deleteFile(file.uri));
+  };
+
+/** Removes an entry and returns its text to the composer. */
+export const cancelEntry = (entry) => (dispatch) => {
+  dispatch(removeEntry(entry));
+  if (entry.body) {
+    dispatch(draftTextInserted({ threadId: entry.threadId, text: entry.body }));
+  }
+};
