@@ -1,0 +1,15 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function subscribeToAppState(listener) {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** False while another screen covers this one or the app is in the background. */
+export function useIsScreenVisible() {
+  const isFocused = useIsFocused();
+  const isInBackground = useSyncExternalStore(subscribeToAppState, () => AppState.currentState === 'background');
+  return isFocused && !isInBackground;
+}

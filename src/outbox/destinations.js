@@ -1,0 +1,38 @@
+import { enhancedApi } from '../redux/api/generated/endpoints';
+import { applyMessage } from '../redux/api/messagesApi';
+
+async function postToConversation(dispatch, endpoint, argument) {
+  const result = await dispatch(endpoint.initiate(argument, { track: false }));
+  if (result.data) {
+    dispatch(applyMessage(result.data));
+  }
+  return result;
+}
+
+function sendReply(dispatch, { id, destination, body, attachmentIds, gifUrl, replyTo, scheduledAt }) {
+  return postToConversation(dispatch, enhancedApi.endpoints.sendMessage, {
+    conversationId: destination.id,
+    messageCreate: {
+      clientMessageId: id,
+      body,
+      attachmentIds,
+      gifUrl,
+      replyToMessageId: replyTo?.id ?? null,
+      // A send time that passed while the device was offline means now.
+      scheduledAt: Date.parse(scheduledAt) > Date.now() ? scheduledAt : null,
+    },
+  });
+}
+
+function sendNote(dispatch, { id, destination, body, mentions }) {
+  return postToConversation(dispatch, enhancedApi.endpoints.createInternalNote, {
+    conversationId: destination.id,
+    internalNoteCreate: { clientMessageId: id, body, mentions },
+  });
+}
+
+/**
+ * One `(dispatch, entry) => Promise<{ error? }>` function per destination type, called once the files are uploaded.
+ * Each writes the accepted message to its thread's cache, so the bubble stays when the entry is removed.
+ */
+export const DESTINATIONS = { reply: sendReply, note: sendNote };

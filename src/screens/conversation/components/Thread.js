@@ -1,0 +1,105 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { EmptyState } from '../../../components/EmptyState';
+import { ErrorState } from '../../../components/ErrorState';
+import { MessageList } from '../../../components/chat/MessageList';
+import { ThreadSkeleton } from '../../../components/chat/ThreadSkeleton';
+import { useMessagesWithOutbox } from '../../../outbox/useMessagesWithOutbox';
+import { ThreadContext } from '../ThreadContext';
+import { useReadPosition } from '../hooks/useReadPosition';
+import { useThread } from '../hooks/useThread';
+import { MessageActionsSheet } from './MessageActionsSheet';
+import { ThreadMessage } from './ThreadMessage';
+
+function getOutboxFields({ destination }) {
+  const isNote = destination.type === 'note';
+  return { direction: isNote ? 'internal' : 'out', kind: isNote ? 'internalNote' : 'standard', status: 'queued' };
+}
+
+/** A group shares one caption, so its messages must agree on everything that the caption says. */
+function getGroupKey({ direction, senderMemberId, status, kind }) {
+  return direction === 'in' ? direction : `${kind} ${senderMemberId} ${status}`;
+}
+
+function getPageLoaders(query) {
+  const createLoader = (load) => ({ load: () => load(), isLoading: query.isFetching, isError: query.isError });
+  return {
+    olderPage: query.hasNextPage ? createLoader(query.fetchNextPage) : undefined,
+    newerPage: query.hasPreviousPage ? createLoader(query.fetchPreviousPage) : undefined,
+  };
+}
+
+/** The messages of a conversation. `ref` has `jumpToLatest()`. `onQuote` is absent while no reply can be sent. */
+export function Thread({ ref, conversation, targetMessageId, onQuote }) {
+  const { id: conversationId, platform, customerName } = conversation;
+  const listRef = useRef(null);
+  const thread = useThread(conversation, targetMessageId);
+  const { olderPage, newerPage } = getPageLoaders(thread.query);
+  const messagesWithOutbox = useMessagesWithOutbox(thread.messages, conversationId, getOutboxFields);
+  const messages = newerPage ? thread.messages : messagesWithOutbox;
+  const [highlightedMessageId, setHighlightedMessageId] = useState(targetMessageId);
+  const [selectedMessage, setSelectedMessage] = useState(null);
+  const handleViewChange = useReadPosition({
+    conversationId,
+    messages: thread.messages,
+    isEnabled: thread.isPositionFinal,
+    savesScrollPosition: !targetMessageId,
+  });
+
+  function jumpToLatest() {
+    if (thread.isAround || !thread.isPositionFinal) {
+      thread.openAt(undefined);
+    }
+    listRef.current?.scrollToEnd();
+  }
+  useImperativeHandle(ref, () => ({ jumpToLatest }));
+
+  function showMessage(messageId) {
+    setHighlightedMessageId(messageId);
+    if (messages.some(({ id }) => id === messageId)) {
+      listRef.current.scrollToMessage(messageId);
+    } else {
+      thread.openAt(messageId);
+    }
+  }
+  // Rows read the context, so its value must not change with the messages.
+  const showMessageRef = useRef(showMessage);
+  useEffect(() => {
+    showMessageRef.current = showMessage;
+  });
+  const context = useMemo(
+    () => ({ platform, customerName, showActions: setSelectedMessage, showMessage: (id) => showMessageRef.current(id) }),
+    [customerName, platform],
+  );
+
+  const { currentData, error, isFetching, refetch } = thread.query;
+  if (!currentData && (!error || isFetching)) {
+    return <ThreadSkeleton />;
+  }
+  return (
+    <ThreadContext value={context}>
+      <MessageList
+        key={`${thread.anchorMessageId} ${thread.isAround}`}
+        ref={listRef}
+        messages={messages}
+        MessageComponent={ThreadMessage}
+        getGroupKey={getGroupKey}
+        olderPage={olderPage}
+        newerPage={newerPage}
+        initialMessageId={thread.anchorMessageId}
+        highlightedMessageId={highlightedMessageId}
+        unread={thread.unread}
+        onViewChange={handleViewChange}
+        onJumpToLatest={jumpToLatest}
+        emptyState={
+          currentData ? (
+            <EmptyState icon={MessageCircle} title="No messages yet" message="Start the conversation below." />
+          ) : (
+            <ErrorState error={error} onRetry={refetch} subject="the messages" />
+          )
+        }
+      />
+      <MessageActionsSheet message={selectedMessage} onClose={() => setSelectedMessage(null)} onQuote={onQuote} />
+    </ThreadContext>
+  );
+}
