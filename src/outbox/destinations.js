@@ -18,8 +18,7 @@ function sendReply(dispatch, { id, destination, body, attachmentIds, gifUrl, rep
       attachmentIds,
       gifUrl,
       replyToMessageId: replyTo?.id ?? null,
-      // A send time that passed while the device was offline means now.
-      scheduledAt: Date.parse(scheduledAt) > Date.now() ? scheduledAt : null,
+      scheduledAt,
     },
   });
 }

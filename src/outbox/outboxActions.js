@@ -22,7 +22,7 @@ export const removeEntry =
   (entry) =>
   (dispatch, getState, { services }) => {
     dispatch(entryRemoved({ id: entry.id }));
-    entry.files.forEach((file) => services.files.deleteFile(file));
+    entry.files.forEach((file) => services.files.deleteFile(file.uri));
   };
 
 /** Removes an entry and returns its text to the composer. */

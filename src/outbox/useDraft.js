@@ -27,7 +27,7 @@ export function useDraft(threadId) {
 
   function removeFile(file) {
     dispatch(draftFileRemoved({ threadId, fileId: file.id }));
-    services.files.deleteFile(file);
+    services.files.deleteFile(file.uri);
   }
 
   return { draft, changeDraft: (changes) => dispatch(draftChanged({ threadId, ...changes })), addFiles, removeFile };

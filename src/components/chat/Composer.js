@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { queueDraft } from '../../outbox/outboxActions';
 import { useDraft } from '../../outbox/useDraft';
-import { hasDraftContent } from '../../redux/slices/drafts';
+import { isDraftSendable } from '../../redux/slices/drafts';
 import { createStyles } from '../../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { formatCount } from '../../utils/text';
@@ -98,7 +98,7 @@ export function Composer({
           icon={ArrowUp}
           label={sendLabel}
           variant="filled"
-          disabled={!hasDraftContent(draft) || excessLength > 0}
+          disabled={!isDraftSendable(draft, maxLength)}
           onPress={handleSend}
         />
       </View>

@@ -7,7 +7,7 @@ import { Touchable } from '../Touchable';
 const ACTION_HIT_SLOP = { top: 6, bottom: 6 };
 
 /**
- * The line under a bubble: `parts` joined by dots, then a status icon and `actions`, each `{ label, onPress }`.
+ * The line under a bubble: `parts` joined by dots, then a status icon and `actions`, each `{ label, onPress, disabled? }`.
  * Falsy parts are skipped. `status` is `{ icon, label?, color? }`.
  */
 export function MessageCaption({ parts, status, actions = [], isOutbound, color = 'textSecondary' }) {
@@ -27,8 +27,8 @@ export function MessageCaption({ parts, status, actions = [], isOutbound, color 
       </View>
       {actions.length > 0 && (
         <View style={styles.actions}>
-          {actions.map(({ label, onPress }) => (
-            <Touchable key={label} hitSlop={ACTION_HIT_SLOP} onPress={onPress} style={styles.action}>
+          {actions.map(({ label, ...pressProps }) => (
+            <Touchable key={label} hitSlop={ACTION_HIT_SLOP} style={styles.action} {...pressProps}>
               <Text variant="label" weight={700} color={actionColor}>
                 {label}
               </Text>

@@ -7,6 +7,10 @@ export function hasDraftContent({ text, files, gifUrl }) {
   return text.trim() !== '' || files.length > 0 || gifUrl !== null;
 }
 
+export function isDraftSendable(draft, maxLength) {
+  return hasDraftContent(draft) && draft.text.trim().length <= maxLength;
+}
+
 function getDraft(state, threadId) {
   return state.byThreadId[threadId] ?? EMPTY_DRAFT;
 }

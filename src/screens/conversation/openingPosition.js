@@ -1,9 +1,11 @@
+const isInbound = (message) => message.direction === 'in';
+
+/** The team's count covers a first visit and a conversation that was marked unread. */
 function listUnreadMessages(messages, { lastReadMessageId, teamUnreadCount }) {
-  const inboundMessages = messages.filter((message) => message.direction === 'in');
-  const lastReadMessage = messages.find((message) => message.id === lastReadMessageId);
-  const ownUnreadCount = inboundMessages.filter(({ sequence }) => sequence > lastReadMessage?.sequence).length;
+  const lastReadIndex = messages.findIndex(({ id }) => id === lastReadMessageId);
+  const ownUnreadCount = lastReadIndex < 0 ? 0 : messages.slice(lastReadIndex + 1).filter(isInbound).length;
   const unreadCount = Math.max(ownUnreadCount, teamUnreadCount);
-  return unreadCount > 0 ? inboundMessages.slice(-unreadCount) : [];
+  return unreadCount > 0 ? messages.filter(isInbound).slice(-unreadCount) : [];
 }
 
 /** `around` is the message that the thread must be loaded around, because `latestMessages` lacks it. */

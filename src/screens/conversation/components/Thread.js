@@ -38,10 +38,11 @@ export function Thread({ ref, conversation, targetMessageId, onQuote }) {
   const messagesWithOutbox = useMessagesWithOutbox(thread.messages, conversationId, getOutboxFields);
   const messages = newerPage ? thread.messages : messagesWithOutbox;
   const [highlightedMessageId, setHighlightedMessageId] = useState(targetMessageId);
-  const [selectedMessage, setSelectedMessage] = useState(null);
+  // The message stays selected while its sheet slides away.
+  const [selection, setSelection] = useState(null);
   const handleViewChange = useReadPosition({
     conversationId,
-    messages: thread.messages,
+    newestMessageId: thread.messages.at(-1)?.id,
     isEnabled: thread.isPositionFinal,
     savesScrollPosition: !targetMessageId,
   });
@@ -68,7 +69,7 @@ export function Thread({ ref, conversation, targetMessageId, onQuote }) {
     showMessageRef.current = showMessage;
   });
   const context = useMemo(
-    () => ({ platform, customerName, showActions: setSelectedMessage, showMessage: (id) => showMessageRef.current(id) }),
+    () => ({ platform, customerName, showActions: (message) => setSelection({ message, isVisible: true }), showMessage: (id) => showMessageRef.current(id) }),
     [customerName, platform],
   );
 
@@ -99,7 +100,7 @@ export function Thread({ ref, conversation, targetMessageId, onQuote }) {
           )
         }
       />
-      <MessageActionsSheet message={selectedMessage} onClose={() => setSelectedMessage(null)} onQuote={onQuote} />
+      {selection && <MessageActionsSheet {...selection} onClose={() => setSelection({ ...selection, isVisible: false })} onQuote={onQuote} />}
     </ThreadContext>
   );
 }

@@ -5,51 +5,49 @@ import { useMarkConversationReadMutation, useUpdateReadCursorMutation } from '..
 
 export const SAVE_DELAY_MS = 1000;
 
-/** A late webhook can place the last message to arrive before the end of the thread. */
-function findLastArrival(messages) {
-  return messages.reduce((latest, message) => (message.sequence > latest.sequence ? message : latest), messages[0]);
-}
-
-/** Saves `scrollMessageId` once scrolling pauses, and at once when `isEnabled` ends or the screen closes. */
-function useSavedScrollPosition(conversationId, scrollMessageId, isEnabled) {
+/** Saves `readCursor` once scrolling pauses, and at once when `isEnabled` ends or the screen closes. */
+function useSavedReadCursor(conversationId, readCursor, isEnabled) {
   const [updateReadCursor] = useUpdateReadCursorMutation();
-  const savedIdRef = useRef(undefined);
-  const savePosition = useEffectEvent(() => {
-    if (scrollMessageId !== undefined && scrollMessageId !== savedIdRef.current) {
-      savedIdRef.current = scrollMessageId;
-      updateReadCursor({ conversationId, readCursorUpdate: { scrollMessageId } });
+  const savedCursorRef = useRef(null);
+  const saveCursor = useEffectEvent(() => {
+    if (readCursor && readCursor.scrollMessageId !== savedCursorRef.current?.scrollMessageId) {
+      savedCursorRef.current = readCursor;
+      updateReadCursor({ conversationId, readCursorUpdate: readCursor });
     }
   });
 
   useEffect(() => {
-    const timer = isEnabled ? setTimeout(() => savePosition(), SAVE_DELAY_MS) : undefined;
+    const timer = isEnabled ? setTimeout(() => saveCursor(), SAVE_DELAY_MS) : undefined;
     return () => clearTimeout(timer);
-  }, [isEnabled, scrollMessageId]);
+  }, [isEnabled, readCursor]);
 
-  useEffect(() => (isEnabled ? () => savePosition() : undefined), [isEnabled]);
+  useEffect(() => (isEnabled ? () => saveCursor() : undefined), [isEnabled]);
 }
 
 /**
  * Marks the thread as read while its end is on screen, and saves the scroll position if `savesScrollPosition`.
- * `messages` are the server's. Returns the `onViewChange` handler of MessageList.
+ * Returns the `onViewChange` handler of MessageList.
  */
-export function useReadPosition({ conversationId, messages, isEnabled, savesScrollPosition }) {
+export function useReadPosition({ conversationId, newestMessageId, isEnabled, savesScrollPosition }) {
   const [markConversationRead] = useMarkConversationReadMutation();
   const isOnline = useIsOnline();
   const isActive = useIsScreenVisible() && isOnline && isEnabled;
-  // Undefined until the list has reported its view; null at the end of the thread.
-  const [scrollMessageId, setScrollMessageId] = useState(undefined);
-  const lastReadMessageId = scrollMessageId === null ? findLastArrival(messages)?.id : undefined;
+  const [readCursor, setReadCursor] = useState(null);
+  const isEndVisible = readCursor?.scrollMessageId === null;
 
-  useSavedScrollPosition(conversationId, scrollMessageId, isActive && savesScrollPosition);
+  useSavedReadCursor(conversationId, readCursor, isActive && savesScrollPosition);
 
   useEffect(() => {
-    if (isActive && lastReadMessageId) {
-      markConversationRead({ conversationId, conversationReadMark: { lastReadMessageId } });
+    if (isActive && isEndVisible && newestMessageId) {
+      markConversationRead({ conversationId, conversationReadMark: { lastReadMessageId: newestMessageId } });
     }
-  }, [conversationId, isActive, lastReadMessageId, markConversationRead]);
+  }, [conversationId, isActive, isEndVisible, markConversationRead, newestMessageId]);
 
-  return function handleViewChange({ firstMessage, isAtEnd }) {
-    setScrollMessageId(isAtEnd || firstMessage.outboxEntry ? null : firstMessage.id);
+  return function handleViewChange({ firstMessage, lastMessage, isAtEnd }) {
+    // The server does not know outbox entries, which follow all of its messages.
+    const isPastMessages = isAtEnd || Boolean(lastMessage.outboxEntry);
+    setReadCursor(
+      isPastMessages ? { scrollMessageId: null } : { scrollMessageId: firstMessage.id, lastReadMessageId: lastMessage.id },
+    );
   };
 }
