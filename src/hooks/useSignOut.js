@@ -1,21 +1,33 @@
 import { useConfirm } from '../components/Dialog';
+import { countStoredEntries } from '../outbox/storedEntries';
 import { useDeviceStore } from '../redux/DeviceStoreProvider';
 import { useWorkspaceScope } from '../redux/WorkspaceStoreProvider';
 import { signedOut } from '../redux/slices/auth';
+import { useServices } from '../services/ServicesContext';
+import { formatCount } from '../utils/text';
 
-/** Returns a function that asks for confirmation, revokes the sign-in and erases the device's cache. */
+function describeLoss(unsentCount) {
+  if (unsentCount === 0) {
+    return { message: 'Saved conversations and drafts will be removed from this phone.', confirmLabel: 'Sign out' };
+  }
+  const subject = formatCount(unsentCount, 'message has', 'messages have');
+  return {
+    message: `${subject} not been sent yet. Signing out deletes unsent messages and drafts from this phone.`,
+    confirmLabel: 'Delete and sign out',
+  };
+}
+
+/** Returns a function that asks for confirmation, revokes the sign-in and erases the device's cache and outbox. */
 export function useSignOut() {
   const confirm = useConfirm();
   const deviceStore = useDeviceStore();
-  const { httpClient, storage } = useWorkspaceScope();
+  const { httpClient, persistor, storage } = useWorkspaceScope();
+  const { files } = useServices();
 
   return async function signOut() {
-    const isConfirmed = await confirm({
-      title: 'Sign out?',
-      message: 'Saved conversations and drafts will be removed from this phone.',
-      confirmLabel: 'Sign out',
-      isDestructive: true,
-    });
+    await persistor.flush();
+    const unsentCount = await countStoredEntries(storage);
+    const isConfirmed = await confirm({ title: 'Sign out?', ...describeLoss(unsentCount), isDestructive: true });
     if (!isConfirmed) {
       return;
     }
@@ -24,5 +36,6 @@ export function useSignOut() {
     httpClient.sendRequest({ method: 'POST', url: '/auth/logout', data: { refreshToken } });
     await storage.eraseAllWorkspaces();
     deviceStore.dispatch(signedOut());
+    files.clearOutbox();
   };
 }

@@ -1,5 +1,4 @@
-import { enhancedApi } from '../redux/api/generated/endpoints';
-import { applyMessage } from '../redux/api/messagesApi';
+import { applyMessage, messagesApi } from '../redux/api/messagesApi';
 
 async function postToConversation(dispatch, endpoint, argument) {
   const result = await dispatch(endpoint.initiate(argument, { track: false }));
@@ -10,7 +9,7 @@ async function postToConversation(dispatch, endpoint, argument) {
 }
 
 function sendReply(dispatch, { id, destination, body, attachmentIds, gifUrl, replyTo, scheduledAt }) {
-  return postToConversation(dispatch, enhancedApi.endpoints.sendMessage, {
+  return postToConversation(dispatch, messagesApi.endpoints.sendMessage, {
     conversationId: destination.id,
     messageCreate: {
       clientMessageId: id,
@@ -24,7 +23,7 @@ function sendReply(dispatch, { id, destination, body, attachmentIds, gifUrl, rep
 }
 
 function sendNote(dispatch, { id, destination, body, mentions }) {
-  return postToConversation(dispatch, enhancedApi.endpoints.createInternalNote, {
+  return postToConversation(dispatch, messagesApi.endpoints.createInternalNote, {
     conversationId: destination.id,
     internalNoteCreate: { clientMessageId: id, body, mentions },
   });

@@ -7,6 +7,13 @@ export function createWorkspaceStorage({ userId, workspaceId }) {
   const prefix = `${KEY_PREFIX}${userId}.${workspaceId}.`;
   let isWritable = workspaceId !== null;
 
+  /** Returns the stored value of `key` in each workspace on this device that has one. */
+  async function listItemsOfAllWorkspaces(key) {
+    const keys = await AsyncStorage.getAllKeys();
+    const pairs = await AsyncStorage.multiGet(keys.filter((name) => name.startsWith(KEY_PREFIX) && name.endsWith(`.${key}`)));
+    return pairs.map(([, value]) => value);
+  }
+
   async function removeKeys(keyPrefix) {
     // redux-persist may still have a throttled write pending.
     isWritable = false;
@@ -18,6 +25,7 @@ export function createWorkspaceStorage({ userId, workspaceId }) {
     getItem: (key) => AsyncStorage.getItem(prefix + key),
     setItem: async (key, value) => (isWritable ? AsyncStorage.setItem(prefix + key, value) : undefined),
     removeItem: (key) => AsyncStorage.removeItem(prefix + key),
+    listItemsOfAllWorkspaces,
     stopWriting: () => {
       isWritable = false;
     },

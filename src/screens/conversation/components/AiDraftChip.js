@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { useStore } from 'react-redux';
 import { Chip } from '../../../components/Chip';
 import { useToast } from '../../../components/Toast';
-import { useCreateDraftMutation } from '../../../redux/api/conversationsApi';
+import { useCreateDraftMutation } from '../../../redux/api/aiDraftApi';
 import { draftChanged, draftTextInserted, selectDraftText } from '../../../redux/slices/drafts';
 import { useTheme } from '../../../theme/ThemeProvider';
 

@@ -9,7 +9,7 @@ import { useToast } from '../../../components/Toast';
 import { MessageCaption } from '../../../components/chat/MessageCaption';
 import { OutboxCaption } from '../../../components/chat/OutboxCaption';
 import { useMember, useWorkspace } from '../../../hooks/useWorkspace';
-import { useCancelScheduledMessageMutation, useRetryMessageMutation } from '../../../redux/api/conversationsApi';
+import { useCancelScheduledMessageMutation, useRetryMessageMutation } from '../../../redux/api/messagesApi';
 import { draftTextInserted } from '../../../redux/slices/drafts';
 import { getErrorMessage } from '../../../utils/errorMessages';
 import { PLATFORM_NAMES } from '../../../utils/platforms';

@@ -40,11 +40,14 @@ export function Thread({ ref, conversation, targetMessageId, onQuote }) {
   const [highlightedMessageId, setHighlightedMessageId] = useState(targetMessageId);
   // The message stays selected while its sheet slides away.
   const [selection, setSelection] = useState(null);
+  const listKey = `${thread.anchorMessageId} ${thread.isAround}`;
   const handleViewChange = useReadPosition({
     conversationId,
+    listKey,
     newestMessageId: thread.messages.at(-1)?.id,
     isEnabled: thread.isPositionFinal,
-    savesScrollPosition: !targetMessageId,
+    // Looking at a search match must not become the position at which the thread next opens.
+    savesCursor: !targetMessageId,
   });
 
   function jumpToLatest() {
@@ -80,7 +83,7 @@ export function Thread({ ref, conversation, targetMessageId, onQuote }) {
   return (
     <ThreadContext value={context}>
       <MessageList
-        key={`${thread.anchorMessageId} ${thread.isAround}`}
+        key={listKey}
         ref={listRef}
         messages={messages}
         MessageComponent={ThreadMessage}

@@ -4,7 +4,7 @@ import { flattenThread, useThreadInfiniteQuery } from '../../../redux/api/messag
 import { createAnchor, getOpeningPosition } from '../openingPosition';
 
 function useOldestFirst({ currentData }) {
-  return useMemo(() => (currentData ? [...flattenThread(currentData)].reverse() : []), [currentData]);
+  return useMemo(() => flattenThread(currentData)?.reverse() ?? [], [currentData]);
 }
 
 /** True once both queries have succeeded or failed since the screen opened. */
