@@ -36,6 +36,6 @@ export function useSignOut() {
     httpClient.sendRequest({ method: 'POST', url: '/auth/logout', data: { refreshToken } });
     await storage.eraseAllWorkspaces();
     deviceStore.dispatch(signedOut());
-    files.clearOutbox();
+    await Promise.all([files.clearOutbox(), files.clearCache()]);
   };
 }

@@ -26,7 +26,7 @@ export function useDraft(threadId) {
   }
 
   function removeFile(file) {
-    dispatch(draftFileRemoved({ threadId, fileId: file.id }));
+    dispatch(draftFileRemoved({ threadId, uri: file.uri }));
     services.files.deleteFile(file.uri);
   }
 

@@ -9,9 +9,30 @@ export const BUBBLE_TEXT_COLORS = {
   outbound: 'onAccent',
   queued: 'text',
   failed: 'text',
+  sticker: 'text',
   placeholder: 'textSecondary',
   note: 'warning',
 };
+
+/** A message that is only a sticker needs no surface. */
+function isStickerOnly({ body, attachments, gifUrl, replyTo }) {
+  const hasSticker = Boolean(gifUrl) || attachments.length > 0;
+  return hasSticker && !body && !replyTo && attachments.every(({ kind }) => kind === 'sticker');
+}
+
+/** Returns the tone for a message with content. Its `status` is optional. */
+export function getBubbleTone(message, isOutbound) {
+  if (message.status === 'failed' || message.outboxEntry?.error) {
+    return 'failed';
+  }
+  if (isStickerOnly(message)) {
+    return 'sticker';
+  }
+  if (message.status === 'queued' || message.outboxEntry) {
+    return 'queued';
+  }
+  return isOutbound ? 'outbound' : 'inbound';
+}
 
 /**
  * The surface of a message. `tone` is a key of BUBBLE_TEXT_COLORS.

@@ -15,8 +15,8 @@ import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { TextInput } from '../TextInput';
 import { AttachSheet } from '../media/AttachSheet';
+import { AttachmentTray } from '../media/AttachmentTray';
 import { StickerSheet } from '../media/StickerSheet';
-import { DraftMedia } from './DraftMedia';
 import { MentionSuggestions } from './MentionSuggestions';
 import { completeMention, listMentionedMemberIds, listMentionSuggestions } from './mentions';
 
@@ -73,7 +73,7 @@ export function Composer({
       ) : (
         children
       )}
-      <DraftMedia draft={draft} onRemoveFile={removeFile} onRemoveSticker={() => changeDraft({ gifUrl: null })} />
+      <AttachmentTray files={draft.files} gifUrl={draft.gifUrl} onRemove={removeFile} onRemoveSticker={() => changeDraft({ gifUrl: null })} />
       {excessLength > 0 && (
         <Text role="alert" variant="caption" color="danger" style={styles.error}>
           Too long to send. Remove {formatCount(excessLength, 'character')}.

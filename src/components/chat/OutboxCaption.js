@@ -6,9 +6,11 @@ import { cancelEntry } from '../../outbox/outboxActions';
 import { useDeleteEntry } from '../../outbox/useDeleteEntry';
 import { entryRetried } from '../../redux/slices/outbox';
 import { getErrorMessage } from '../../utils/errorMessages';
+import { FILE_ERROR_MESSAGES } from '../media/fileChecks';
 import { MessageCaption } from './MessageCaption';
 
 const COMMON_REASONS = {
+  ...FILE_ERROR_MESSAGES,
   timeout: "Foyer didn't respond",
   unavailable: "Foyer didn't respond",
   unreachable: "Couldn't reach Foyer",

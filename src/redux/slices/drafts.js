@@ -41,8 +41,8 @@ export const draftsSlice = createSlice({
     draftFilesAdded(state, { payload: { threadId, files } }) {
       updateDraft(state, threadId, { files: [...getDraft(state, threadId).files, ...files] });
     },
-    draftFileRemoved(state, { payload: { threadId, fileId } }) {
-      updateDraft(state, threadId, { files: getDraft(state, threadId).files.filter((file) => file.id !== fileId) });
+    draftFileRemoved(state, { payload: { threadId, uri } }) {
+      updateDraft(state, threadId, { files: getDraft(state, threadId).files.filter((file) => file.uri !== uri) });
     },
   },
   extraReducers: (builder) =>

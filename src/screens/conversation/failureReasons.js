@@ -5,7 +5,6 @@ export function getFailureReasons(platform) {
   const name = PLATFORM_NAMES[platform];
   return {
     account_restricted: `${name} has restricted your account`,
-    attachment_unavailable: 'An attachment needs to be uploaded again',
     channel_disconnected: `${name} is disconnected`,
     connection_unavailable: `${name} is disconnected`,
     content_rejected: `${name} refused this message`,

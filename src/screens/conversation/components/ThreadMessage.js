@@ -1,7 +1,7 @@
 import { use } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../components/Text';
-import { Bubble, BUBBLE_TEXT_COLORS } from '../../../components/chat/Bubble';
+import { Bubble, BUBBLE_TEXT_COLORS, getBubbleTone } from '../../../components/chat/Bubble';
 import { MessageBody } from '../../../components/chat/MessageBody';
 import { createStyles } from '../../../theme/ThemeProvider';
 import { ThreadContext } from '../ThreadContext';
@@ -12,25 +12,16 @@ import { MessageStatus } from './MessageStatus';
 import { PlaceholderBubble } from './PlaceholderBubble';
 import { SharedDetails } from './SharedDetails';
 
-function getTone({ direction, status, outboxEntry }) {
-  if (direction === 'in') {
-    return 'inbound';
-  }
-  if (status === 'failed' || outboxEntry?.error) {
-    return 'failed';
-  }
-  return status === 'queued' ? 'queued' : 'outbound';
-}
-
 function ContentBubble({ message }) {
   const { showActions } = use(ThreadContext);
-  const tone = getTone(message);
+  const isOutbound = message.direction === 'out';
+  const tone = getBubbleTone(message, isOutbound);
   const color = BUBBLE_TEXT_COLORS[tone];
   const handleLongPress = () => showActions(message);
   return (
     <Bubble
       tone={tone}
-      isOutbound={message.direction === 'out'}
+      isOutbound={isOutbound}
       hasControls={message.attachments.length > 0 || Boolean(message.details ?? message.replyTo)}
       onLongPress={handleLongPress}
     >
