@@ -1,4 +1,5 @@
 import { useMemberTheme } from '../hooks/useMemberTheme';
+import { useOutboxSender } from '../outbox/useOutboxSender';
 import { useNotificationSync } from '../screens/notifications/hooks/useNotificationSync';
 import { usePushNotifications } from '../screens/notifications/hooks/usePushNotifications';
 import { useInboxSync } from './useInboxSync';
@@ -8,6 +9,7 @@ import { useResourceChanges } from './useResourceChanges';
 export function BackgroundSync() {
   useResourceChanges();
   useInboxSync();
+  useOutboxSender();
   useMemberTheme();
   useNotificationSync();
   usePushNotifications();

@@ -3,13 +3,11 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { OptionSheet } from '../../../components/OptionSheet';
-import { useToast } from '../../../components/Toast';
 import { Touchable } from '../../../components/Touchable';
 import { useCurrentMember, useMember, useMembers } from '../../../hooks/useWorkspace';
-import { useUpdateConversationMutation } from '../../../redux/api/conversationsApi';
 import { createStyles, useTheme } from '../../../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE } from '../../../theme/tokens';
-import { getErrorMessage } from '../../../utils/errorMessages';
+import { useConversationActions } from '../../inbox/hooks/useConversationActions';
 
 const UNASSIGNED = 'unassigned';
 const MAX_UNSEARCHED_MEMBER_COUNT = 8;
@@ -17,11 +15,10 @@ const MAX_UNSEARCHED_MEMBER_COUNT = 8;
 export function AssigneePicker({ conversation }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const showToast = useToast();
   const members = useMembers();
   const currentMember = useCurrentMember();
   const assignee = useMember(conversation.assigneeId);
-  const [updateConversation] = useUpdateConversationMutation();
+  const { assign } = useConversationActions();
   const [isVisible, setIsVisible] = useState(false);
 
   const createOption = ({ id, name }) => ({ value: id, label: name, leading: <Avatar name={name} size={36} /> });
@@ -30,14 +27,6 @@ export function AssigneePicker({ conversation }) {
     ...members.filter(({ id }) => id !== currentMember.id).map(createOption),
     { value: UNASSIGNED, label: 'Unassigned', leading: <Avatar name="" size={36} /> },
   ];
-
-  async function assignMember(value) {
-    const conversationUpdate = { assigneeId: value === UNASSIGNED ? null : value };
-    const { error } = await updateConversation({ conversationId: conversation.id, conversationUpdate });
-    if (error) {
-      showToast({ tone: 'danger', message: getErrorMessage(error) });
-    }
-  }
 
   return (
     <>
@@ -53,7 +42,7 @@ export function AssigneePicker({ conversation }) {
         title="Assign to"
         options={options}
         selectedValue={conversation.assigneeId ?? UNASSIGNED}
-        onSelect={assignMember}
+        onSelect={(value) => assign(conversation, value === UNASSIGNED ? null : value)}
         searchPlaceholder={members.length > MAX_UNSEARCHED_MEMBER_COUNT ? 'Search the team' : undefined}
       />
     </>
