@@ -60,7 +60,7 @@ test('refuses an eleventh attachment', async ({ owner, openApp }) => {
 });
 
 test('fills the composer with an editable AI draft and sends nothing', async ({ owner, openApp }) => {
-  await owner.api.put('/ai-voice', { tone: 'Warm and brief', samplePhrases: [] });
+  await owner.api.put('/ai-voice', { tone: 'Warm and brief' });
   const { conversation, path } = await receiveConversation(owner);
   const page = await openApp(owner, path);
 
@@ -95,7 +95,9 @@ test('sends the outbox with its attachment, in order, after a restart', async ({
   await attachPhotos(page, 1);
   await sendText(page, 'First');
   await sendText(page, 'Second');
-  await page.waitForFunction(() => Object.entries(localStorage).some(([key, value]) => key.endsWith('outbox') && value.includes('Second')));
+  await page.waitForFunction(() =>
+    Object.entries(localStorage).some(([key, value]) => key.endsWith('outbox') && value.includes('Second')),
+  );
 
   await page.goto('about:blank');
   await page.context().setOffline(false);

@@ -15,7 +15,11 @@ export async function receiveConversation(owner, { platform = 'whatsapp', ...mes
 
 export async function attachPhotos(page, count) {
   const buffer = readFileSync('assets/icon.png');
-  const files = Array.from({ length: count }, (_, index) => ({ name: `photo-${index}.png`, mimeType: 'image/png', buffer }));
+  const files = Array.from({ length: count }, (_, index) => ({
+    name: `photo-${index}.png`,
+    mimeType: 'image/png',
+    buffer,
+  }));
   await getButton(page, 'Add to message').click();
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), getButton(page, 'Photos and videos').click()]);
   await chooser.setFiles(files);

@@ -13,7 +13,16 @@ export const queueDraft =
     const { text, ...content } = draft;
     const createdAt = new Date().toISOString();
     dispatch(
-      messageQueued({ ...content, id: randomUUID(), threadId, destination, body: text.trim(), mentions, scheduledAt, createdAt }),
+      messageQueued({
+        ...content,
+        id: randomUUID(),
+        threadId,
+        destination,
+        body: text.trim(),
+        mentions,
+        scheduledAt,
+        createdAt,
+      }),
     );
   };
 

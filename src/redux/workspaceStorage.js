@@ -10,7 +10,9 @@ export function createWorkspaceStorage({ userId, workspaceId }) {
   /** Returns the stored value of `key` in each workspace on this device that has one. */
   async function listItemsOfAllWorkspaces(key) {
     const keys = await AsyncStorage.getAllKeys();
-    const pairs = await AsyncStorage.multiGet(keys.filter((name) => name.startsWith(KEY_PREFIX) && name.endsWith(`.${key}`)));
+    const pairs = await AsyncStorage.multiGet(
+      keys.filter((name) => name.startsWith(KEY_PREFIX) && name.endsWith(`.${key}`)),
+    );
     return pairs.map(([, value]) => value);
   }
 

@@ -62,5 +62,11 @@ const useStyles = createStyles(({ colors, radii }) => ({
   queued: { backgroundColor: colors.accentSurface, borderColor: colors.accent },
   failed: { backgroundColor: colors.dangerSurface, borderColor: colors.danger },
   placeholder: { borderColor: colors.border },
-  note: { alignSelf: 'stretch', backgroundColor: colors.warningSurface, borderBottomRightRadius: radii.input, borderRadius: radii.input, maxWidth: '100%' },
+  note: {
+    alignSelf: 'stretch',
+    backgroundColor: colors.warningSurface,
+    borderBottomRightRadius: radii.input,
+    borderRadius: radii.input,
+    maxWidth: '100%',
+  },
 }));

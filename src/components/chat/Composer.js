@@ -73,14 +73,21 @@ export function Composer({
       ) : (
         children
       )}
-      <AttachmentTray files={draft.files} gifUrl={draft.gifUrl} onRemove={removeFile} onRemoveSticker={() => changeDraft({ gifUrl: null })} />
+      <AttachmentTray
+        files={draft.files}
+        gifUrl={draft.gifUrl}
+        onRemove={removeFile}
+        onRemoveSticker={() => changeDraft({ gifUrl: null })}
+      />
       {excessLength > 0 && (
         <Text role="alert" variant="caption" color="danger" style={styles.error}>
           Too long to send. Remove {formatCount(excessLength, 'character')}.
         </Text>
       )}
       <View style={styles.row}>
-        {attachOptions && <IconButton icon={Plus} label="Add to message" variant="outlined" onPress={() => setOpenSheet('attach')} />}
+        {attachOptions && (
+          <IconButton icon={Plus} label="Add to message" variant="outlined" onPress={() => setOpenSheet('attach')} />
+        )}
         <View style={[styles.field, inputStyle]}>
           <TextInput
             multiline
@@ -88,11 +95,20 @@ export function Composer({
             placeholder="Message"
             value={draft.text}
             onChangeText={handleChangeText}
-            onSelectionChange={({ nativeEvent }) => setTrailingLength(Math.max(0, draft.text.length - nativeEvent.selection.end))}
+            onSelectionChange={({ nativeEvent }) =>
+              setTrailingLength(Math.max(0, draft.text.length - nativeEvent.selection.end))
+            }
             style={[styles.input, !hasStickers && styles.fullInput]}
             {...inputProps}
           />
-          {hasStickers && <IconButton icon={Sticker} label="Stickers" color="textSecondary" onPress={() => setOpenSheet('stickers')} />}
+          {hasStickers && (
+            <IconButton
+              icon={Sticker}
+              label="Stickers"
+              color="textSecondary"
+              onPress={() => setOpenSheet('stickers')}
+            />
+          )}
         </View>
         <IconButton
           icon={ArrowUp}
@@ -103,10 +119,20 @@ export function Composer({
         />
       </View>
       {attachOptions && (
-        <AttachSheet isVisible={openSheet === 'attach'} onClose={closeSheet} currentCount={draft.files.length} onPick={addFiles} {...attachOptions} />
+        <AttachSheet
+          isVisible={openSheet === 'attach'}
+          onClose={closeSheet}
+          currentCount={draft.files.length}
+          onPick={addFiles}
+          {...attachOptions}
+        />
       )}
       {hasStickers && (
-        <StickerSheet isVisible={openSheet === 'stickers'} onClose={closeSheet} onSelect={(gifUrl) => changeDraft({ gifUrl })} />
+        <StickerSheet
+          isVisible={openSheet === 'stickers'}
+          onClose={closeSheet}
+          onSelect={(gifUrl) => changeDraft({ gifUrl })}
+        />
       )}
     </View>
   );
@@ -125,6 +151,14 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     flex: 1,
     flexDirection: 'row',
   },
-  input: { flex: 1, maxHeight: 132, minHeight: MIN_TOUCH_SIZE, minWidth: 0, paddingBottom: 12, paddingLeft: 15, paddingTop: 12 },
+  input: {
+    flex: 1,
+    maxHeight: 132,
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: 0,
+    paddingBottom: 12,
+    paddingLeft: 15,
+    paddingTop: 12,
+  },
   fullInput: { paddingRight: 15 },
 }));

@@ -8,7 +8,9 @@ import { MessageText } from './MessageText';
 export function MessageBody({ message: { attachments, gifUrl, body }, tone, members, onLongPress }) {
   return (
     <>
-      {attachments.length > 0 && <AttachmentList attachments={attachments} isOutbound={tone === 'outbound'} onLongPress={onLongPress} />}
+      {attachments.length > 0 && (
+        <AttachmentList attachments={attachments} isOutbound={tone === 'outbound'} onLongPress={onLongPress} />
+      )}
       {gifUrl ? (
         <View style={styles.sticker}>
           <StickerImage url={gifUrl} />

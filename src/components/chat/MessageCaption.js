@@ -41,7 +41,14 @@ export function MessageCaption({ parts, status, actions = [], isOutbound, color 
 }
 
 const styles = StyleSheet.create({
-  caption: { alignItems: 'center', columnGap: 8, flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 4, paddingTop: 3 },
+  caption: {
+    alignItems: 'center',
+    columnGap: 8,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: 4,
+    paddingTop: 3,
+  },
   outbound: { justifyContent: 'flex-end' },
   summary: { alignItems: 'center', flexDirection: 'row', flexShrink: 1, gap: 4 },
   text: { flexShrink: 1 },

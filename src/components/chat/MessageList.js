@@ -136,5 +136,10 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   container: { flex: 1 },
   empty: { flexGrow: 1 },
   loader: { height: 48 },
-  jumpButton: { bottom: spacing.md, boxShadow: `0 4px 12px -4px ${colors.backdrop}`, position: 'absolute', right: spacing.lg },
+  jumpButton: {
+    bottom: spacing.md,
+    boxShadow: `0 4px 12px -4px ${colors.backdrop}`,
+    position: 'absolute',
+    right: spacing.lg,
+  },
 }));

@@ -37,7 +37,10 @@ export const ThreadRow = memo(function ThreadRow({ MessageComponent, isDayStart,
     <View style={row.isGroupEnd && styles.groupEnd}>
       {isDayStart && <DayDivider instant={row.message.createdAt} />}
       {unreadCount > 0 && <UnreadDivider count={unreadCount} />}
-      <View testID={isHighlighted ? 'highlighted-message' : undefined} style={[styles.message, isHighlighted && styles.highlighted]}>
+      <View
+        testID={isHighlighted ? 'highlighted-message' : undefined}
+        style={[styles.message, isHighlighted && styles.highlighted]}
+      >
         <MessageComponent {...row} />
       </View>
     </View>
@@ -49,6 +52,12 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   message: { paddingHorizontal: spacing.lg, paddingVertical: 2 },
   highlighted: { backgroundColor: colors.accentSurface },
   day: { paddingBottom: 6, paddingTop: 10 },
-  unread: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: 6 },
+  unread: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 6,
+  },
   line: { backgroundColor: colors.accentSurface, flex: 1, height: 1 },
 }));

@@ -44,7 +44,13 @@ function Conversation({ conversation, targetMessageId }) {
           />
         }
       >
-        <Thread key={targetMessageId} ref={threadRef} conversation={conversation} targetMessageId={targetMessageId} onQuote={block ? undefined : quoteMessage} />
+        <Thread
+          key={targetMessageId}
+          ref={threadRef}
+          conversation={conversation}
+          targetMessageId={targetMessageId}
+          onQuote={block ? undefined : quoteMessage}
+        />
       </ChatLayout>
     </>
   );

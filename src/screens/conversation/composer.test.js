@@ -174,7 +174,12 @@ test('refuses a send time after the reply window', async () => {
 });
 
 test('returns the text of a cancelled scheduled message to the composer', async () => {
-  const scheduled = createReply({ id: 'later', body: 'Reminder', status: 'queued', scheduledAt: '2027-01-12T09:00:00Z' });
+  const scheduled = createReply({
+    id: 'later',
+    body: 'Reminder',
+    status: 'queued',
+    scheduledAt: '2027-01-12T09:00:00Z',
+  });
   const cancelled = { ...scheduled, deletedAt: '2027-01-12T02:41:00Z', revision: 9 };
   const responses = { [`POST ${CONVERSATION_PATH}/messages/later/cancel`]: cancelled };
   const { user } = await renderConversation({ messages: [scheduled], responses });

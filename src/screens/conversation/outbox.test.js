@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { RETRY_DELAY_MS } from '../../outbox/sender';
-import { acceptSend, advanceTime, pressButton, renderConversation, SEND_ROUTE, sendText } from '../../testing/conversationScreen';
+import {
+  acceptSend,
+  advanceTime,
+  pressButton,
+  renderConversation,
+  SEND_ROUTE,
+  sendText,
+} from '../../testing/conversationScreen';
 import { createErrorResponse, TIMEOUT_FAILURE } from '../../testing/fakeApi';
 import { createAttachment, createPickedFile } from '../../testing/fakeFiles';
 import { emitSocketEvent } from '../../testing/fakeSocket';

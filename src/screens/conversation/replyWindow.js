@@ -11,7 +11,9 @@ function formatRemainingTime(remainingMs) {
   if (remainingMs >= 2 * DAY_MS) {
     return formatCount(Math.floor(remainingMs / DAY_MS), 'day');
   }
-  return remainingMs >= HOUR_MS ? `${Math.floor(remainingMs / HOUR_MS)} h` : `${Math.ceil(remainingMs / MINUTE_MS)} min`;
+  return remainingMs >= HOUR_MS
+    ? `${Math.floor(remainingMs / HOUR_MS)} h`
+    : `${Math.ceil(remainingMs / MINUTE_MS)} min`;
 }
 
 /** "23 h left to reply", "template only" or "reply time is over". */

@@ -9,6 +9,9 @@ test.each([
   ['whatsapp', null, null, 'template only'],
   ['instagram', '2027-01-11T00:00:00Z', null, 'reply time is over'],
   ['messenger', '2027-01-11T00:00:00Z', '2027-01-17T00:00:00Z', '5 days left to reply'],
-])('describes a %s window ending %s, extended to %s', (platform, replyWindowEndsAt, humanAgentWindowEndsAt, expected) => {
-  expect(describeReplyWindow({ platform, replyWindowEndsAt, humanAgentWindowEndsAt }, CURRENT_TIME)).toBe(expected);
-});
+])(
+  'describes a %s window ending %s, extended to %s',
+  (platform, replyWindowEndsAt, humanAgentWindowEndsAt, expected) => {
+    expect(describeReplyWindow({ platform, replyWindowEndsAt, humanAgentWindowEndsAt }, CURRENT_TIME)).toBe(expected);
+  },
+);

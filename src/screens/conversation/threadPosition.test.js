@@ -90,7 +90,10 @@ test('saves the scroll position once scrolling pauses', async () => {
 });
 
 test('highlights a search match without saving its position', async () => {
-  const { api } = await renderConversation({ params: { messageId: 'm120' }, responses: { [THREAD_ROUTE]: answerThread } });
+  const { api } = await renderConversation({
+    params: { messageId: 'm120' },
+    responses: { [THREAD_ROUTE]: answerThread },
+  });
 
   await advanceTime(SAVE_DELAY_MS);
 
@@ -99,7 +102,10 @@ test('highlights a search match without saving its position', async () => {
 });
 
 test('jumps from a search match to the latest message', async () => {
-  const { user } = await renderConversation({ params: { messageId: 'm110' }, responses: { [THREAD_ROUTE]: answerThread } });
+  const { user } = await renderConversation({
+    params: { messageId: 'm110' },
+    responses: { [THREAD_ROUTE]: answerThread },
+  });
 
   await pressButton(user, 'Jump to latest');
 
@@ -140,7 +146,8 @@ test('offers a button instead of repeating a failed page request', async () => {
 
 test('opens a quoted message that is not loaded', async () => {
   const replyTo = { id: 'm120', direction: 'in', kind: 'standard', body: 'An old question', isDeleted: false };
-  const answerPage = (request) => (request.params.around ? answerThread(request) : createThreadPage([createMessage({ replyTo })]));
+  const answerPage = (request) =>
+    request.params.around ? answerThread(request) : createThreadPage([createMessage({ replyTo })]);
   const { user } = await renderConversation({ responses: { [THREAD_ROUTE]: answerPage } });
 
   await pressButton(user, /An old question/);

@@ -30,7 +30,11 @@ export function AssigneePicker({ conversation }) {
 
   return (
     <>
-      <Touchable aria-label={assignee ? `Assigned to ${assignee.name}` : 'Assign'} onPress={() => setIsVisible(true)} style={styles.target}>
+      <Touchable
+        aria-label={assignee ? `Assigned to ${assignee.name}` : 'Assign'}
+        onPress={() => setIsVisible(true)}
+        style={styles.target}
+      >
         <View style={styles.pill}>
           <Avatar name={assignee?.name ?? ''} size={26} />
           <ChevronDown size={15} color={colors.textSecondary} />

@@ -35,7 +35,9 @@ function useNotice({ block, conversation, onChooseTemplate }) {
       action: isAdmin ? { label: 'Reconnect', onPress: () => navigation.navigate('Connections') } : null,
     };
   }
-  const title = lastInboundAt ? `It's been over ${humanAgentWindowEndsAt ? '7 days' : '24 hours'}` : 'No message from them yet';
+  const title = lastInboundAt
+    ? `It's been over ${humanAgentWindowEndsAt ? '7 days' : '24 hours'}`
+    : 'No message from them yet';
   const condition = `until ${name} writes${lastInboundAt ? ' again' : ''}`;
   if (platform === 'whatsapp') {
     const action = { label: 'Choose a template', onPress: onChooseTemplate };
@@ -63,7 +65,15 @@ export function BlockedReplyNotice({ onAddNote, ...props }) {
       {action ? (
         <View style={styles.row}>
           <Button {...action} style={styles.action} />
-          <IconButton icon={Lock} label="Add team note" variant="outlined" color="warning" size={19} onPress={onAddNote} style={styles.noteButton} />
+          <IconButton
+            icon={Lock}
+            label="Add team note"
+            variant="outlined"
+            color="warning"
+            size={19}
+            onPress={onAddNote}
+            style={styles.noteButton}
+          />
         </View>
       ) : (
         <Button variant="secondary" icon={Lock} label="Add team note" onPress={onAddNote} />

@@ -22,5 +22,10 @@ export function BookingEvent({ message }) {
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   target: { alignSelf: 'center', justifyContent: 'center', maxWidth: '100%', minHeight: MIN_TOUCH_SIZE },
-  pill: { backgroundColor: colors.successSurface, borderRadius: radii.input, paddingHorizontal: spacing.md, paddingVertical: 5 },
+  pill: {
+    backgroundColor: colors.successSurface,
+    borderRadius: radii.input,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 5,
+  },
 }));

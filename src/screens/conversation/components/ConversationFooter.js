@@ -24,8 +24,17 @@ export function ConversationFooter({ conversation, block, isWritingNote, onWriti
     <>
       <TypingNotice conversationId={conversation.id} />
       {isWritingNote && <NoteComposer conversationId={conversation.id} onQueue={handleNoteQueue} onClose={closeNote} />}
-      {!isWritingNote && (block ? <BlockedReplyNotice block={block} {...replyProps} /> : <ReplyComposer onQueue={onQueue} {...replyProps} />)}
-      <TemplateSheet isVisible={isTemplateSheetVisible} onClose={() => setIsTemplateSheetVisible(false)} conversation={conversation} />
+      {!isWritingNote &&
+        (block ? (
+          <BlockedReplyNotice block={block} {...replyProps} />
+        ) : (
+          <ReplyComposer onQueue={onQueue} {...replyProps} />
+        ))}
+      <TemplateSheet
+        isVisible={isTemplateSheetVisible}
+        onClose={() => setIsTemplateSheetVisible(false)}
+        conversation={conversation}
+      />
     </>
   );
 }

@@ -43,13 +43,30 @@ export function ConversationHeader({ conversation }) {
       </Touchable>
       <AssigneePicker conversation={conversation} />
       <ConversationMenu conversation={conversation} onOpenCustomer={openCustomer} onLinkCustomer={showLinkSheet} />
-      <LinkCustomerSheet isVisible={isLinkSheetVisible} onClose={() => setIsLinkSheetVisible(false)} conversation={conversation} />
+      <LinkCustomerSheet
+        isVisible={isLinkSheetVisible}
+        onClose={() => setIsLinkSheetVisible(false)}
+        conversation={conversation}
+      />
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  header: { alignItems: 'center', borderBottomColor: colors.border, borderBottomWidth: 1, flexDirection: 'row', minHeight: 60 },
-  customer: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: 10, minHeight: MIN_TOUCH_SIZE, paddingRight: 4 },
+  header: {
+    alignItems: 'center',
+    borderBottomColor: colors.border,
+    borderBottomWidth: 1,
+    flexDirection: 'row',
+    minHeight: 60,
+  },
+  customer: {
+    alignItems: 'center',
+    flex: 1,
+    flexDirection: 'row',
+    gap: 10,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingRight: 4,
+  },
   text: { flex: 1 },
 }));

@@ -36,7 +36,12 @@ export function ConversationMenu({ conversation, onOpenCustomer, onLinkCustomer 
   return (
     <>
       <IconButton icon={EllipsisVertical} label="Conversation options" onPress={() => setIsVisible(true)} />
-      <ActionSheet isVisible={isVisible} onClose={() => setIsVisible(false)} title="Conversation" actions={menuActions} />
+      <ActionSheet
+        isVisible={isVisible}
+        onClose={() => setIsVisible(false)}
+        title="Conversation"
+        actions={menuActions}
+      />
     </>
   );
 }

@@ -14,7 +14,14 @@ export function MessageActionsSheet({ isVisible, onClose, message, onQuote }) {
   const actions = [
     onQuote && isQuotable(message) && { label: 'Reply', icon: Reply, onPress: () => onQuote(message) },
     useCopyAction(message.body),
-    message.outboxEntry && { label: 'Delete', icon: Trash, isDestructive: true, onPress: () => deleteEntry(message.outboxEntry) },
+    message.outboxEntry && {
+      label: 'Delete',
+      icon: Trash,
+      isDestructive: true,
+      onPress: () => deleteEntry(message.outboxEntry),
+    },
   ];
-  return <ActionSheet isVisible={isVisible && actions.some(Boolean)} onClose={onClose} title="Message" actions={actions} />;
+  return (
+    <ActionSheet isVisible={isVisible && actions.some(Boolean)} onClose={onClose} title="Message" actions={actions} />
+  );
 }

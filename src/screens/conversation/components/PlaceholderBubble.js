@@ -19,7 +19,9 @@ export function PlaceholderBubble({ message }) {
       <View style={styles.row}>
         <Icon size={16} color={colors.textSecondary} />
         <Text variant="footnote" color="textSecondary" style={styles.text}>
-          {message.deletedAt ? 'This message was unsent' : `This kind of ${PLATFORM_NAMES[platform]} message can't be shown here`}
+          {message.deletedAt
+            ? 'This message was unsent'
+            : `This kind of ${PLATFORM_NAMES[platform]} message can't be shown here`}
         </Text>
       </View>
       {!message.deletedAt && <MessageBody message={message} tone="inbound" />}

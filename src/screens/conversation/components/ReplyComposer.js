@@ -35,7 +35,12 @@ export function ReplyComposer({ conversation, onQueue, onAddNote, onChooseTempla
     { label: 'Saved reply', icon: MessageSquareText, hue: hues.teal, onPress: () => setOpenSheet('savedReply') },
     platform === 'whatsapp' && { label: 'Template', icon: FileText, hue: hues.green, onPress: onChooseTemplate },
     { label: 'Team note', icon: Lock, hue: hues.amber, onPress: onAddNote },
-    isSendable && { label: 'Send later', icon: CalendarClock, hue: hues.pink, onPress: () => setOpenSheet('sendLater') },
+    isSendable && {
+      label: 'Send later',
+      icon: CalendarClock,
+      hue: hues.pink,
+      onPress: () => setOpenSheet('sendLater'),
+    },
   ];
 
   function scheduleDraft(scheduledAt) {
@@ -59,17 +64,34 @@ export function ReplyComposer({ conversation, onQueue, onAddNote, onChooseTempla
         {replyTo && (
           <View style={styles.quoteRow}>
             <QuotedMessage preview={replyTo} customerName={customerName} style={styles.quote} />
-            <IconButton icon={X} label="Remove quote" color="textSecondary" size={20} onPress={() => dispatch(draftChanged({ threadId, replyTo: null }))} />
+            <IconButton
+              icon={X}
+              label="Remove quote"
+              color="textSecondary"
+              size={20}
+              onPress={() => dispatch(draftChanged({ threadId, replyTo: null }))}
+            />
           </View>
         )}
       </Composer>
       <SavedReplySheet isVisible={openSheet === 'savedReply'} onClose={closeSheet} conversation={conversation} />
-      <SendLaterSheet isVisible={openSheet === 'sendLater'} onClose={closeSheet} deadline={getReplyDeadline(conversation)} onSchedule={scheduleDraft} />
+      <SendLaterSheet
+        isVisible={openSheet === 'sendLater'}
+        onClose={closeSheet}
+        deadline={getReplyDeadline(conversation)}
+        onSchedule={scheduleDraft}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  quoteRow: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm, paddingLeft: spacing.lg, paddingRight: spacing.md },
+  quoteRow: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+  },
   quote: { flex: 1 },
 });

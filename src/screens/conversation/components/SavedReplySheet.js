@@ -39,7 +39,12 @@ function SavedReplyList({ customerName, onSelect, onManage }) {
           />
         ) : (
           <>
-            <SearchField value={searchText} onChangeText={setSearchText} placeholder="Search saved replies" style={styles.search} />
+            <SearchField
+              value={searchText}
+              onChangeText={setSearchText}
+              placeholder="Search saved replies"
+              style={styles.search}
+            />
             <BottomSheetFlatList
               data={items.filter(({ title, body }) => matchesQuery(`${title} ${body}`, searchText))}
               keyExtractor={(item) => item.id}

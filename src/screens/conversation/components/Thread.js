@@ -72,7 +72,12 @@ export function Thread({ ref, conversation, targetMessageId, onQuote }) {
     showMessageRef.current = showMessage;
   });
   const context = useMemo(
-    () => ({ platform, customerName, showActions: (message) => setSelection({ message, isVisible: true }), showMessage: (id) => showMessageRef.current(id) }),
+    () => ({
+      platform,
+      customerName,
+      showActions: (message) => setSelection({ message, isVisible: true }),
+      showMessage: (id) => showMessageRef.current(id),
+    }),
     [customerName, platform],
   );
 
@@ -103,7 +108,13 @@ export function Thread({ ref, conversation, targetMessageId, onQuote }) {
           )
         }
       />
-      {selection && <MessageActionsSheet {...selection} onClose={() => setSelection({ ...selection, isVisible: false })} onQuote={onQuote} />}
+      {selection && (
+        <MessageActionsSheet
+          {...selection}
+          onClose={() => setSelection({ ...selection, isVisible: false })}
+          onQuote={onQuote}
+        />
+      )}
     </ThreadContext>
   );
 }
