@@ -4,6 +4,9 @@ import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles, browserMediaPicker } from './browserFiles';
 import { openAuthSession } from './browserAuthSession';
 
+// A multiline input grows with its text on a phone, and a textarea does not.
+document.head.append(Object.assign(document.createElement('style'), { textContent: 'textarea{field-sizing:content}' }));
+
 function applyColorScheme(preference) {
   document.documentElement.style.colorScheme = preference === 'system' ? 'light dark' : preference;
 }
