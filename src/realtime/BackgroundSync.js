@@ -2,6 +2,8 @@ import { useMemberTheme } from '../hooks/useMemberTheme';
 import { useOutboxSender } from '../outbox/useOutboxSender';
 import { useNotificationSync } from '../screens/notifications/hooks/useNotificationSync';
 import { usePushNotifications } from '../screens/notifications/hooks/usePushNotifications';
+import { useCalendarViewSync } from '../screens/schedule/hooks/useCalendarViewSync';
+import { useSessionUpdates } from '../screens/schedule/hooks/useSessionUpdates';
 import { useInboxSync } from './useInboxSync';
 import { useResourceChanges } from './useResourceChanges';
 
@@ -10,6 +12,8 @@ export function BackgroundSync() {
   useResourceChanges();
   useInboxSync();
   useOutboxSender();
+  useSessionUpdates();
+  useCalendarViewSync();
   useMemberTheme();
   useNotificationSync();
   usePushNotifications();

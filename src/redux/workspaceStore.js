@@ -4,13 +4,14 @@ import { baseApi } from './api/baseApi';
 import { cachePersistConfig } from './api/cachePersistence';
 import { createHttpClient } from './api/httpClient';
 import { createPersistedReducer, MIDDLEWARE_OPTIONS } from './persistence';
+import { calendarViewSlice } from './slices/calendarView';
 import { draftsSlice } from './slices/drafts';
 import { outboxSlice } from './slices/outbox';
 import { syncSlice } from './slices/sync';
 import { createWorkspaceStorage } from './workspaceStorage';
 
 /** Each is persisted under its own key, apart from the bounded API cache. */
-const PERSISTED_SLICES = [draftsSlice, outboxSlice, syncSlice];
+const PERSISTED_SLICES = [calendarViewSlice, draftsSlice, outboxSlice, syncSlice];
 
 /**
  * Creates the store for one user in one workspace; either id is null before it is known.

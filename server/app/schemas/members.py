@@ -32,7 +32,7 @@ class CurrentMemberRead(Schema):
 
 
 class CurrentMemberUpdate(Schema):
-    """An omitted or null field keeps its value."""
+    """An omitted or null field keeps its value, except that a null calendarAnchor means the current date."""
 
     name: Name | None = None
     theme: Theme | None = None

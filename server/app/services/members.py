@@ -21,6 +21,8 @@ def list_members(db: DatabaseSession, *, workspace_id: UUID) -> list[MemberRead]
 
 def update_current_member(db: DatabaseSession, *, member: Member, payload: CurrentMemberUpdate) -> Member:
     member.sqlmodel_update(payload.model_dump(exclude_none=True))
+    if "calendar_anchor" in payload.model_fields_set:
+        member.calendar_anchor = payload.calendar_anchor
     if payload.name is not None:
         publish_resource_change(db, member.workspace_id, "members", "profile")
     return member

@@ -42,6 +42,18 @@ def test_member_list_excludes_other_workspaces(staff_client, owner, other_worksp
     assert [member["name"] for member in response.json()["items"]] == ["Jo Lim", "Noor Aziz"]
 
 
+def test_null_calendar_anchor_clears_the_stored_date(staff_client):
+    staff_client.patch("/me", json={"calendarAnchor": "2027-02-01"})
+
+    assert staff_client.patch("/me", json={"calendarAnchor": None}).json()["calendarAnchor"] is None
+
+
+def test_omitted_calendar_anchor_keeps_the_stored_date(staff_client):
+    staff_client.patch("/me", json={"calendarAnchor": "2027-02-01"})
+
+    assert staff_client.patch("/me", json={"calendarSpan": 5}).json()["calendarAnchor"] == "2027-02-01"
+
+
 def test_calendar_view_is_stored_for_other_devices(staff_client, create_client, staff):
     staff_client.patch("/me", json={"calendarSpan": 7})
 

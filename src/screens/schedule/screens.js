@@ -1,1 +1,7 @@
-export const scheduleScreens = {};
+import { SessionEditorScreen } from './SessionEditorScreen';
+import { SessionScreen } from './SessionScreen';
+
+export const scheduleScreens = {
+  Session: { component: SessionScreen, path: 'sessions/:sessionId' },
+  SessionEditor: { component: SessionEditorScreen, path: 'session-editor' },
+};

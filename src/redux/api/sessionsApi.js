@@ -1,0 +1,36 @@
+import { baseApi, refetchSubscribedQueries } from './baseApi';
+import { generatedApi } from './generated/endpoints';
+
+async function fetchAllSessions({ start, end }, _api, _extraOptions, sendQuery) {
+  const sessions = [];
+  let cursor;
+  do {
+    const { data, error } = await sendQuery({ url: '/sessions', params: { start, end, cursor } });
+    if (error) {
+      return { error };
+    }
+    sessions.push(...data.items);
+    cursor = data.nextCursor;
+  } while (cursor);
+  return { data: sessions };
+}
+
+const sessionsApi = generatedApi.injectEndpoints({
+  endpoints: (build) => ({
+    /** Every session that overlaps `{ start, end }`, in start order. */
+    sessionsInRange: build.query({ queryFn: fetchAllSessions, providesTags: ['sessions'] }),
+    /** The route is a POST that stores nothing, so it is a query here. */
+    seriesOccurrences: build.query({
+      query: (body) => ({ url: '/series-previews', method: 'POST', body }),
+      keepUnusedDataFor: 0,
+    }),
+  }),
+});
+
+export const { useSeriesOccurrencesQuery, useSessionsInRangeQuery } = sessionsApi;
+
+/** Waits for running queries first: RTK Query does not restart one, and its response may predate the change. */
+export const refetchSessionQueries = () => async (dispatch) => {
+  await Promise.all(dispatch(baseApi.util.getRunningQueriesThunk()));
+  dispatch(refetchSubscribedQueries(['sessions']));
+};

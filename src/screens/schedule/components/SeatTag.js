@@ -1,0 +1,9 @@
+import { Tag } from '../../../components/Tag';
+
+export function SeatTag({ availableSeatCount }) {
+  return availableSeatCount > 0 ? (
+    <Tag label={`${availableSeatCount} left`} tone="success" />
+  ) : (
+    <Tag label="Full" tone="warning" />
+  );
+}

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { Button } from '../../../components/Button';
+import { useConfirm } from '../../../components/Dialog';
+import { useCancelSessionMutation } from '../../../redux/api/generated/endpoints';
+import { formatCount } from '../../../utils/text';
+import { ScopeSheet } from '../components/ScopeSheet';
+import { useScheduleAction } from '../hooks/useScheduleRequest';
+
+export function CancelSessionButton({ session }) {
+  const confirm = useConfirm();
+  const action = useScheduleAction();
+  const [cancelSession] = useCancelSessionMutation();
+  const [isChoosingScope, setIsChoosingScope] = useState(false);
+  const { id: sessionId, bookings, followingCount } = session;
+
+  async function confirmCancellation(scope) {
+    const isSeries = scope === 'following';
+    const sessionsText = formatCount(followingCount + 1, 'session');
+    const bookingsText = isSeries ? 'Every booking on them' : formatCount(bookings.length, 'booking');
+    const consequence = isSeries || bookings.length > 0 ? `${bookingsText} will be cancelled too. ` : '';
+    const isConfirmed = await confirm({
+      title: isSeries ? `Cancel ${sessionsText}?` : 'Cancel this session?',
+      message: `${consequence}This can't be undone.`,
+      confirmLabel: isSeries ? 'Cancel sessions' : 'Cancel session',
+      cancelLabel: 'Keep',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      const successMessage = isSeries ? `${sessionsText} cancelled` : 'Session cancelled';
+      await action.send(() => cancelSession({ sessionId, cancellation: { scope } }), { successMessage });
+    }
+  }
+
+  return (
+    <>
+      <Button
+        variant="danger"
+        label="Cancel session"
+        isBusy={action.isPending}
+        onPress={() => (followingCount > 0 ? setIsChoosingScope(true) : confirmCancellation('this'))}
+      />
+      <ScopeSheet
+        isVisible={isChoosingScope}
+        onClose={() => setIsChoosingScope(false)}
+        title="Cancel which sessions?"
+        followingCount={followingCount}
+        isDestructive
+        onSelect={confirmCancellation}
+      />
+    </>
+  );
+}

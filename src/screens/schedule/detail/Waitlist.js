@@ -1,0 +1,71 @@
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../../components/Avatar';
+import { Button } from '../../../components/Button';
+import { useConfirm } from '../../../components/Dialog';
+import { IconButton } from '../../../components/IconButton';
+import { ListRow } from '../../../components/ListRow';
+import { Section } from '../../../components/Section';
+import { useBookWaitlistEntryMutation, useRemoveWaitlistEntryMutation } from '../../../redux/api/generated/endpoints';
+import { spacing } from '../../../theme/tokens';
+import { formatCount } from '../../../utils/text';
+import { RowCard } from '../components/RowCard';
+import { useScheduleAction } from '../hooks/useScheduleRequest';
+
+function WaitlistRow({ entry }) {
+  const confirm = useConfirm();
+  const action = useScheduleAction();
+  const [bookEntry] = useBookWaitlistEntryMutation();
+  const [removeEntry] = useRemoveWaitlistEntryMutation();
+  const { id: entryId, customerName: name, guestCount, fits } = entry;
+
+  async function confirmRemoval() {
+    const isConfirmed = await confirm({
+      title: 'Remove from the waitlist?',
+      message: `${name} will lose their turn.`,
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await action.send(() => removeEntry({ entryId }), { successMessage: `Removed ${name} from the waitlist` });
+    }
+  }
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={`${fits ? 'Fits now ·' : 'Needs'} ${formatCount(guestCount + 1, 'place')}`}
+      leading={<Avatar name={name} />}
+      style={styles.row}
+      trailing={
+        <View style={styles.actions}>
+          {fits && (
+            <Button
+              variant="link"
+              label="Book"
+              aria-label={`Book ${name}`}
+              isBusy={action.pendingName === 'book'}
+              onPress={() =>
+                action.send(() => bookEntry({ entryId }), { name: 'book', successMessage: `Booked ${name}` })
+              }
+            />
+          )}
+          <IconButton icon={X} label={`Remove ${name}`} color="textSecondary" size={18} onPress={confirmRemoval} />
+        </View>
+      }
+    />
+  );
+}
+
+export function Waitlist({ session }) {
+  return (
+    <Section title="Waitlist">
+      <RowCard items={session.waitlist} renderRow={(entry) => <WaitlistRow key={entry.id} entry={entry} />} />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingRight: spacing.sm },
+  actions: { alignItems: 'center', flexDirection: 'row' },
+});

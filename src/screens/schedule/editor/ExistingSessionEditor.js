@@ -1,0 +1,90 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useToast } from '../../../components/Toast';
+import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
+import { useWorkspace } from '../../../hooks/useWorkspace';
+import { useUpdateSessionMutation } from '../../../redux/api/generated/endpoints';
+import { ScopeSheet } from '../components/ScopeSheet';
+import { getScheduleErrorMessage, VERSION_CONFLICT_MESSAGE } from '../scheduleErrors';
+import { EditorLayout } from './EditorLayout';
+import { SessionFields } from './SessionFields';
+import { toBookingChanges } from './attendeeChanges';
+import { applyChanges, createSessionSchema, getEditedValues, getSessionValues, toSessionFields } from './sessionForm';
+import { useSessionSave } from './useSessionSave';
+
+/** `session` is live. The form keeps the version that it was filled from, so the server detects a concurrent edit. */
+export function ExistingSessionEditor({ services, session, refetchSession }) {
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { timeZone } = useWorkspace();
+  const [updateSession] = useUpdateSessionMutation();
+  const form = useForm({
+    resolver: zodResolver(createSessionSchema(timeZone)),
+    defaultValues: getSessionValues(session),
+  });
+  const { isDirty, defaultValues } = form.formState;
+  const allowLeaving = useUnsavedChangesGuard(isDirty);
+  const sessionSave = useSessionSave();
+  const [valuesAwaitingScope, setValuesAwaitingScope] = useState(null);
+
+  useEffect(() => {
+    if (!isDirty && session.version > defaultValues.version) {
+      form.reset(getSessionValues(session));
+    }
+  }, [defaultValues.version, form, isDirty, session]);
+
+  async function reloadSession() {
+    const { data, error } = await refetchSession();
+    if (error) {
+      showToast({ message: getScheduleErrorMessage(error), tone: 'danger' });
+      return;
+    }
+    const editedValues = getEditedValues(form.getValues(), defaultValues);
+    form.reset(getSessionValues(data));
+    applyChanges(form, editedValues);
+    sessionSave.clearError();
+    showToast({ message: 'Reloaded. Your own edits are still here to save.' });
+  }
+
+  function handleSaved(_session, dateCount) {
+    allowLeaving();
+    showToast({ message: dateCount > 1 ? `${dateCount} sessions saved` : 'Session saved' });
+    navigation.goBack();
+  }
+
+  function saveValues(values, scope) {
+    const bookingChanges = toBookingChanges(values.attendeeChanges, session.bookings);
+    const fields = { ...toSessionFields(values), version: values.version, scope, bookingChanges };
+    return sessionSave.save({
+      startRequest: (options) => updateSession({ sessionId: session.id, sessionUpdate: { ...fields, ...options } }),
+      dateCount: scope === 'following' ? session.followingCount + 1 : 1,
+      onSaved: handleSaved,
+    });
+  }
+
+  function submitValues(values) {
+    const editedFields = getEditedValues(toSessionFields(values), toSessionFields(defaultValues));
+    const needsScope = session.followingCount > 0 && Object.keys(editedFields).length > 0;
+    return needsScope ? setValuesAwaitingScope(values) : saveValues(values, 'this');
+  }
+
+  const banner = sessionSave.error?.code === 'version_conflict' && {
+    message: VERSION_CONFLICT_MESSAGE,
+    action: { label: 'Reload', onPress: reloadSession },
+  };
+
+  return (
+    <EditorLayout title="Edit session" form={form} sessionSave={sessionSave} banner={banner} onSubmit={submitValues}>
+      <SessionFields form={form} services={services} session={session} />
+      <ScopeSheet
+        isVisible={valuesAwaitingScope !== null}
+        onClose={() => setValuesAwaitingScope(null)}
+        title="Change which sessions?"
+        followingCount={session.followingCount}
+        onSelect={(scope) => saveValues(valuesAwaitingScope, scope)}
+      />
+    </EditorLayout>
+  );
+}

@@ -1,0 +1,161 @@
+import { z } from 'zod';
+import { limits } from '../../../redux/api/generated/limits';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../utils/time';
+import { createTextSchema } from '../../../utils/validation';
+import { addDaysToDate, countDaysBetween, toWallDate } from '../../../utils/wallClock';
+import { joinServiceNames } from '../sessionText';
+import { addAttendee, NO_ATTENDEE_CHANGES } from './attendeeChanges';
+
+const FIELD_LIMITS = limits.SessionCreate;
+const REPEAT_LIMITS = limits.Recurrence.count;
+const DAYS_PER_WEEK = 7;
+const DEFAULT_DURATION_MS = HOUR_MS;
+const START_STEP_MS = 30 * MINUTE_MS;
+const DEFAULT_GROUP_CAPACITY = 10;
+const DEFAULT_REPEAT_COUNT = 8;
+
+/** Returns NaN unless `text` is a whole number within the limits. */
+function parseCount(text, { minimum, maximum }) {
+  const count = /^\d+$/.test(text.trim()) ? Number(text) : NaN;
+  return count >= minimum && count <= maximum ? count : NaN;
+}
+
+export function parseCapacity(text) {
+  return parseCount(text, FIELD_LIMITS.capacity);
+}
+
+function getDurationMs({ start, end }) {
+  return Date.parse(end) - Date.parse(start);
+}
+
+function addMilliseconds(instant, durationMs) {
+  return new Date(Date.parse(instant) + durationMs).toISOString();
+}
+
+export function findPeriodError(period) {
+  const durationMs = getDurationMs(period);
+  if (durationMs <= 0) {
+    return 'The end must be after the start';
+  }
+  return durationMs > DAY_MS ? 'A session can last up to 24 hours' : undefined;
+}
+
+/** Returns the number of weekly dates, or NaN if the repeat fields are outside their limits. */
+export function countOccurrences({ start, repeatMode, repeatCount, repeatEndDate }, timeZone) {
+  if (repeatMode === 'date') {
+    const dayCount = countDaysBetween(toWallDate(start, timeZone), repeatEndDate);
+    return parseCount(String(Math.floor(dayCount / DAYS_PER_WEEK) + 1), REPEAT_LIMITS);
+  }
+  return repeatMode === 'count' ? parseCount(repeatCount, REPEAT_LIMITS) : 1;
+}
+
+export function toRecurrence({ repeatMode, repeatCount, repeatEndDate }) {
+  return { never: null, count: { count: Number(repeatCount) }, date: { endDate: repeatEndDate } }[repeatMode];
+}
+
+export function createSessionSchema(timeZone) {
+  const formatRange = ({ minimum, maximum }) => `Enter a number from ${minimum} to ${maximum}`;
+  const { serviceIds, staffIds } = FIELD_LIMITS;
+  return z
+    .looseObject({
+      title: createTextSchema(FIELD_LIMITS.title, 'Enter a title'),
+      serviceIds: z
+        .array(z.string())
+        .min(serviceIds.minItems, 'Choose at least one service')
+        .max(serviceIds.maxItems, `Choose up to ${serviceIds.maxItems} services`),
+      staffIds: z.array(z.string()).max(staffIds.maxItems, `Choose up to ${staffIds.maxItems} people`),
+      location: createTextSchema(FIELD_LIMITS.location),
+      capacity: z.string().refine((text) => parseCapacity(text) > 0, formatRange(FIELD_LIMITS.capacity)),
+      notes: createTextSchema(FIELD_LIMITS.notes),
+    })
+    .superRefine((values, context) => {
+      const addError = (name, message) => context.addIssue({ code: 'custom', path: [name], message });
+      const periodError = findPeriodError(values);
+      if (periodError) {
+        addError('end', periodError);
+      }
+      if (Number.isNaN(countOccurrences(values, timeZone))) {
+        addError('repeatCount', formatRange(REPEAT_LIMITS));
+        addError('repeatEndDate', `Choose a date 1 to ${REPEAT_LIMITS.maximum - 1} weeks after the start`);
+      }
+    });
+}
+
+/** The form values of a new session. A session for one `customer` starts with one seat, so it is not offered. */
+export function getNewSessionValues({ start: requestedStart, customer, timeZone }) {
+  const startTime = Date.parse(requestedStart) || Math.ceil(Date.now() / START_STEP_MS) * START_STEP_MS;
+  const start = new Date(startTime).toISOString();
+  return {
+    title: '',
+    serviceIds: [],
+    start,
+    end: addMilliseconds(start, DEFAULT_DURATION_MS),
+    staffIds: [],
+    location: '',
+    capacity: String(customer ? 1 : DEFAULT_GROUP_CAPACITY),
+    notes: '',
+    attendeeChanges: customer ? addAttendee(NO_ATTENDEE_CHANGES, customer) : NO_ATTENDEE_CHANGES,
+    repeatMode: 'never',
+    repeatCount: String(DEFAULT_REPEAT_COUNT),
+    repeatEndDate: addDaysToDate(toWallDate(start, timeZone), (DEFAULT_REPEAT_COUNT - 1) * DAYS_PER_WEEK),
+  };
+}
+
+export function getSessionValues(session) {
+  const { title, serviceIds, staffIds, location, notes, version } = session;
+  return {
+    title,
+    serviceIds,
+    start: new Date(session.start).toISOString(),
+    end: new Date(session.end).toISOString(),
+    staffIds,
+    location,
+    capacity: String(session.capacity),
+    notes,
+    attendeeChanges: NO_ATTENDEE_CHANGES,
+    repeatMode: 'never',
+    version,
+  };
+}
+
+export function toSessionFields({ title, serviceIds, start, end, staffIds, location, capacity, notes }) {
+  return { title, serviceIds, start, end, staffIds, location, capacity: Number(capacity), notes };
+}
+
+export function getEditedValues(values, initialValues) {
+  const isEdited = ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialValues[name]);
+  return Object.fromEntries(Object.entries(values).filter(isEdited));
+}
+
+/** Returns the values that change with a new `start`, which keeps the duration. */
+export function getStartChanges(values, start) {
+  const durationMs = findPeriodError(values) ? DEFAULT_DURATION_MS : getDurationMs(values);
+  return { start, end: addMilliseconds(start, durationMs) };
+}
+
+function getServiceDefaults(serviceIds, services) {
+  const selectedServices = serviceIds.flatMap((serviceId) => services.find(({ id }) => id === serviceId) ?? []);
+  const longestMinutes = Math.max(0, ...selectedServices.map((service) => service.durationMin));
+  return {
+    title: joinServiceNames(selectedServices).slice(0, FIELD_LIMITS.title.maxLength),
+    durationMs: longestMinutes * MINUTE_MS || DEFAULT_DURATION_MS,
+  };
+}
+
+/** Returns the values that change with new `serviceIds`. The title and the end follow unless the user has set them. */
+export function getServiceChanges(values, serviceIds, services) {
+  const previous = getServiceDefaults(values.serviceIds, services);
+  const next = getServiceDefaults(serviceIds, services);
+  return {
+    serviceIds,
+    title: ['', previous.title].includes(values.title) ? next.title : values.title,
+    end: getDurationMs(values) === previous.durationMs ? addMilliseconds(values.start, next.durationMs) : values.end,
+  };
+}
+
+/** Writes `changes` into a react-hook-form `form` as edits of the user. */
+export function applyChanges(form, changes) {
+  for (const [name, value] of Object.entries(changes)) {
+    form.setValue(name, value, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
+  }
+}
