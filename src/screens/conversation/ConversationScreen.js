@@ -8,6 +8,7 @@ import { ChatLayout } from '../../components/chat/ChatLayout';
 import { ThreadSkeleton } from '../../components/chat/ThreadSkeleton';
 import { useGetConversationQuery } from '../../redux/api/conversationsApi';
 import { draftChanged } from '../../redux/slices/drafts';
+import { NextBookingBanner } from '../booking/NextBookingBanner';
 import { ConversationFooter } from './components/ConversationFooter';
 import { ConversationHeader } from './components/ConversationHeader';
 import { Thread } from './components/Thread';
@@ -33,6 +34,7 @@ function Conversation({ conversation, targetMessageId }) {
     <>
       <ConversationHeader conversation={conversation} />
       <OfflineBanner message="You're offline. Showing saved messages." />
+      <NextBookingBanner customerId={conversation.customerId} />
       <ChatLayout
         footer={
           <ConversationFooter

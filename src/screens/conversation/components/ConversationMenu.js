@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Link from 'lucide-react-native/icons/link';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { IconButton } from '../../../components/IconButton';
+import { BookSheet } from '../../booking/BookSheet';
 import { getArchiveAction, getUnreadAction } from '../../inbox/components/ConversationMenu';
 import { useConversationActions } from '../../inbox/hooks/useConversationActions';
 
@@ -12,6 +14,7 @@ export function ConversationMenu({ conversation, onOpenCustomer, onLinkCustomer 
   const navigation = useNavigation();
   const { toggleArchived, toggleUnread } = useConversationActions();
   const [isVisible, setIsVisible] = useState(false);
+  const [isBooking, setIsBooking] = useState(false);
   const { customerId, status, unreadCount } = conversation;
 
   function addGoBack(action) {
@@ -29,6 +32,7 @@ export function ConversationMenu({ conversation, onOpenCustomer, onLinkCustomer 
   const menuActions = [
     customerId && { label: 'View customer', icon: UserRound, onPress: onOpenCustomer },
     { label: customerId ? 'Link to another customer' : 'Link or add customer', icon: Link, onPress: onLinkCustomer },
+    { label: 'Book a session', icon: CalendarPlus, onPress: () => setIsBooking(true) },
     getUnreadAction(conversation, actions),
     getArchiveAction(conversation, actions),
   ];
@@ -42,6 +46,7 @@ export function ConversationMenu({ conversation, onOpenCustomer, onLinkCustomer 
         title="Conversation"
         actions={menuActions}
       />
+      <BookSheet isVisible={isBooking} onClose={() => setIsBooking(false)} conversation={conversation} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { ChipRow } from '../../../components/Chip';
+import { BookingChips } from '../../booking/BookingChips';
 import { AiDraftChip } from './AiDraftChip';
 
 /** The chips above the composer. */
@@ -6,6 +7,7 @@ export function ReplyShortcuts({ conversation }) {
   return (
     <ChipRow>
       <AiDraftChip conversationId={conversation.id} />
+      <BookingChips conversation={conversation} />
     </ChipRow>
   );
 }
