@@ -7,8 +7,8 @@ from sqlmodel import col, update
 
 from app.core.database import DatabaseSession, open_transaction
 from app.core.task_queue import enqueue_task
-from app.integrations.meta.envelopes import replace_unstorable_characters
 from app.integrations.meta.graph import GraphCallError, call_graph
+from app.integrations.meta.json_values import get_string, replace_unstorable_values
 from app.models.connections import ChannelConnection, Platform
 from app.models.conversations import Conversation
 from app.models.notifications import Notification
@@ -53,7 +53,7 @@ def fetch_contact_profile(conversation_id: UUID) -> None:
     except (GraphCallError, ChannelDisconnectedError) as error:
         logger.info("profile lookup for conversation %s failed: %s", conversation_id, type(error).__name__)
         return
-    name, username = (replace_unstorable_characters(profile.get(field)) for field in ("name", "username"))
+    name, username = (replace_unstorable_values(get_string(profile, field)) for field in ("name", "username"))
     if not (name or username):
         return
     with open_transaction() as db:

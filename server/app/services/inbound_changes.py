@@ -20,7 +20,8 @@ def apply_edit(db: DatabaseSession, conversation: Conversation, message: Message
     if message.deleted_at or (message.edited_at and event.timestamp < message.edited_at):
         return
     message.sqlmodel_update({"body": event.body, "edited_at": event.timestamp})
-    save_message_change(db, conversation=conversation, message=message)
+    if db.is_modified(message):
+        save_message_change(db, conversation=conversation, message=message)
 
 
 def apply_unsend(db: DatabaseSession, conversation: Conversation, message: Message, event: UnsendEvent) -> None:

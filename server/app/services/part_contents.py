@@ -2,7 +2,7 @@
 
 from app.core.database import open_transaction
 from app.integrations.meta import senders
-from app.integrations.meta.events import JsonObject
+from app.integrations.meta.json_values import JsonObject
 from app.models.attachments import Attachment, AttachmentKind
 from app.models.connections import Platform
 from app.models.delivery import MessagePart

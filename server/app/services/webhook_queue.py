@@ -17,6 +17,9 @@ from app.core.database import DatabaseSession, open_transaction
 from app.core.errors import ApiError
 from app.core.task_queue import WEBHOOK_QUEUE, enqueue_task
 from app.integrations.meta.envelopes import WebhookItem, split_webhook
+from app.integrations.meta.json_values import (
+    SHAPE_ERRORS,
+)
 from app.models.connections import ChannelConnection
 from app.models.webhooks import WebhookEvent
 
@@ -59,8 +62,8 @@ def store_webhook(db: DatabaseSession, body: bytes) -> None:
     """Store each item of an authenticated body, except those that were received before."""
     try:
         items = list(split_webhook(json.loads(body.decode(errors="replace"))))
-    except (ValueError, RecursionError) as error:
-        raise ApiError("the body is not JSON") from error
+    except (*SHAPE_ERRORS, RecursionError) as error:
+        raise ApiError("the body is not a JSON object") from error
     if not items:
         return
     received_at = get_current_time()

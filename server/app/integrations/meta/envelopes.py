@@ -2,7 +2,6 @@
 
 import hashlib
 import hmac
-import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import datetime
@@ -10,13 +9,17 @@ from typing import Any
 
 from app.core.settings import get_settings
 from app.integrations.meta import messaging_events, whatsapp_events
-from app.integrations.meta.events import JsonObject, PlatformEvent
+from app.integrations.meta.events import PlatformEvent
+from app.integrations.meta.json_values import (
+    JsonObject,
+    get_object,
+    list_objects,
+    replace_unstorable_values,
+)
 from app.models.connections import Platform
 
 MESSAGING_PLATFORMS = {"page": Platform.MESSENGER, "instagram": Platform.INSTAGRAM}
 WHATSAPP_ITEM_FIELDS = ("messages", "message_echoes", "statuses")
-# PostgreSQL can store neither NUL nor an unpaired surrogate.
-UNSTORABLE_CHARACTER_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
 
 
 @dataclass(frozen=True)
@@ -35,26 +38,6 @@ def is_signature_valid(body: bytes, signature: str) -> bool:
 
 def is_verify_token_valid(token: str) -> bool:
     return hmac.compare_digest(token.encode(), get_settings().meta_verify_token.get_secret_value().encode())
-
-
-def replace_unstorable_characters(value: Any) -> Any:
-    if isinstance(value, str):
-        return UNSTORABLE_CHARACTER_PATTERN.sub("\ufffd", value)
-    if isinstance(value, list):
-        return [replace_unstorable_characters(item) for item in value]
-    if isinstance(value, dict):
-        return {key: replace_unstorable_characters(item) for key, item in value.items()}
-    return value
-
-
-def get_object(parent: JsonObject, key: str) -> JsonObject:
-    value = parent.get(key)
-    return value if isinstance(value, dict) else {}
-
-
-def list_objects(parent: JsonObject, key: str) -> list[JsonObject]:
-    values = parent.get(key)
-    return [value for value in values if isinstance(value, dict)] if isinstance(values, list) else []
 
 
 def find_sender_profile(value: JsonObject, *, phone: Any, user_id: Any) -> JsonObject:
@@ -89,7 +72,7 @@ def split_messaging_entry(platform: Platform, entry: JsonObject) -> Iterator[Web
 
 def split_webhook(envelope: JsonObject) -> Iterator[WebhookItem]:
     """Yield the items in array order. No shape raises, so a malformed item cannot cost the others their storage."""
-    envelope = replace_unstorable_characters(envelope)
+    envelope = replace_unstorable_values(envelope)
     object_name = str(envelope.get("object"))
     for entry in list_objects(envelope, "entry"):
         if object_name == "whatsapp_business_account":

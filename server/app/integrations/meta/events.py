@@ -5,13 +5,12 @@ from typing import Any
 
 from pydantic import BaseModel
 
+from app.integrations.meta.json_values import (
+    SHAPE_ERRORS,
+)
 from app.models.attachments import AttachmentKind
 from app.models.messages import MessageKind, MessageStatus
 from app.schemas.messages import MessageDetails
-
-JsonObject = dict[str, Any]
-# What reading an item of an unexpected shape raises. Pydantic's ValidationError is a ValueError.
-SHAPE_ERRORS = (AttributeError, LookupError, TypeError, ValueError)
 
 
 class Contact(BaseModel):

@@ -4,10 +4,8 @@ from datetime import datetime, timedelta
 from typing import Any
 
 from app.integrations.meta.events import (
-    SHAPE_ERRORS,
     Contact,
     EditEvent,
-    JsonObject,
     MediaReference,
     MessageContent,
     MessageEvent,
@@ -17,6 +15,12 @@ from app.integrations.meta.events import (
     UnsendEvent,
     WatermarkEvent,
     parse_timestamp,
+)
+from app.integrations.meta.json_values import (
+    SHAPE_ERRORS,
+    JsonObject,
+    get_object,
+    get_string,
 )
 from app.integrations.meta.message_ids import LOCAL_ID_PREFIX, normalize_message_id
 from app.models.attachments import AttachmentKind
@@ -50,7 +54,7 @@ def parse_item(item: JsonObject, *, account_id: str, received_at: datetime) -> P
             return MessageEvent(
                 **common_fields,
                 external_id=normalize_message_id(mid),
-                correlation_id=message.get("metadata"),
+                correlation_id=get_string(message, "metadata"),
                 content=parse_content(message),
                 is_echo=is_echo,
             )
@@ -77,7 +81,7 @@ def parse_item(item: JsonObject, *, account_id: str, received_at: datetime) -> P
 
 def parse_action(item: JsonObject, *, contact: Contact, timestamp: datetime) -> MessageEvent:
     """Parse a button press or an opened referral link as a message, since each opens the reply window."""
-    postback = item.get("postback") or {}
+    postback = get_object(item, "postback")
     referral = parse_referral(item.get("referral") or postback.get("referral"))
     return MessageEvent(
         contact=contact,
@@ -90,12 +94,12 @@ def parse_action(item: JsonObject, *, contact: Contact, timestamp: datetime) -> 
 def parse_referral(referral: JsonObject | None) -> LinkDetails | None:
     if not referral:
         return None
-    title = (referral.get("ads_context_data") or {}).get("ad_title") or referral.get("ref")
+    title = get_object(referral, "ads_context_data").get("ad_title") or referral.get("ref")
     return LinkDetails(title=title, url=referral.get("referer_uri"))
 
 
 def add_attachment(content: MessageContent, attachment: JsonObject) -> None:
-    payload = attachment.get("payload") or {}
+    payload = get_object(attachment, "payload")
     match attachment.get("type"), payload:
         case "location", {"coordinates": coordinates}:
             content.kind = MessageKind.LOCATION
@@ -109,12 +113,12 @@ def add_attachment(content: MessageContent, attachment: JsonObject) -> None:
             # A sticker can be paired with an image copy of itself.
             if all(media.source != url for media in content.media):
                 content.media.append(MediaReference(kind=kind, source=url))
-        case _ if url := payload.get("url") or attachment.get("url"):
-            content.details.link = LinkDetails(title=payload.get("title") or attachment.get("title"), url=url)
+        case _ if link_url := payload.get("url") or attachment.get("url"):
+            content.details.link = LinkDetails(title=payload.get("title") or attachment.get("title"), url=link_url)
 
 
 def add_context(content: MessageContent, message: JsonObject) -> None:
-    reply_to = message.get("reply_to") or {}
+    reply_to = get_object(message, "reply_to")
     if mid := reply_to.get("mid"):
         content.reply_to_external_id = normalize_message_id(mid)
     if story := reply_to.get("story"):
@@ -125,7 +129,7 @@ def add_context(content: MessageContent, message: JsonObject) -> None:
 
 def parse_content(message: JsonObject) -> MessageContent:
     """Return a placeholder, with whatever was readable, if message has an unknown shape or no displayable content."""
-    content = MessageContent(body=str(message.get("text") or ""))
+    content = MessageContent(body=get_string(message, "text") or "")
     try:
         for attachment in message.get("attachments") or []:
             add_attachment(content, attachment)

@@ -2,8 +2,8 @@
 
 from dataclasses import dataclass
 
-from app.integrations.meta.events import SHAPE_ERRORS, JsonObject
 from app.integrations.meta.graph import GraphOutcomeUnknownError, call_graph
+from app.integrations.meta.json_values import SHAPE_ERRORS, JsonObject
 from app.integrations.meta.message_ids import LOCAL_ID_PREFIX, normalize_message_id
 from app.models.attachments import AttachmentKind
 from app.models.connections import Platform

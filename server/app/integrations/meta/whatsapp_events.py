@@ -4,11 +4,9 @@ from datetime import datetime
 from typing import Any
 
 from app.integrations.meta.events import (
-    SHAPE_ERRORS,
     Contact,
     EditEvent,
     IdentityChangeEvent,
-    JsonObject,
     MediaReference,
     MessageContent,
     MessageEvent,
@@ -17,6 +15,13 @@ from app.integrations.meta.events import (
     StatusEvent,
     UnsendEvent,
     parse_timestamp,
+)
+from app.integrations.meta.json_values import (
+    SHAPE_ERRORS,
+    JsonObject,
+    get_object,
+    get_string,
+    list_objects,
 )
 from app.models.attachments import AttachmentKind
 from app.models.messages import MessageKind, MessageStatus
@@ -58,12 +63,12 @@ def parse_item(payload: JsonObject, *, received_at: datetime) -> PlatformEvent |
 def parse_contact(payload: JsonObject) -> Contact:
     item, contact = payload["item"], payload["contact"]
     phone_key, user_id_key = CONTACT_KEYS[payload["field"]]
-    profile = contact.get("profile") or {}
+    profile = get_object(contact, "profile")
     return Contact(
-        phone=item.get(phone_key) or contact.get("wa_id"),
-        user_id=item.get(user_id_key) or contact.get("user_id"),
-        name=profile.get("name"),
-        username=profile.get("username"),
+        phone=get_string(item, phone_key) or get_string(contact, "wa_id"),
+        user_id=get_string(item, user_id_key) or get_string(contact, "user_id"),
+        name=get_string(profile, "name"),
+        username=get_string(profile, "username"),
     )
 
 
@@ -75,7 +80,7 @@ def parse_status(item: JsonObject, common_fields: dict[str, Any]) -> StatusEvent
         external_id=item["id"],
         correlation_id=item.get("biz_opaque_callback_data"),
         status=STATUSES[item["status"]],
-        error_code=next((error.get("code") for error in item.get("errors") or []), None),
+        error_code=next((error.get("code") for error in list_objects(item, "errors")), None),
     )
 
 
@@ -121,7 +126,7 @@ def parse_text(item: JsonObject) -> Any:
 
 
 def parse_contact_card(card: JsonObject) -> ContactCardDetails:
-    phones = [phone.get("phone") or f"+{phone['wa_id']}" for phone in card.get("phones") or []]
+    phones = [phone.get("phone") or f"+{phone['wa_id']}" for phone in list_objects(card, "phones")]
     return ContactCardDetails(name=card["name"]["formatted_name"], phones=phones)
 
 
@@ -152,7 +157,9 @@ def parse_typed_content(item: JsonObject) -> MessageContent:
 def parse_content(item: JsonObject) -> MessageContent:
     content = parse_typed_content(item)
     # The context of a forwarded message has no id.
-    content.reply_to_external_id = (item.get("context") or {}).get("id")
-    if referral := item.get("referral"):
-        content.details.referral = LinkDetails(title=referral.get("headline"), url=referral.get("source_url"))
+    content.reply_to_external_id = get_string(get_object(item, "context"), "id")
+    if referral := get_object(item, "referral"):
+        content.details.referral = LinkDetails(
+            title=get_string(referral, "headline"), url=get_string(referral, "source_url")
+        )
     return content
