@@ -12,7 +12,7 @@ export const NOTIFICATION_KINDS = {
     icon: CalendarCheck,
     hue: hues.green,
     label: 'Bookings',
-    description: 'New bookings and waitlist openings',
+    description: 'Including waitlist openings',
   },
   cancellation: { icon: CalendarX, hue: hues.coral, label: 'Cancellations', description: 'Of bookings and sessions' },
   sessionAlert: {
