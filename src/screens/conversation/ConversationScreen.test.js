@@ -77,7 +77,7 @@ test('restores the composer when the customer writes again', async () => {
 
   await emitSocketEvent('conversation:update', { conversation: createConversation({ revision: 9 }) });
 
-  expect(screen.getByLabelText('Message')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
 });
 
 test('allows replies in the 7-day window', async () => {

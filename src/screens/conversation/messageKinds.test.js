@@ -54,7 +54,7 @@ test('updates the status of a reply from an event', async () => {
 
   await emitSocketEvent('message:status', { message: { ...reply, status: 'delivered', revision: 9 } });
 
-  expect(screen.getByLabelText('Delivered')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Delivered')).toBeOnTheScreen();
 });
 
 test('opens a link in a message', async () => {

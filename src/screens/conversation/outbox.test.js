@@ -108,6 +108,7 @@ test('shows one bubble when the response was lost but the event arrives', async 
 
   await emitSocketEvent('message:new', { message: acceptSend(api.listRequests(SEND_ROUTE)[0]) });
 
+  await screen.findByLabelText('Sent');
   expect(screen.getAllByText('See you')).toHaveLength(1);
   expect(screen.queryByText(/Not sent/)).toBeNull();
 });

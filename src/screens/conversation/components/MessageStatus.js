@@ -5,13 +5,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import { use } from 'react';
 import { useDispatch } from 'react-redux';
-import { useToast } from '../../../components/Toast';
 import { MessageCaption } from '../../../components/chat/MessageCaption';
 import { OutboxCaption } from '../../../components/chat/OutboxCaption';
+import { useResultToast } from '../../../hooks/useResultToast';
 import { useMember, useWorkspace } from '../../../hooks/useWorkspace';
 import { useCancelScheduledMessageMutation, useRetryMessageMutation } from '../../../redux/api/messagesApi';
 import { draftTextInserted } from '../../../redux/slices/drafts';
-import { getErrorMessage } from '../../../utils/errorMessages';
 import { PLATFORM_NAMES } from '../../../utils/platforms';
 import { getFirstName } from '../../../utils/text';
 import { formatInZone, formatTime } from '../../../utils/time';
@@ -26,16 +25,19 @@ const STATUS_ICONS = {
   read: { icon: CheckCheck, color: 'accentText' },
 };
 
+const CANCEL_MESSAGES = {
+  successMessage: "Cancelled. It won't be sent.",
+  messagesByCode: { message_not_scheduled: 'Too late to cancel. It has been sent.' },
+};
+
 function FailureCaption({ message, reasonsByCode }) {
-  const showToast = useToast();
+  const showResult = useResultToast();
   const [retryMessage, { isLoading }] = useRetryMessageMutation();
 
-  async function handleRetry() {
-    const { error } = await retryMessage({ conversationId: message.conversationId, messageId: message.id });
-    if (error) {
-      showToast({ tone: 'danger', message: getErrorMessage(error, reasonsByCode) });
-    }
-  }
+  const handleRetry = () =>
+    showResult(retryMessage({ conversationId: message.conversationId, messageId: message.id }), {
+      messagesByCode: reasonsByCode,
+    });
 
   return (
     <MessageCaption
@@ -50,22 +52,16 @@ function FailureCaption({ message, reasonsByCode }) {
 
 function ScheduledCaption({ message }) {
   const dispatch = useDispatch();
-  const showToast = useToast();
+  const showResult = useResultToast();
   const { timeZone } = useWorkspace();
   const [cancelMessage, { isLoading }] = useCancelScheduledMessageMutation();
   const { id: messageId, conversationId, body } = message;
 
   async function handleCancel() {
-    const { error } = await cancelMessage({ conversationId, messageId });
-    if (error) {
-      const reason = error.status === 409 ? 'Too late to cancel. It has been sent.' : getErrorMessage(error);
-      showToast({ tone: 'danger', message: reason });
-      return;
-    }
-    if (body) {
+    const isCancelled = await showResult(cancelMessage({ conversationId, messageId }), CANCEL_MESSAGES);
+    if (isCancelled && body) {
       dispatch(draftTextInserted({ threadId: conversationId, text: body }));
     }
-    showToast({ message: "Cancelled. It won't be sent." });
   }
 
   return (
