@@ -1,5 +1,6 @@
 """Reads one session with its bookings and waitlist."""
 
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, case
@@ -30,7 +31,7 @@ BOOKING_COLUMNS = [
     Conversation.platform,
     func.coalesce(Booking.conversation_id, LATEST_CONVERSATION_ID).label("contact_conversation_id"),
 ]
-WAITLIST_COLUMNS = [
+WAITLIST_COLUMNS: list[Any] = [
     *(getattr(WaitlistEntry, name) for name in WaitlistEntryRead.model_fields if name in WaitlistEntry.model_fields),
     col(Customer.name).label("customer_name"),
 ]

@@ -1,5 +1,6 @@
 from datetime import date, timedelta
 from random import Random
+from typing import Any
 from zoneinfo import ZoneInfo
 
 from sqlmodel import select
@@ -51,9 +52,12 @@ class ScheduleSeeder:
         """Return the next date on weekday, counting today, moved by week_offset weeks."""
         return self.today + timedelta(days=(weekday - self.today.weekday()) % 7, weeks=week_offset)
 
+    def get_member_ids(self, name: str) -> dict[str, Any]:
+        return {"workspace_id": self.workspace_id, "member_id": self.members[name].id}
+
     def add_rosters(self) -> None:
         for name, entries in ROSTERS.items():
-            ids = {"workspace_id": self.workspace_id, "member_id": self.members[name].id}
+            ids = self.get_member_ids(name)
             for weekdays, start_time, end_time, uses in entries:
                 for weekday in weekdays:
                     self.db.add(RosterBlock(**ids, weekday=weekday, start_time=start_time, end_time=end_time, **uses))
@@ -62,8 +66,7 @@ class ScheduleSeeder:
         self, name: str, kind: AvailabilityExceptionKind, day: date, times: tuple[str, str], note: str
     ) -> None:
         start, end = (resolve_wall_clock_time(day, time, self.zone) for time in times)
-        ids = {"workspace_id": self.workspace_id, "member_id": self.members[name].id}
-        self.db.add(AvailabilityException(**ids, kind=kind, start=start, end=end, note=note))
+        self.db.add(AvailabilityException(**self.get_member_ids(name), kind=kind, start=start, end=end, note=note))
 
     def build_session(self, entry: WeeklySession, series: SessionSeries, week_offset: int) -> Session:
         services = [self.services[name] for name in entry.service_names]
@@ -111,7 +114,7 @@ class ScheduleSeeder:
             seat_count -= 1 + guest_count
         if is_full_class and session.status == SessionStatus.SCHEDULED:
             for guest_count in (0, 1):
-                ids = {"session_id": session.id, "customer_id": self.customers[next(names)].id}
+                ids: dict[str, Any] = {"session_id": session.id, "customer_id": self.customers[next(names)].id}
                 self.db.add(WaitlistEntry(workspace_id=self.workspace_id, guest_count=guest_count, **ids))
 
     def add_timetable(self) -> None:

@@ -1,6 +1,6 @@
 """The seeded studio's services, rosters and weekly timetable. Staff are named by first name."""
 
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
 MONDAY, TUESDAY, WEDNESDAY, THURSDAY, FRIDAY, SATURDAY, SUNDAY = range(7)
 
@@ -21,7 +21,7 @@ BOTH = {"for_booking": True, "for_rostering": True}
 BOOKING = {"for_booking": True, "for_rostering": False}
 ROSTERING = {"for_booking": False, "for_rostering": True}
 
-ROSTERS = {
+ROSTERS: dict[str, list[tuple[list[int], str, str, dict[str, Any]]]] = {
     "Jo": [
         ([MONDAY], "09:00", "12:00", ROSTERING),
         ([MONDAY], "13:00", "18:00", BOTH),
