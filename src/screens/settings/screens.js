@@ -1,8 +1,14 @@
+import { RosterScreen } from '../roster/RosterScreen';
+import { ServiceEditorScreen } from '../services/ServiceEditorScreen';
+import { ServicesScreen } from '../services/ServicesScreen';
 import { AiVoiceScreen } from './AiVoiceScreen';
 import { CannedResponseEditorScreen } from './CannedResponseEditorScreen';
 import { CannedResponsesScreen } from './CannedResponsesScreen';
 
 export const settingsScreens = {
+  Services: { component: ServicesScreen, path: 'settings/services' },
+  ServiceEditor: { component: ServiceEditorScreen },
+  Roster: { component: RosterScreen, path: 'roster' },
   AiVoice: { component: AiVoiceScreen, path: 'settings/ai-voice' },
   CannedResponses: { component: CannedResponsesScreen, path: 'settings/saved-replies' },
   CannedResponseEditor: { component: CannedResponseEditorScreen },

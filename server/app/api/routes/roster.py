@@ -12,7 +12,7 @@ from app.services import roster
 router = APIRouter(tags=["roster"])
 
 
-@router.get("/members/{member_id}/roster")
+@router.get("/members/{member_id}/roster", tags=["sessions"])
 def get_roster(member_id: UUID, member: CurrentMember, db: DatabaseSession) -> RosterRead:
     return roster.get_roster(db, viewer=member, member_id=member_id)
 

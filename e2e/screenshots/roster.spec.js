@@ -1,0 +1,68 @@
+import { getButton, getField } from '../support/actions';
+import { test } from '../support/fixtures';
+import { captureNarrowScreen, captureScreen, logInToSeed } from './capture';
+
+async function closeSheet(page) {
+  await getButton(page, 'Close').click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
+test('services', async ({ openApp }) => {
+  const page = await openApp(await logInToSeed(), '/settings/services');
+  await getButton(page, /^Barre/).waitFor();
+  await captureScreen(page, 'services');
+  await getButton(page, /^Barre/).click();
+  await captureScreen(page, 'service-editor');
+  await getField(page, 'Duration in minutes').fill('0');
+  await getButton(page, 'Save service').click();
+  await captureNarrowScreen(page, 'service-editor-error');
+});
+
+test('roster', async ({ openApp }) => {
+  const page = await openApp(await logInToSeed(), '/roster');
+  await getButton(page, 'Monday hours').waitFor();
+  await captureScreen(page, 'roster');
+  await captureNarrowScreen(page, 'roster');
+  await getButton(page, /^Monday, 13:00/).click();
+  await captureScreen(page, 'roster-block');
+  await captureNarrowScreen(page, 'roster-block');
+  await closeSheet(page);
+  await getButton(page, 'Monday hours').click();
+  await captureScreen(page, 'roster-day');
+  await getButton(page, 'Copy to other days').click();
+  await page.getByRole('checkbox', { name: 'Thursday' }).click();
+  await captureScreen(page, 'roster-copy');
+});
+
+test('time off', async ({ openApp }) => {
+  const page = await openApp(await logInToSeed(), '/roster');
+  await getButton(page, 'Noor').click();
+  await getButton(page, 'View').click();
+  await captureScreen(page, 'roster-affected-sessions');
+  await closeSheet(page);
+  await getButton(page, /^Remove time off/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'roster-exceptions');
+  await getButton(page, 'Add').click();
+  await captureScreen(page, 'roster-add');
+  await getButton(page, /^Time off/).click();
+  await captureScreen(page, 'roster-time-off');
+  await closeSheet(page);
+  await getButton(page, 'Add').click();
+  await getButton(page, /^Extra availability/).click();
+  await captureScreen(page, 'roster-extra-availability');
+});
+
+test('roster of a staff member', async ({ openApp }) => {
+  const page = await openApp(await logInToSeed('staff'), '/roster');
+  await getButton(page, 'Monday hours').waitFor();
+  await captureScreen(page, 'roster-staff');
+});
+
+test('empty services and roster', async ({ owner, openApp }) => {
+  const page = await openApp(owner, '/settings/services');
+  await getButton(page, 'Add a service').waitFor();
+  await captureScreen(page, 'services-empty');
+  await page.goto('/roster');
+  await getButton(page, 'Add hours').waitFor();
+  await captureScreen(page, 'roster-empty');
+});

@@ -1,0 +1,34 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { Banner } from '../../../components/Banner';
+import { useIsAdmin } from '../../../hooks/useWorkspace';
+import { formatCount } from '../../../utils/text';
+
+export function RosterNotices({ roster, sheets }) {
+  const isAdmin = useIsAdmin();
+  const affectedCount = roster.affectedSessions.length;
+  return (
+    <>
+      {affectedCount > 0 && (
+        <Banner
+          tone="warning"
+          icon={TriangleAlert}
+          message={`${formatCount(affectedCount, 'session needs', 'sessions need')} cover`}
+          action={{ label: 'View', onPress: () => sheets.openSheet('affectedSessions') }}
+        />
+      )}
+      {roster.blocks.length === 0 && (
+        <Banner
+          tone="accent"
+          icon={CalendarClock}
+          message={
+            isAdmin
+              ? 'No weekly hours yet. Add some so they can take sessions.'
+              : 'No weekly hours yet. Ask an admin to add yours.'
+          }
+          action={isAdmin && { label: 'Add hours', onPress: () => sheets.openBlockEditor(0) }}
+        />
+      )}
+    </>
+  );
+}

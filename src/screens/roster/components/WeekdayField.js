@@ -1,0 +1,61 @@
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { Field } from '../../../components/Field';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { createStyles } from '../../../theme/ThemeProvider';
+import { MIN_TOUCH_SIZE } from '../../../theme/tokens';
+import { WEEKDAY_NAMES } from '../blocks';
+
+/** Binds the react-hook-form field `name` to a weekday or, if its value is an array, to several. */
+export function WeekdayField({ control, name, label, hint, isWeekdayDisabled = () => false }) {
+  const styles = useStyles();
+  const { field, fieldState } = useController({ control, name });
+  const isMultiple = Array.isArray(field.value);
+  const selectedWeekdays = isMultiple ? field.value : [field.value];
+
+  function toggleWeekday(weekday) {
+    const otherWeekdays = selectedWeekdays.filter((selected) => selected !== weekday);
+    field.onChange(selectedWeekdays.includes(weekday) ? otherWeekdays : [...otherWeekdays, weekday]);
+  }
+
+  return (
+    <Field label={label} hint={hint} error={fieldState.error?.message}>
+      <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} style={styles.row}>
+        {WEEKDAY_NAMES.map((weekdayName, weekday) => {
+          const isSelected = selectedWeekdays.includes(weekday) && !isWeekdayDisabled(weekday);
+          return (
+            <Touchable
+              key={weekdayName}
+              role={isMultiple ? 'checkbox' : 'radio'}
+              aria-label={weekdayName}
+              aria-checked={isSelected}
+              disabled={isWeekdayDisabled(weekday)}
+              onPress={() => (isMultiple ? toggleWeekday(weekday) : field.onChange(weekday))}
+              style={[styles.day, isSelected && styles.selected]}
+            >
+              <Text variant="label" color={isSelected ? 'onAccent' : 'textSecondary'} maxFontSizeMultiplier={1.2}>
+                {weekdayName.slice(0, 3)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  row: { flexDirection: 'row', gap: spacing.xs },
+  day: {
+    alignItems: 'center',
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderRadius: radii.input,
+    borderWidth: 1,
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+  },
+  selected: { backgroundColor: colors.accent, borderColor: colors.accent },
+}));

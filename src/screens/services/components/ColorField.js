@@ -1,0 +1,40 @@
+import Check from 'lucide-react-native/icons/check';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { Field } from '../../../components/Field';
+import { Touchable } from '../../../components/Touchable';
+import { createStyles, useTheme } from '../../../theme/ThemeProvider';
+import { hues, MIN_TOUCH_SIZE } from '../../../theme/tokens';
+
+/** Binds the react-hook-form field `name` to one of the theme's hues. */
+export function ColorField({ control, name, label }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { field } = useController({ control, name });
+  return (
+    <Field label={label}>
+      <View role="radiogroup" aria-label={label} style={styles.group}>
+        {Object.entries(hues).map(([hueName, hue]) => (
+          <Touchable
+            key={hueName}
+            role="radio"
+            aria-label={hueName}
+            aria-checked={hue === field.value}
+            onPress={() => field.onChange(hue)}
+            style={styles.target}
+          >
+            <View style={[styles.swatch, { backgroundColor: hue }]}>
+              {hue === field.value && <Check size={18} strokeWidth={3} color={colors.onAccent} />}
+            </View>
+          </Touchable>
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = createStyles(({ radii }) => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap' },
+  target: { alignItems: 'center', height: MIN_TOUCH_SIZE, justifyContent: 'center', width: MIN_TOUCH_SIZE },
+  swatch: { alignItems: 'center', borderRadius: radii.pill, height: 36, justifyContent: 'center', width: 36 },
+}));

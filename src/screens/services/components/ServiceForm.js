@@ -1,0 +1,86 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import Globe from 'lucide-react-native/icons/globe';
+import { Controller, useForm } from 'react-hook-form';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { ScrollContent } from '../../../components/ScrollContent';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { ControlledTextField } from '../../../components/TextField';
+import { useToast } from '../../../components/Toast';
+import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
+import { useCreateServiceMutation, useUpdateServiceMutation } from '../../../redux/api/generated/endpoints';
+import { getErrorMessage } from '../../../utils/errorMessages';
+import { getServiceFormValues, SERVICE_ERROR_MESSAGES, serviceSchema } from '../serviceForm';
+import { ColorField } from './ColorField';
+import { RetireButton } from './RetireButton';
+
+/** Edits `service`, or adds one to `services` if it is undefined. */
+export function ServiceForm({ service, services }) {
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const [createService] = useCreateServiceMutation();
+  const [updateService] = useUpdateServiceMutation();
+  const { control, formState, handleSubmit, setError, setFocus } = useForm({
+    resolver: zodResolver(serviceSchema),
+    defaultValues: getServiceFormValues(service, services),
+  });
+  const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
+
+  const submitForm = handleSubmit(async (values) => {
+    const { error } = await (service
+      ? updateService({ serviceId: service.id, serviceUpdate: values })
+      : createService({ serviceCreate: values }));
+    if (error) {
+      const fieldName = error.code === 'service_name_taken' ? 'name' : 'root';
+      setError(fieldName, { message: getErrorMessage(error, SERVICE_ERROR_MESSAGES) });
+      return;
+    }
+    showToast({ message: 'Service saved' });
+    allowLeaving();
+    navigation.goBack();
+  });
+
+  return (
+    <ScrollContent>
+      <ControlledTextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="Reformer Pilates"
+        autoCapitalize="words"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('durationMin')}
+      />
+      <ControlledTextField
+        control={control}
+        name="durationMin"
+        label="Duration in minutes"
+        hint="A new session starts with the length of its longest service."
+        inputMode="numeric"
+        returnKeyType="done"
+      />
+      <ColorField control={control} name="colour" label="Colour" />
+      <Card>
+        <Controller
+          control={control}
+          name="isPublic"
+          render={({ field }) => (
+            <SwitchRow
+              icon={Globe}
+              title="Public"
+              subtitle="Offer it in forms, open slots and AI drafts"
+              value={field.value}
+              onValueChange={field.onChange}
+            />
+          )}
+        />
+      </Card>
+      <Banner message={formState.errors.root?.message} />
+      <Button label="Save service" isBusy={formState.isSubmitting} onPress={submitForm} />
+      {service && <RetireButton service={service} />}
+    </ScrollContent>
+  );
+}
