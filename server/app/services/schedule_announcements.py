@@ -11,8 +11,10 @@ from app.core.database import DatabaseSession
 from app.core.wall_clock import format_local_time
 from app.models.conversations import Conversation
 from app.models.customers import Customer
+from app.models.notices import NoticeKind
 from app.models.notifications import NotificationKind, TargetType
 from app.models.sessions import Booking, Session
+from app.services.notices.queue import queue_notices
 from app.services.notifications import NotificationContent, notify_members
 from app.services.scoping import select_in_workspace
 from app.services.session_queries import IS_ACTIVE_BOOKING
@@ -36,6 +38,12 @@ BOOKING_NOTIFICATIONS = {
 SESSION_NOTIFICATIONS = {
     ScheduleChange.SESSION_MOVED: (NotificationKind.BOOKING, "Session moved"),
     ScheduleChange.SESSION_CANCELLED: (NotificationKind.CANCELLATION, "Session cancelled"),
+}
+NOTICE_KINDS = {
+    ScheduleChange.BOOKED: NoticeKind.CONFIRMATION,
+    ScheduleChange.BOOKING_MOVED: NoticeKind.MOVE,
+    ScheduleChange.SESSION_MOVED: NoticeKind.MOVE,
+    ScheduleChange.SESSION_CANCELLED: NoticeKind.CANCELLATION,
 }
 THREAD_LABELS = {
     ScheduleChange.BOOKED: "Booked",
@@ -87,7 +95,9 @@ def get_booked_sessions(db: DatabaseSession, bookings: Sequence[Booking]) -> lis
 def announce_to_conversation(
     db: DatabaseSession, change: ScheduleChange, bookings: Sequence[Booking], *, actor_id: UUID | None
 ) -> None:
-    """Record a change to the bookings of one customer in the conversation that they came from."""
+    """Queue the notice of a change to one customer's bookings, and record it in the conversation they came from."""
+    if change in NOTICE_KINDS:
+        queue_notices(db, NOTICE_KINDS[change], bookings)
     conversation_id = next((booking.conversation_id for booking in bookings if booking.conversation_id), None)
     if conversation_id is None:
         return

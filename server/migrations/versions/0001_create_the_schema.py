@@ -432,6 +432,26 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_invitations_workspace_id"), "invitations", ["workspace_id"], unique=False)
     op.create_table(
+        "notice_settings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("connection_id", sa.Uuid(), nullable=False),
+        sa.Column("enabled_kinds", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("reminder_lead_hours", sa.Integer(), nullable=False),
+        sa.Column("template_statuses", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["connection_id"], ["channel_connections.id"], name=op.f("fk_notice_settings_connection_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_notice_settings_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notice_settings")),
+        sa.UniqueConstraint("workspace_id", name=op.f("uq_notice_settings_workspace_id")),
+    )
+    op.create_index(op.f("ix_notice_settings_workspace_id"), "notice_settings", ["workspace_id"], unique=False)
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -882,6 +902,48 @@ def upgrade() -> None:
     op.create_index(op.f("ix_attachments_uploader_member_id"), "attachments", ["uploader_member_id"], unique=False)
     op.create_index(op.f("ix_attachments_workspace_id"), "attachments", ["workspace_id"], unique=False)
     op.create_table(
+        "customer_notices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(length=32), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("unreachable_reason", sa.String(length=32), nullable=True),
+        sa.Column("announced_session_id", sa.Uuid(), nullable=True),
+        sa.Column("announced_start", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_customer_notices_booking_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_customer_notices_message_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_customer_notices_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_customer_notices")),
+    )
+    op.create_index(op.f("ix_customer_notices_booking_id"), "customer_notices", ["booking_id"], unique=False)
+    op.create_index(
+        op.f("ix_customer_notices_booking_id_announced_start"),
+        "customer_notices",
+        ["booking_id", "announced_start"],
+        unique=True,
+        postgresql_where=sa.text("kind = 'reminder'"),
+    )
+    op.create_index(
+        op.f("ix_customer_notices_due_at"),
+        "customer_notices",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(op.f("ix_customer_notices_message_id"), "customer_notices", ["message_id"], unique=False)
+    op.create_index(op.f("ix_customer_notices_workspace_id"), "customer_notices", ["workspace_id"], unique=False)
+    op.create_table(
         "message_parts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -991,6 +1053,20 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_message_parts_conversation_id_external_id"), table_name="message_parts")
     op.drop_table("message_parts")
+    op.drop_index(op.f("ix_customer_notices_workspace_id"), table_name="customer_notices")
+    op.drop_index(op.f("ix_customer_notices_message_id"), table_name="customer_notices")
+    op.drop_index(
+        op.f("ix_customer_notices_due_at"),
+        table_name="customer_notices",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.drop_index(
+        op.f("ix_customer_notices_booking_id_announced_start"),
+        table_name="customer_notices",
+        postgresql_where=sa.text("kind = 'reminder'"),
+    )
+    op.drop_index(op.f("ix_customer_notices_booking_id"), table_name="customer_notices")
+    op.drop_table("customer_notices")
     op.drop_index(op.f("ix_attachments_workspace_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_uploader_member_id"), table_name="attachments")
     op.drop_index(
@@ -1063,6 +1139,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_member_id_created_at_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_customer_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_notice_settings_workspace_id"), table_name="notice_settings")
+    op.drop_table("notice_settings")
     op.drop_index(op.f("ix_invitations_workspace_id"), table_name="invitations")
     op.drop_table("invitations")
     op.drop_index(op.f("ix_customer_import_batches_workspace_id"), table_name="customer_import_batches")

@@ -1,13 +1,12 @@
 import { useConfirm } from '../../../components/Dialog';
-import { useToast } from '../../../components/Toast';
+import { useResultToast } from '../../../hooks/useResultToast';
 import { useDisconnectConnectionMutation } from '../../../redux/api/generated/endpoints';
-import { getErrorMessage } from '../../../utils/errorMessages';
 import { PLATFORM_NAMES } from '../../../utils/platforms';
 
 /** Returns `disconnect(connection)`, which asks first, and the id of the connection whose request is in flight. */
 export function useDisconnect() {
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showResult = useResultToast();
   const [disconnectConnection, { isLoading, originalArgs }] = useDisconnectConnectionMutation();
 
   async function disconnect({ id, platform }) {
@@ -19,10 +18,7 @@ export function useDisconnect() {
       isDestructive: true,
     });
     if (isConfirmed) {
-      const { error } = await disconnectConnection({ connectionId: id });
-      showToast(
-        error ? { message: getErrorMessage(error), tone: 'danger' } : { message: `${platformName} disconnected` },
-      );
+      await showResult(disconnectConnection({ connectionId: id }), { successMessage: `${platformName} disconnected` });
     }
   }
 

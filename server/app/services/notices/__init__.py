@@ -1,0 +1,1 @@
+"""Automatic messages to customers: booking confirmations, reminders, and move and cancellation notices."""

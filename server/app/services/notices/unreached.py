@@ -1,0 +1,69 @@
+"""Lists the customers whose latest notice did not arrive, so that staff can contact them another way."""
+
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy.orm import aliased
+from sqlmodel import col, exists, or_
+
+from app.core.clock import get_current_time
+from app.core.database import DatabaseSession
+from app.models.customers import Customer
+from app.models.messages import Message, MessageStatus
+from app.models.notices import CustomerNotice, NoticeKind, NoticeStatus, UnreachableReason
+from app.models.sessions import Booking, Session
+from app.schemas.notices import UnreachedCustomerRead
+from app.services.pagination import fetch_rows
+from app.services.scoping import select_columns_in_workspace
+from app.services.session_queries import IS_ACTIVE_BOOKING
+
+UNREACHED_TAG = "unreached-customers"
+# Nobody needs to act when a customer who opted out gets no confirmation or reminder.
+KINDS_LISTED_AFTER_OPT_OUT = (NoticeKind.MOVE, NoticeKind.CANCELLATION)
+MAX_LISTED_COUNT = 500
+
+
+def list_unreached_customers(
+    db: DatabaseSession, *, workspace_id: UUID, session_id: UUID | None
+) -> list[UnreachedCustomerRead]:
+    """Return one item per customer, for their next affected session, soonest first."""
+    is_unreachable = (col(CustomerNotice.status) == NoticeStatus.UNREACHABLE) & or_(
+        col(CustomerNotice.unreachable_reason) != UnreachableReason.OPTED_OUT,
+        col(CustomerNotice.kind).in_(KINDS_LISTED_AFTER_OPT_OUT),
+    )
+    later_notice = aliased(CustomerNotice)
+    is_superseded = exists().where(
+        col(later_notice.booking_id) == CustomerNotice.booking_id,
+        col(later_notice.created_at) > CustomerNotice.created_at,
+        col(later_notice.status) == NoticeStatus.SENT,
+    )
+    columns = (
+        Booking.customer_id,
+        col(Customer.name).label("customer_name"),
+        Booking.session_id,
+        col(Session.title).label("session_title"),
+        col(Session.start).label("session_start"),
+        CustomerNotice.kind,
+        CustomerNotice.unreachable_reason,
+        Message.conversation_id,
+    )
+    statement = (
+        select_columns_in_workspace(Session, workspace_id, *columns)
+        .join(Booking, col(Booking.session_id) == Session.id)
+        .join(Customer, col(Customer.id) == Booking.customer_id)
+        .join(CustomerNotice, col(CustomerNotice.booking_id) == Booking.id)
+        .outerjoin(Message, col(Message.id) == CustomerNotice.message_id)
+        .where(col(Session.start) > get_current_time(), IS_ACTIVE_BOOKING, ~is_superseded)
+        .where(is_unreachable | (col(Message.status) == MessageStatus.FAILED))
+        .ext(distinct_on(col(Booking.customer_id)))
+        .order_by(col(Booking.customer_id), col(Session.start), col(CustomerNotice.created_at).desc())
+    )
+    if session_id:
+        statement = statement.where(col(Session.id) == session_id)
+    rows = sorted(fetch_rows(db, statement), key=lambda row: (row["session_start"], row["customer_name"]))
+    return [
+        UnreachedCustomerRead.model_validate(
+            {**row, "reason": row["unreachable_reason"] or UnreachableReason.NOT_DELIVERED}
+        )
+        for row in rows[:MAX_LISTED_COUNT]
+    ]

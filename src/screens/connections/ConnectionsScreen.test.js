@@ -1,0 +1,37 @@
+import { screen } from '@testing-library/react-native';
+import { createConnection } from '../../testing/connections';
+import { renderScreen } from '../../testing/renderScreen';
+import { createPage } from '../../testing/team';
+import { ConnectionsScreen } from './ConnectionsScreen';
+
+function renderConnections(connection, role) {
+  const responses = { 'GET /connections': createPage([connection]), 'DELETE /connections/connection-1': null };
+  return renderScreen(ConnectionsScreen, { responses, role });
+}
+
+test('offers to reconnect the account whose token was rejected', async () => {
+  const { navigations, user } = await renderConnections(createConnection({ status: 'error' }));
+
+  await user.press(await screen.findByRole('button', { name: 'Reconnect WhatsApp' }));
+
+  const params = { platform: 'whatsapp', externalAccountId: '101', businessAccountId: '401' };
+  expect(navigations).toEqual([{ name: 'ConnectChannel', params }]);
+});
+
+test('disconnects only after confirmation', async () => {
+  const { api, user } = await renderConnections(createConnection());
+  await user.press(await screen.findByRole('button', { name: /WhatsApp options/ }));
+  await user.press(screen.getByRole('button', { name: 'Disconnect' }));
+  expect(api.listRequests('DELETE /connections/connection-1')).toHaveLength(0);
+
+  await user.press(await screen.findByRole('button', { name: 'Disconnect' }));
+
+  expect(await screen.findByText('WhatsApp disconnected')).toBeVisible();
+});
+
+test('shows staff the status without actions', async () => {
+  await renderConnections(createConnection({ status: 'error' }), 'staff');
+
+  expect(await screen.findByText('Needs attention')).toBeVisible();
+  expect(screen.queryByRole('button', { name: /WhatsApp/ })).toBeNull();
+});

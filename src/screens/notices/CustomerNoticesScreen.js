@@ -1,0 +1,53 @@
+import { QueryContent } from '../../components/QueryContent';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollContent } from '../../components/ScrollContent';
+import { Text } from '../../components/Text';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import {
+  useGetNoticeSettingsQuery,
+  useListConnectionsQuery,
+  useListUnreachedCustomersQuery,
+} from '../../redux/api/generated/endpoints';
+import { NoWhatsAppState } from '../connections/components/NoWhatsAppState';
+import { filterWhatsAppConnections } from '../connections/connectionText';
+import { NoticeSettingsForm } from './components/NoticeSettingsForm';
+import { UnreachedSection } from './components/UnreachedSection';
+
+export function CustomerNoticesScreen({ navigation }) {
+  const settingsQuery = useGetNoticeSettingsQuery();
+  const connectionsQuery = useListConnectionsQuery();
+  const unreachedQuery = useListUnreachedCustomersQuery();
+  const refreshControl = usePullToRefresh(() => {
+    unreachedQuery.refetch();
+    return settingsQuery.refetch();
+  });
+
+  function renderSettings(settings, connections) {
+    if (!settings.connectionId && connections.length === 0) {
+      return <NoWhatsAppState onConnect={() => navigation.navigate('Connections')} />;
+    }
+    return (
+      <ScrollContent refreshControl={refreshControl}>
+        <Text color="textSecondary">
+          Foyer can message customers on WhatsApp about their bookings. Each message shows in their conversation.
+        </Text>
+        <UnreachedSection query={unreachedQuery} showsSession />
+        <NoticeSettingsForm settings={settings} connections={connections} />
+      </ScrollContent>
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title="Automatic messages" offlineMessage="You're offline. Changes can't be saved." />
+      <QueryContent query={settingsQuery} subject="these settings">
+        {(settings) => (
+          <QueryContent query={connectionsQuery} subject="your channels">
+            {({ items }) => renderSettings(settings, filterWhatsAppConnections(items))}
+          </QueryContent>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
