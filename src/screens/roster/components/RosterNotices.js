@@ -14,7 +14,10 @@ export function RosterNotices({ roster, sheets }) {
           tone="warning"
           icon={TriangleAlert}
           message={`${formatCount(affectedCount, 'session needs', 'sessions need')} cover`}
-          action={{ label: 'View', onPress: () => sheets.openSheet('affectedSessions') }}
+          action={{
+            label: 'View',
+            onPress: () => sheets.openSheet('affectedSessions', { sessions: roster.affectedSessions }),
+          }}
         />
       )}
       {roster.blocks.length === 0 && (
@@ -23,7 +26,7 @@ export function RosterNotices({ roster, sheets }) {
           icon={CalendarClock}
           message={
             isAdmin
-              ? 'No weekly hours yet. Add some so they can take sessions.'
+              ? 'No weekly hours yet. Sessions can only be assigned inside them.'
               : 'No weekly hours yet. Ask an admin to add yours.'
           }
           action={isAdmin && { label: 'Add hours', onPress: () => sheets.openBlockEditor(0) }}

@@ -15,8 +15,8 @@ import { ExceptionSheet } from './ExceptionSheet';
 
 /** `sheets` is the result of useRosterSheets. */
 export function RosterSheets({ memberId, roster, sheets }) {
-  const { blocks, affectedSessions } = roster;
-  const { weekday, block, getSheetProps, openSheet, openBlockEditor, reportChange } = sheets;
+  const { blocks } = roster;
+  const { weekday, block, sessions, getSheetProps, openSheet, openBlockEditor, reportChange } = sheets;
   const firstName = getFirstName(useMember(memberId)?.name ?? '');
   const addActions = [
     { label: 'Weekly hours', description: 'Repeat every week', icon: Clock, onPress: () => openBlockEditor(0) },
@@ -57,7 +57,7 @@ export function RosterSheets({ memberId, roster, sheets }) {
       {Object.keys(EXCEPTION_KINDS).map((kind) => (
         <ExceptionSheet key={kind} {...getSheetProps(kind)} kind={kind} memberId={memberId} onChange={reportChange} />
       ))}
-      <AffectedSessionsSheet {...getSheetProps('affectedSessions')} sessions={affectedSessions} name={firstName} />
+      <AffectedSessionsSheet {...getSheetProps('affectedSessions')} sessions={sessions} name={firstName} />
     </>
   );
 }

@@ -1,18 +1,19 @@
 import { useState } from 'react';
 import { useToast } from '../../../components/Toast';
 
-/** Tracks which sheet of the roster is open. Its `weekday` and `block` outlive it, for the closing animation. */
+/** Tracks which sheet of the roster is open. Its `weekday`, `block` and `sessions` outlive it, for the closing animation. */
 export function useRosterSheets(roster) {
   const showToast = useToast();
-  const [state, setState] = useState({ name: null, weekday: 0, block: null });
+  const [state, setState] = useState({ name: null, weekday: 0, block: null, sessions: [] });
   const openSheet = (name, params) => setState((current) => ({ ...current, ...params, name }));
 
   /** Shows the affected sessions if the change added any to them, and otherwise `message`. */
   function reportChange(changedRoster, message) {
     const previousIds = new Set(roster.affectedSessions.map(({ id }) => id));
-    const hasNewAffectedSessions = changedRoster.affectedSessions.some(({ id }) => !previousIds.has(id));
-    openSheet(hasNewAffectedSessions ? 'affectedSessions' : null);
-    if (!hasNewAffectedSessions) {
+    if (changedRoster.affectedSessions.some(({ id }) => !previousIds.has(id))) {
+      openSheet('affectedSessions', { sessions: changedRoster.affectedSessions });
+    } else {
+      openSheet(null);
       showToast({ message });
     }
   }
@@ -20,6 +21,7 @@ export function useRosterSheets(roster) {
   return {
     weekday: state.weekday,
     block: state.block,
+    sessions: state.sessions,
     openSheet,
     openBlockEditor: (weekday, block = null) => openSheet('block', { weekday, block }),
     getSheetProps: (name) => ({ isVisible: state.name === name, onClose: () => openSheet(null) }),
