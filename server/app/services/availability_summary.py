@@ -18,19 +18,26 @@ from app.services.pagination import fetch_rows
 from app.services.schedule_announcements import format_count
 from app.services.scoping import select_columns_in_workspace
 from app.services.service_catalog import list_public_services
-from app.services.session_queries import IS_SCHEDULED, overlaps_period
+from app.services.session_queries import overlaps_period
 from app.services.workspaces import get_time_zone
 
 SUMMARY_DURATION = timedelta(days=8)
 MAX_SESSION_COUNT = 60
 MAX_APPOINTMENT_SERVICE_COUNT = 5
 FREE_TIMES_PER_DAY = 3
+# A service is a class if a session within CLASS_SEARCH_DISTANCE of now has at least MIN_CLASS_CAPACITY seats.
+MIN_CLASS_CAPACITY = 3
+CLASS_SEARCH_DISTANCE = timedelta(days=28)
 
 
-def list_class_service_ids(db: DatabaseSession, *, workspace_id: UUID, period: Interval) -> set[UUID]:
-    """Return the services that have a group session in period. Free staff time is not a place in a class."""
+def list_class_service_ids(db: DatabaseSession, *, workspace_id: UUID) -> set[UUID]:
+    """Return the services that are taught as classes. Free staff time is not a place in a class."""
+    current_time = get_current_time()
+    period = Interval(current_time - CLASS_SEARCH_DISTANCE, current_time + CLASS_SEARCH_DISTANCE)
     statement = select_columns_in_workspace(Session, workspace_id, func.unnest(Session.service_ids).label("id"))
-    rows = fetch_rows(db, statement.where(overlaps_period(period), IS_SCHEDULED, col(Session.capacity) > 1).distinct())
+    rows = fetch_rows(
+        db, statement.where(overlaps_period(period), col(Session.capacity) >= MIN_CLASS_CAPACITY).distinct()
+    )
     return {row["id"] for row in rows}
 
 
@@ -56,7 +63,7 @@ def describe_open_slots(db: DatabaseSession, *, workspace_id: UUID) -> list[str]
     period = Interval(current_time, current_time + SUMMARY_DURATION)
     zone = get_time_zone(db, workspace_id)
     slots = list_bookable_sessions(db, overlaps_period(period), workspace_id=workspace_id, limit=MAX_SESSION_COUNT)
-    class_ids = list_class_service_ids(db, workspace_id=workspace_id, period=period)
+    class_ids = list_class_service_ids(db, workspace_id=workspace_id)
     services = [item for item in list_public_services(db, workspace_id=workspace_id) if item.id not in class_ids]
     free_intervals = list_free_intervals(db, workspace_id=workspace_id, period=period)
     for service in services[:MAX_APPOINTMENT_SERVICE_COUNT]:

@@ -8,7 +8,7 @@ from sqlmodel import col, delete, select
 from app.core.clock import get_current_time
 from app.core.database import DatabaseSession
 from app.core.errors import ConflictError
-from app.models.sessions import Booking, BookingSource, Session, WaitlistEntry
+from app.models.sessions import Booking, BookingSource, Session, SessionStatus, WaitlistEntry
 from app.schemas.bookings import BookingCreate, SeriesBookingRead, SeriesScope
 from app.services.capacity import check_capacity, count_available_seats
 from app.services.schedule_announcements import ScheduleChange, announce_booking_change
@@ -88,9 +88,12 @@ def create_booking(
 def book_remaining_sessions(
     db: DatabaseSession, *, workspace_id: UUID, session_id: UUID, payload: BookingCreate, member_id: UUID
 ) -> SeriesBookingRead:
-    """Book the session and the later ones of its series that have seats. Raise if there is none to book."""
+    """Book the scheduled sessions with seats, from session_id to the end of its series. Raise if there is none."""
     lock_attendees(db, [payload], workspace_id=workspace_id)
-    sessions = lock_sessions_in_scope(db, session_id, SeriesScope.FOLLOWING, workspace_id=workspace_id)
+    sessions_in_scope = lock_sessions_in_scope(db, session_id, SeriesScope.FOLLOWING, workspace_id=workspace_id)
+    sessions = [session for session in sessions_in_scope if session.status == SessionStatus.SCHEDULED]
+    if not sessions:
+        raise SessionClosedError(sessions_in_scope[0], "is not scheduled, and neither is a later one of its series")
     booked_ids = {booking.session_id for booking in list_active_bookings(db, sessions, customer_id=payload.customer_id)}
     unbooked = [session for session in sessions if session.id not in booked_ids]
     seat_counts = count_available_seats(db, unbooked)

@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import and_, col, delete, func, or_, select, update
+from sqlmodel import and_, col, delete, func, select, union, update
 from sqlmodel.sql.expression import SelectOfScalar
 
 from app.core.clock import get_current_time
@@ -74,9 +74,8 @@ def select_waitlisted_session_ids(customer_id: UUID) -> SelectOfScalar[UUID]:
 
 
 def involves_customer(customer_id: UUID) -> ColumnElement[bool]:
-    return or_(
-        col(Session.id).in_(select_booked_session_ids(customer_id)),
-        col(Session.id).in_(select_waitlisted_session_ids(customer_id)),
+    return col(Session.id).in_(
+        union(select_booked_session_ids(customer_id), select_waitlisted_session_ids(customer_id))
     )
 
 

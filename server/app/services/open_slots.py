@@ -68,7 +68,7 @@ def list_free_intervals(db: DatabaseSession, *, workspace_id: UUID, period: Inte
     """Return each active member's bookable time in period that no session occupies."""
     member_ids = [member.id for member in list_members(db, workspace_id=workspace_id) if member.removed_at is None]
     availabilities = load_availabilities(db, workspace_id=workspace_id, member_ids=member_ids, period=period)
-    sessions = list_occupying_sessions(db, workspace_id=workspace_id, period=period)
+    sessions = list_occupying_sessions(db, workspace_id=workspace_id, periods=[period])
     return {
         member_id: subtract_intervals(
             availability.list_bookable_intervals(period),

@@ -2,14 +2,14 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
-from datetime import date
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
-from sqlmodel import col
+from sqlmodel import col, or_
 
 from app.core.database import DatabaseSession
 from app.core.errors import ConflictError
-from app.core.intervals import Interval, get_bounding_interval
+from app.core.intervals import Interval, get_bounding_interval, merge_intervals
 from app.core.wall_clock import get_local_date
 from app.models.sessions import Session
 from app.models.workspaces import Member
@@ -53,15 +53,17 @@ class Reservation:
     session_id: UUID | None = None
 
 
-def list_occupying_sessions(db: DatabaseSession, *, workspace_id: UUID, period: Interval) -> list[Row]:
+def list_occupying_sessions(db: DatabaseSession, *, workspace_id: UUID, periods: Sequence[Interval]) -> list[Row]:
     columns = (Session.id, Session.title, Session.start, Session.end, Session.staff_ids, Session.location)
     statement = select_columns_in_workspace(Session, workspace_id, *columns)
-    return fetch_rows(db, statement.where(overlaps_period(period), IS_NOT_CANCELLED).order_by(col(Session.start)))
+    overlaps_any = or_(*map(overlaps_period, merge_intervals(periods)))
+    return fetch_rows(db, statement.where(overlaps_any, IS_NOT_CANCELLED).order_by(col(Session.start)))
 
 
 def iterate_conflicts(
-    reservation: Reservation, local_date: date, *, availabilities: dict[UUID, Availability], sessions: Sequence[Row]
+    reservation: Reservation, availabilities: dict[UUID, Availability], sessions: Sequence[Row], zone: ZoneInfo
 ) -> Iterator[ScheduleConflict]:
+    local_date = get_local_date(reservation.period.start, zone)
     for member_id in reservation.staff_ids:
         if reason := availabilities[member_id].find_unavailability_reason(reservation.period):
             yield ScheduleConflict(kind=reason, date=local_date, member_id=member_id)
@@ -82,19 +84,14 @@ def find_conflicts(
     db: DatabaseSession, reservations: Sequence[Reservation], *, workspace_id: UUID
 ) -> list[list[ScheduleConflict]]:
     """Return the conflicts of each reservation, with unavailability before overlaps."""
-    period = get_bounding_interval(reservation.period for reservation in reservations)
+    periods = [reservation.period for reservation in reservations]
     member_ids = {member_id for reservation in reservations for member_id in reservation.staff_ids}
-    availabilities = load_availabilities(db, workspace_id=workspace_id, member_ids=member_ids, period=period)
-    sessions = list_occupying_sessions(db, workspace_id=workspace_id, period=period)
+    availabilities = load_availabilities(
+        db, workspace_id=workspace_id, member_ids=member_ids, period=get_bounding_interval(periods)
+    )
+    sessions = list_occupying_sessions(db, workspace_id=workspace_id, periods=periods)
     zone = get_time_zone(db, workspace_id)
-    return [
-        list(
-            iterate_conflicts(
-                item, get_local_date(item.period.start, zone), availabilities=availabilities, sessions=sessions
-            )
-        )
-        for item in reservations
-    ]
+    return [list(iterate_conflicts(item, availabilities, sessions, zone)) for item in reservations]
 
 
 def check_conflicts(

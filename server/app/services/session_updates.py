@@ -91,7 +91,7 @@ def lock_staff(db: DatabaseSession, payload: SessionUpdate, *, workspace_id: UUI
     return lock_members(db, member_ids, workspace_id=workspace_id)
 
 
-def apply_booking_changes(db: DatabaseSession, session: Session, changes: BookingChanges, *, member: Member) -> None:
+def change_existing_bookings(db: DatabaseSession, session: Session, changes: BookingChanges, *, member: Member) -> None:
     """Apply the changes that free seats before those that use seats."""
     guest_counts = {change.booking_id: change.guest_count for change in changes.update}
     bookings = get_many_in_workspace(db, Booking, [*changes.cancel, *guest_counts], workspace_id=member.workspace_id)
@@ -103,8 +103,6 @@ def apply_booking_changes(db: DatabaseSession, session: Session, changes: Bookin
     for booking in sorted(updated_bookings, key=lambda item: guest_counts[item.id] - item.guest_count):
         check_booking_active(booking, session)
         set_guest_count(db, booking, session, guest_counts[booking.id])
-    for payload in changes.add:
-        add_bookings(db, [session], payload, member_id=member.id)
 
 
 def update_session(db: DatabaseSession, *, member: Member, session_id: UUID, payload: SessionUpdate) -> None:
@@ -128,8 +126,11 @@ def update_session(db: DatabaseSession, *, member: Member, session_id: UUID, pay
         # Checked after the edits are applied, so that the edited sessions are also compared with each other.
         if reservations:
             check_conflicts(db, reservations, member=member, payload=payload)
+        change_existing_bookings(db, session, payload.booking_changes, member=member)
+        # Announced here, so that it reaches neither the customers that this save removes nor those that it adds.
         if moved_sessions:
             announce_session_change(db, ScheduleChange.SESSION_MOVED, moved_sessions, actor_id=member.id)
-        apply_booking_changes(db, session, payload.booking_changes, member=member)
+        for booking in payload.booking_changes.add:
+            add_bookings(db, [session], booking, member_id=member.id)
         check_capacity(db, sessions, seat_count=0, error_class=CapacityBelowBookingsError)
     publish_session_updates(db, sessions)

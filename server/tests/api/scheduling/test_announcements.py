@@ -90,6 +90,17 @@ def test_moved_session_appears_in_the_conversations_of_its_bookings(
     assert list_thread_events() == ["Session moved: Reformer Basics, Fri 15 Jan, 10:00"]
 
 
+def test_move_is_not_announced_to_a_customer_that_the_same_save_removes(
+    staff_client, create_session, create_booking, customer, linked_conversation, list_thread_events
+):
+    session = create_session(START)
+    booking = create_booking(session, customer, conversation_id=linked_conversation.id)
+
+    edit_session(staff_client, session.id, start=START + timedelta(minutes=30), bookingChanges={"cancel": [booking.id]})
+
+    assert [event.split(":")[0] for event in list_thread_events()] == ["Booking cancelled"]
+
+
 def test_booking_publishes_the_new_seat_count(staff_client, create_session, customer, published_events):
     post_booking(staff_client, create_session().id, customer, guestCount=1)
 

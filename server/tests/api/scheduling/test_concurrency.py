@@ -1,4 +1,5 @@
 from collections import Counter
+from functools import partial
 from uuid import uuid4
 
 from hypothesis import given, settings
@@ -126,3 +127,25 @@ def test_an_operation_succeeds_exactly_when_its_seats_fit(staff_client, create_s
             capacity, seats = next_capacity, next_seats
 
     assert get_session(staff_client, session.id)["usedSeatCount"] == sum(seats.values())
+
+
+def test_concurrent_changes_to_a_series_and_its_customers_do_not_deadlock(
+    admin_client, service, instructor, create_customer, create_conversation
+):
+    customers = [create_customer() for _ in range(6)]
+    attendees = [
+        {"customerId": item.id, "conversationId": create_conversation(customer_id=item.id).id} for item in customers
+    ]
+    fields = {"staffIds": [instructor.id], "repeat": {"count": 4}, "bookings": attendees[:3]}
+    first = post_session(admin_client, service, **fields).json()
+    path = f"/sessions/{first['id']}"
+    requests = [
+        partial(put_session, admin_client, first, start=get_monday_time("09:30"), scope="following"),
+        partial(post_json, admin_client, f"/bookings/{first['bookings'][0]['id']}/cancel", scope="following"),
+        *(partial(post_json, admin_client, f"{path}/series-bookings", **attendee) for attendee in attendees[3:]),
+        *(partial(admin_client.delete, f"/customers/{customer.id}") for customer in customers[1:4]),
+    ]
+
+    responses = run_concurrently(lambda send_request: send_request(), requests)
+
+    assert [response.text for response in responses if response.is_server_error] == []

@@ -99,6 +99,12 @@ def test_free_time_cannot_be_booked_twice(staff_client, service, therapist, crea
     assert get_error(book_free_time(staff_client, service, therapist, create_customer())) == (409, "staff_overlap")
 
 
+def test_summary_offers_no_free_time_for_a_class_on_a_break(db, workspace, create_session, therapist):
+    create_session(get_monday_time("10:00", week_offset=2))
+
+    assert describe_open_slots(db, workspace_id=workspace.id) == []
+
+
 def test_summary_offers_free_times_only_for_services_without_classes(
     db, time_machine, workspace, create_service, create_session, therapist
 ):

@@ -104,3 +104,10 @@ def test_deleting_time_off_clears_its_affected_sessions(admin_client, instructor
     [exception] = post_time_off(admin_client, instructor).json()["exceptions"]
 
     assert list_affected_ids(admin_client.delete(f"/availability-exceptions/{exception['id']}")) == []
+
+
+def test_weekday_holds_at_most_12_blocks(admin_client, staff, create_roster_block):
+    for hour in range(12, 24):
+        create_roster_block(staff, start_time=f"{hour}:00", end_time=f"{hour}:30")
+
+    assert get_error(post_block(admin_client, staff)) == (409, "roster_limit_reached")

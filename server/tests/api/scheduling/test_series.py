@@ -170,6 +170,14 @@ def test_booking_all_remaining_skips_full_and_booked_dates(staff_client, series_
     assert list_values(staff_client, "usedSeatCount") == [0, 1, 5, 1]
 
 
+def test_booking_all_remaining_omits_a_cancelled_date(staff_client, series_ids, customer):
+    post_json(staff_client, f"/sessions/{series_ids[1]}/cancel")
+
+    book_remaining(staff_client, series_ids[1], customer)
+
+    assert list_values(staff_client, "usedSeatCount") == [0, 0, 1, 1]
+
+
 def test_booking_all_remaining_twice_is_rejected(staff_client, series_ids, customer):
     book_remaining(staff_client, series_ids[0], customer)
 

@@ -117,3 +117,12 @@ def test_entry_can_be_removed(staff_client, full_session, add_to_waitlist):
     staff_client.delete(f"/waitlist-entries/{add_to_waitlist('Sofia Reyes')['id']}")
 
     assert get_session(staff_client, full_session.id)["waitlist"] == []
+
+
+def test_full_waitlist_rejects_an_entry(staff_client, full_session, add_to_waitlist, create_customer, monkeypatch):
+    monkeypatch.setattr("app.services.waitlist.MAX_WAITLIST_LENGTH", 1)
+    add_to_waitlist("Sofia Reyes")
+
+    response = post_json(staff_client, f"/sessions/{full_session.id}/waitlist", customerId=create_customer().id)
+
+    assert get_error(response) == (409, "waitlist_full")
