@@ -56,7 +56,8 @@ def is_sticker(attachment: Attachment, prepared: PreparedFile) -> bool:
     return attachment.kind == AttachmentKind.STICKER and prepared.kind == AttachmentKind.IMAGE
 
 
-def store_upload(*, member: Member, file: IO[bytes], name: str) -> Attachment:
+def write_upload(*, member: Member, file: IO[bytes], name: str) -> Attachment:
+    """Store the files of an upload, and return its row without inserting it."""
     prepared = prepare_file(file, name)
     attachment = Attachment(
         workspace_id=member.workspace_id,
@@ -67,6 +68,11 @@ def store_upload(*, member: Member, file: IO[bytes], name: str) -> Attachment:
         mime=prepared.mime,
     )
     write_files(attachment, prepared)
+    return attachment
+
+
+def store_upload(*, member: Member, file: IO[bytes], name: str) -> Attachment:
+    attachment = write_upload(member=member, file=file, name=name)
     with open_transaction() as db:
         db.add(attachment)
     return attachment

@@ -8,6 +8,7 @@ from app.models.accounts import User
 from app.models.workspaces import Member, Role, Workspace
 from app.schemas.workspaces import WorkspaceCreate, WorkspaceSummary
 from app.services.events import publish_resource_change
+from app.services.team_channels import create_default_channel
 
 
 def get_workspace(db: DatabaseSession, workspace_id: UUID) -> Workspace:
@@ -39,4 +40,5 @@ def create_workspace(db: DatabaseSession, *, user: User, payload: WorkspaceCreat
     db.add(workspace)
     db.flush()
     db.add(Member(workspace_id=workspace.id, auth_user_id=user.id, name=user.name, role=Role.OWNER))
+    create_default_channel(db, workspace_id=workspace.id)
     return workspace

@@ -1,1 +1,3 @@
-export const channelScreens = {};
+import { TeamChannelScreen } from './TeamChannelScreen';
+
+export const channelScreens = { TeamChannel: { component: TeamChannelScreen, path: 'channels/:channelId' } };

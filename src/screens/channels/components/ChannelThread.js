@@ -1,0 +1,54 @@
+import Hash from 'lucide-react-native/icons/hash';
+import { useCallback, useMemo, useState } from 'react';
+import { EmptyState } from '../../../components/EmptyState';
+import { ErrorState } from '../../../components/ErrorState';
+import { MessageList } from '../../../components/chat/MessageList';
+import { ThreadSkeleton } from '../../../components/chat/ThreadSkeleton';
+import { useCurrentMember } from '../../../hooks/useWorkspace';
+import { useMessagesWithOutbox } from '../../../outbox/useMessagesWithOutbox';
+import { flattenPages } from '../../../redux/api/pagedQuery';
+import { useTeamThreadInfiniteQuery } from '../../../redux/api/teamChannelsApi';
+import { MessageActionsSheet } from '../../conversation/components/MessageActionsSheet';
+import { useChannelReadPosition } from '../hooks/useChannelReadPosition';
+import { ShowActionsContext, TeamMessage } from './TeamMessage';
+
+const getGroupKey = (message) => message.memberId;
+
+/** The messages of a channel, opened at the first unread one. `ref` is that of the MessageList. */
+export function ChannelThread({ ref, channel }) {
+  const memberId = useCurrentMember().id;
+  const { currentData, error, isError, isFetching, hasNextPage, fetchNextPage, refetch } = useTeamThreadInfiniteQuery({ channelId: channel.id });
+  const storedMessages = useMemo(() => flattenPages(currentData)?.reverse() ?? [], [currentData]);
+  const getOutboxFields = useCallback(() => ({ memberId }), [memberId]);
+  const messages = useMessagesWithOutbox(storedMessages, channel.id, getOutboxFields);
+  const { unread, onViewChange } = useChannelReadPosition(channel, storedMessages);
+  // The message stays selected while its sheet slides away.
+  const [selection, setSelection] = useState(null);
+  const showActions = useCallback((message) => setSelection({ message, isVisible: true }), []);
+
+  if (!currentData && (!error || isFetching)) {
+    return <ThreadSkeleton />;
+  }
+  return (
+    <ShowActionsContext value={showActions}>
+      <MessageList
+        ref={ref}
+        messages={messages}
+        MessageComponent={TeamMessage}
+        getGroupKey={getGroupKey}
+        olderPage={hasNextPage ? { load: () => fetchNextPage(), isLoading: isFetching, isError } : undefined}
+        initialMessageId={unread?.firstMessageId}
+        unread={unread}
+        onViewChange={onViewChange}
+        emptyState={
+          currentData ? (
+            <EmptyState icon={Hash} title="No messages yet" message="Only your team sees what's posted here. Type @ to get someone's attention." />
+          ) : (
+            <ErrorState error={error} onRetry={refetch} subject="the messages" />
+          )
+        }
+      />
+      {selection && <MessageActionsSheet {...selection} onClose={() => setSelection({ ...selection, isVisible: false })} />}
+    </ShowActionsContext>
+  );
+}
