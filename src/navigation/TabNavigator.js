@@ -6,6 +6,7 @@ import MessageSquareMore from 'lucide-react-native/icons/message-square-more';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useGetInboxSummaryQuery } from '../redux/api/conversationsApi';
 import { ChannelsScreen } from '../screens/channels/ChannelsScreen';
+import { useUnreadChannelCount } from '../screens/channels/hooks/useUnreadChannelCount';
 import { CustomersScreen } from '../screens/customers/CustomersScreen';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
@@ -23,7 +24,7 @@ export const tabs = {
 };
 
 export function TabNavigator() {
-  const unreadCounts = { Inbox: useGetInboxSummaryQuery().data?.unreadCount };
+  const unreadCounts = { Inbox: useGetInboxSummaryQuery().data?.unreadCount, Channels: useUnreadChannelCount() };
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {Object.entries(tabs).map(([name, { component, icon }]) => (

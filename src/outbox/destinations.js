@@ -1,4 +1,5 @@
 import { applyMessage, messagesApi } from '../redux/api/messagesApi';
+import { sendTeamMessage } from '../redux/api/teamChannelsApi';
 
 async function postToConversation(dispatch, endpoint, argument) {
   const result = await dispatch(endpoint.initiate(argument, { track: false }));
@@ -29,8 +30,12 @@ function sendNote(dispatch, { id, destination, body, mentions }) {
   });
 }
 
+function sendToTeamChannel(dispatch, { id, destination, body, attachmentIds, mentions }) {
+  return dispatch(sendTeamMessage(destination.id, { clientMessageId: id, body, attachmentIds, mentions }));
+}
+
 /**
  * One `(dispatch, entry) => Promise<{ error? }>` function per destination type, called once the files are uploaded.
  * Each writes the accepted message to its thread's cache, so the bubble stays when the entry is removed.
  */
-export const DESTINATIONS = { reply: sendReply, note: sendNote };
+export const DESTINATIONS = { reply: sendReply, note: sendNote, teamChannel: sendToTeamChannel };

@@ -1,5 +1,6 @@
 import { useMemberTheme } from '../hooks/useMemberTheme';
 import { useOutboxSender } from '../outbox/useOutboxSender';
+import { useTeamChannelSync } from '../screens/channels/hooks/useTeamChannelSync';
 import { useNotificationSync } from '../screens/notifications/hooks/useNotificationSync';
 import { usePushNotifications } from '../screens/notifications/hooks/usePushNotifications';
 import { useCalendarViewSync } from '../screens/schedule/hooks/useCalendarViewSync';
@@ -11,6 +12,7 @@ import { useResourceChanges } from './useResourceChanges';
 export function BackgroundSync() {
   useResourceChanges();
   useInboxSync();
+  useTeamChannelSync();
   useOutboxSender();
   useSessionUpdates();
   useCalendarViewSync();

@@ -9,6 +9,7 @@ from dev.seed.conversations import seed_conversations
 from dev.seed.customers import seed_customers
 from dev.seed.schedule import seed_schedule
 from dev.seed.team import seed_team
+from dev.seed.team_channels import seed_team_channels
 
 
 def seed_database() -> None:
@@ -21,3 +22,4 @@ def seed_database() -> None:
         customers = seed_customers(db, team)
         seed_conversations(db, team, connections, customers)
         seed_schedule(db, team, customers)
+        seed_team_channels(db, team)

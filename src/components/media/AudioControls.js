@@ -78,7 +78,7 @@ const useStyles = createStyles(({ radii, spacing }) => ({
     alignItems: 'center',
     flexDirection: 'row',
     gap: spacing.sm,
-    minWidth: 216,
+    minWidth: 204,
     padding: spacing.xs,
     paddingRight: spacing.md,
   },

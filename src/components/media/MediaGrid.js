@@ -7,7 +7,7 @@ import { MediaViewer } from './MediaViewer';
 import { getFileKey, getRowHeight, splitIntoRows } from './gridLayout';
 
 const MAX_GRID_WIDTH = 264;
-const WINDOW_WIDTH_SHARE = 0.66;
+const WINDOW_WIDTH_SHARE = 0.64;
 
 /** The images and videos of one message. Each opens full screen. */
 export function MediaGrid({ items, onLongPress }) {

@@ -61,7 +61,10 @@ export function ChannelsScreen({ navigation }) {
 
   return (
     <Screen>
-      <TabHeader title="Channels" subtitle={unreadCount > 0 ? formatCount(unreadCount, 'unread message') : 'Only your team sees these'} />
+      <TabHeader
+        title="Channels"
+        subtitle={unreadCount > 0 ? formatCount(unreadCount, 'unread message') : 'Only your team sees these'}
+      />
       <QueryContent query={query} subject="channels">
         {({ items }) => <ChannelList channels={items} refetch={query.refetch} />}
       </QueryContent>

@@ -21,7 +21,11 @@ export function TeamChannelScreen({ route }) {
     return (
       <Screen>
         <ScreenHeader />
-        {isFetching ? <ThreadSkeleton /> : <ErrorState error={error ?? NOT_FOUND_ERROR} onRetry={refetch} subject="this channel" />}
+        {isFetching ? (
+          <ThreadSkeleton />
+        ) : (
+          <ErrorState error={error ?? NOT_FOUND_ERROR} onRetry={refetch} subject="this channel" />
+        )}
       </Screen>
     );
   }
@@ -29,7 +33,10 @@ export function TeamChannelScreen({ route }) {
     <Screen>
       <ChannelHeader channel={channel} />
       <OfflineBanner message="You're offline. Showing saved messages." />
-      <ChatLayout key={channel.id} footer={<ChannelFooter channel={channel} onQueue={() => listRef.current?.scrollToEnd()} />}>
+      <ChatLayout
+        key={channel.id}
+        footer={<ChannelFooter channel={channel} onQueue={() => listRef.current?.scrollToEnd()} />}
+      >
         <ChannelThread ref={listRef} channel={channel} />
       </ChatLayout>
     </Screen>

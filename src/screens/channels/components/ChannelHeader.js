@@ -58,6 +58,12 @@ export function ChannelHeader({ channel }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  header: { alignItems: 'center', borderBottomColor: colors.border, borderBottomWidth: 1, flexDirection: 'row', minHeight: 60 },
+  header: {
+    alignItems: 'center',
+    borderBottomColor: colors.border,
+    borderBottomWidth: 1,
+    flexDirection: 'row',
+    minHeight: 60,
+  },
   text: { flex: 1, paddingHorizontal: 10 },
 }));

@@ -14,7 +14,7 @@ import { describePreview } from '../../../utils/messagePreviews';
 import { getFirstName } from '../../../utils/text';
 import { formatListTime } from '../../../utils/time';
 import { Snippet } from '../../inbox/components/Snippet';
-import { describeUnsentWork } from '../../inbox/snippets';
+import { buildSnippet } from '../../inbox/snippets';
 import { ChannelIcon } from './ChannelIcon';
 
 function useSnippet({ id, lastMessage, unreadCount }) {
@@ -22,12 +22,9 @@ function useSnippet({ id, lastMessage, unreadCount }) {
   const author = useMember(lastMessage?.memberId);
   const draftText = useSelector((state) => selectDraftText(state, id));
   const outboxEntry = useSelector((state) => selectOutboxEntries(state).find(({ threadId }) => threadId === id));
-  const unsentSnippet = describeUnsentWork({ unreadCount, draftText, outboxEntry });
-  if (unsentSnippet || !lastMessage) {
-    return unsentSnippet ?? { text: 'No messages yet' };
-  }
   const authorName = author?.id === currentMember.id ? 'You' : getFirstName(author?.name ?? 'Colleague');
-  return { text: `${authorName}: ${describePreview(lastMessage).text}` };
+  const preview = lastMessage && { body: `${authorName}: ${describePreview(lastMessage).text}` };
+  return buildSnippet({ lastMessage: preview, unreadCount }, { draftText, outboxEntry });
 }
 
 export const ChannelRow = memo(function ChannelRow({ channel }) {
@@ -40,10 +37,20 @@ export const ChannelRow = memo(function ChannelRow({ channel }) {
   const unreadCount = archived ? 0 : channel.unreadCount;
   const isUnread = unreadCount > 0;
   const time = lastMessage ? formatListTime(lastMessage.createdAt, timeZone, currentTime) : '';
-  const labelParts = [name, isUnread && `${unreadCount} unread`, snippet.isDraft ? 'Draft' : snippet.statusMark?.label, snippet.text, time];
+  const labelParts = [
+    name,
+    isUnread && `${unreadCount} unread`,
+    snippet.isDraft ? 'Draft' : snippet.statusMark?.label,
+    snippet.text,
+    time,
+  ];
 
   return (
-    <Touchable aria-label={labelParts.filter(Boolean).join(', ')} onPress={() => navigation.navigate('TeamChannel', { channelId })} style={styles.row}>
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('TeamChannel', { channelId })}
+      style={styles.row}
+    >
       <ChannelIcon channel={channel} size={52} />
       <View style={styles.content}>
         <View style={styles.line}>
@@ -65,7 +72,14 @@ export const ChannelRow = memo(function ChannelRow({ channel }) {
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg },
-  content: { borderBottomColor: colors.border, borderBottomWidth: 1, flex: 1, gap: 2, justifyContent: 'center', minHeight: 76 },
+  content: {
+    borderBottomColor: colors.border,
+    borderBottomWidth: 1,
+    flex: 1,
+    gap: 2,
+    justifyContent: 'center',
+    minHeight: 76,
+  },
   line: { alignItems: 'center', flexDirection: 'row', gap: 6, minHeight: 22 },
   name: { flex: 1, textAlign: 'left' },
 }));

@@ -17,7 +17,9 @@ const getGroupKey = (message) => message.memberId;
 /** The messages of a channel, opened at the first unread one. `ref` is that of the MessageList. */
 export function ChannelThread({ ref, channel }) {
   const memberId = useCurrentMember().id;
-  const { currentData, error, isError, isFetching, hasNextPage, fetchNextPage, refetch } = useTeamThreadInfiniteQuery({ channelId: channel.id });
+  const { currentData, error, isError, isFetching, hasNextPage, fetchNextPage, refetch } = useTeamThreadInfiniteQuery({
+    channelId: channel.id,
+  });
   const storedMessages = useMemo(() => flattenPages(currentData)?.reverse() ?? [], [currentData]);
   const getOutboxFields = useCallback(() => ({ memberId }), [memberId]);
   const messages = useMessagesWithOutbox(storedMessages, channel.id, getOutboxFields);
@@ -42,13 +44,19 @@ export function ChannelThread({ ref, channel }) {
         onViewChange={onViewChange}
         emptyState={
           currentData ? (
-            <EmptyState icon={Hash} title="No messages yet" message="Only your team sees what's posted here. Type @ to get someone's attention." />
+            <EmptyState
+              icon={Hash}
+              title="No messages yet"
+              message="Only your team sees what's posted here. Type @ to get someone's attention."
+            />
           ) : (
             <ErrorState error={error} onRetry={refetch} subject="the messages" />
           )
         }
       />
-      {selection && <MessageActionsSheet {...selection} onClose={() => setSelection({ ...selection, isVisible: false })} />}
+      {selection && (
+        <MessageActionsSheet {...selection} onClose={() => setSelection({ ...selection, isVisible: false })} />
+      )}
     </ShowActionsContext>
   );
 }

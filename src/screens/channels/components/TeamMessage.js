@@ -7,12 +7,11 @@ import { Bubble, getBubbleTone } from '../../../components/chat/Bubble';
 import { MessageBody } from '../../../components/chat/MessageBody';
 import { MessageCaption } from '../../../components/chat/MessageCaption';
 import { OutboxCaption } from '../../../components/chat/OutboxCaption';
-import { FILE_ERROR_MESSAGES } from '../../../components/media/fileChecks';
 import { useCurrentMember, useMember, useMembers, useWorkspace } from '../../../hooks/useWorkspace';
 import { formatTime } from '../../../utils/time';
 
 const AVATAR_SIZE = 28;
-const FAILURE_REASONS = { ...FILE_ERROR_MESSAGES, channel_archived: 'This channel is archived' };
+const FAILURE_REASONS = { channel_archived: 'This channel is archived' };
 const MENTION_STATUS = { icon: AtSign, color: 'accentText' };
 
 /** Provides `showActions(message)`. */
@@ -51,7 +50,12 @@ export function TeamMessage({ message, isGroupStart, isGroupEnd }) {
       <View style={styles.row}>
         {!isOwn && <View style={styles.avatar}>{hasAuthor && <Avatar name={authorName} size={AVATAR_SIZE} />}</View>}
         <View style={styles.content}>
-          <Bubble tone={tone} isOutbound={isOwn} hasControls={message.attachments.length > 0} onLongPress={handleLongPress}>
+          <Bubble
+            tone={tone}
+            isOutbound={isOwn}
+            hasControls={message.attachments.length > 0}
+            onLongPress={handleLongPress}
+          >
             <MessageBody message={message} tone={tone} members={members} onLongPress={handleLongPress} />
           </Bubble>
           <TeamMessageCaption message={message} isOwn={isOwn} isGroupEnd={isGroupEnd} />

@@ -26,7 +26,9 @@ export function useChannelReadPosition(channel, messages) {
   }, [channel.id, dispatch, isReadPending, newestSequence]);
 
   const { unreadCount, lastSequence } = openedChannel;
-  const receivedMessages = messages.filter((message) => message.memberId !== memberId && message.sequence <= lastSequence);
+  const receivedMessages = messages.filter(
+    (message) => message.memberId !== memberId && message.sequence <= lastSequence,
+  );
   const unreadMessages = receivedMessages.filter(({ sequence }) => sequence > openedChannel.lastReadSequence);
   const firstUnreadMessage = unreadCount > 0 ? unreadMessages.slice(-unreadCount)[0] : undefined;
   return {

@@ -6,6 +6,8 @@ import { applyChannelRead, applyTeamMessage } from '../../../redux/api/teamChann
 export function useTeamChannelSync() {
   const dispatch = useDispatch();
   const memberId = useCurrentMember().id;
-  useSocketEvent('channel:message', ({ message }) => dispatch(applyTeamMessage(message, { isOwn: message.memberId === memberId })));
+  useSocketEvent('channel:message', ({ message }) =>
+    dispatch(applyTeamMessage(message, { isOwn: message.memberId === memberId })),
+  );
   useSocketEvent('channel:read', (event) => dispatch(applyChannelRead(event)));
 }
