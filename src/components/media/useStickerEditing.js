@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { uploadFile } from '../../redux/api/attachmentsApi';
-import { refetchSubscribedQueries } from '../../redux/api/baseApi';
+import { baseApi } from '../../redux/api/baseApi';
 import { useRemoveStickerMutation } from '../../redux/api/generated/endpoints';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { formatFileSize } from '../../utils/files';
@@ -33,7 +33,7 @@ export function useStickerEditing({ maxUploadBytes }) {
       const { error } = await dispatch(uploadFile({ file, url: '/stickers' }));
       setIsUploading(false);
       showError(error);
-      dispatch(refetchSubscribedQueries(['stickers']));
+      dispatch(baseApi.util.invalidateTags(['stickers']));
     }
   }
 

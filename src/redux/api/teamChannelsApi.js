@@ -62,7 +62,8 @@ export const applyTeamMessage =
     dispatch(applyLiveChange(updateChannel(channelId, (channel) => addMessageToChannel(channel, message, isOwn))));
     // Sequences have no gaps, so a jump means that an event was lost.
     if (sequence > knownSequence + 1) {
-      dispatch(refetchSubscribedQueries(['teamChannels', 'teamMessages']));
+      dispatch(generatedApi.util.invalidateTags(['teamChannels']));
+      dispatch(refetchSubscribedQueries(['teamMessages']));
     }
   };
 

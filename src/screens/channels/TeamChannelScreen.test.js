@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { useOutboxSender } from '../../outbox/useOutboxSender';
 import { useResourceChanges } from '../../realtime/useResourceChanges';
 import { createErrorResponse } from '../../testing/fakeApi';
@@ -64,6 +64,8 @@ test('shows a live message that mentions the member', async () => {
 test('fetches the messages that were missed while disconnected', async () => {
   const { api } = await renderChannel();
   api.responses[THREAD_ROUTE] = createThread(3, 2, 1);
+  // RTK Query copies its subscriptions to the store after a delay.
+  await act(() => jest.advanceTimersByTimeAsync(1000));
 
   await emitSocketConnect();
 
