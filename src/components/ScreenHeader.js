@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '../theme/ThemeProvider';
+import { MIN_TOUCH_SIZE } from '../theme/tokens';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
@@ -17,25 +19,29 @@ export function BackButton() {
 /** The header of a pushed screen, with the offline banner. It ends with `action` (Button props) or `trailing`. */
 export function ScreenHeader({ title, action, trailing, offlineMessage }) {
   const styles = useStyles();
+  // The start is as wide as the end, which centers the title, unless the title needs the room.
+  const [endWidth, setEndWidth] = useState(0);
   return (
     <>
       <View style={styles.header}>
-        <View style={styles.side}>
+        <View style={[styles.start, { width: endWidth }]}>
           <BackButton />
         </View>
-        {title ? (
-          <Text
-            role="heading"
-            variant="headline"
-            weight={700}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
-            style={styles.title}
-          >
-            {title}
-          </Text>
-        ) : null}
-        <View style={[styles.side, styles.end]}>
+        <View style={styles.center}>
+          {title ? (
+            <Text
+              role="heading"
+              variant="headline"
+              weight={700}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+          ) : null}
+        </View>
+        <View style={styles.end} onLayout={({ nativeEvent }) => setEndWidth(nativeEvent.layout.width)}>
           {action && <Button variant="link" style={styles.action} {...action} />}
           {trailing}
         </View>
@@ -47,8 +53,9 @@ export function ScreenHeader({ title, action, trailing, offlineMessage }) {
 
 const useStyles = createStyles(({ spacing }) => ({
   header: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm, minHeight: 56, paddingHorizontal: spacing.xs },
-  side: { alignItems: 'center', flexBasis: 76, flexDirection: 'row', flexGrow: 1 },
-  end: { flexBasis: 'auto', justifyContent: 'flex-end', minWidth: 76 },
-  title: { flexShrink: 1, fontSize: 17 },
+  start: { flexShrink: 1000, minWidth: MIN_TOUCH_SIZE },
+  center: { alignItems: 'center', flexGrow: 1, flexShrink: 1 },
+  end: { alignItems: 'center', flexDirection: 'row', justifyContent: 'flex-end', minWidth: MIN_TOUCH_SIZE },
+  title: { fontSize: 17, maxWidth: '100%' },
   action: { marginRight: spacing.sm },
 }));

@@ -7,11 +7,13 @@ from app.main import create_http_app
 
 class Level(IntEnum):
     PUBLIC = 0
+    # Meta's signature, and no bearer token.
+    SIGNED = 1
     # Any signed-in user, with or without a workspace.
-    USER = 1
-    STAFF = 2
-    ADMIN = 3
-    OWNER = 4
+    USER = 2
+    STAFF = 3
+    ADMIN = 4
+    OWNER = 5
 
 
 OPERATION_NAMES_BY_LEVEL = {
@@ -20,8 +22,9 @@ OPERATION_NAMES_BY_LEVEL = {
         log_in_with_code log_in_with_password log_out refresh_access_token request_login_code
         download_file download_sticker
         download_calendar_file get_form_asset show_form_confirmation show_public_form submit_public_form
-        receive_meta_webhook redirect_meta_login verify_meta_webhook
+        redirect_meta_login verify_meta_webhook
     """,
+    Level.SIGNED: "receive_meta_webhook",
     Level.USER: """
         accept_invitation decline_invitation list_received_invitations
         create_workspace list_workspaces get_password_status set_password

@@ -10,6 +10,7 @@ from tests.waiting import wait_until
 REFUSAL_CODES = {"unauthorized", "forbidden", "workspace_not_found"}
 EXPECTED_REFUSALS = {
     Level.PUBLIC: {},
+    Level.SIGNED: dict.fromkeys(["anonymous", "outsider", "staff", "admin", "owner"], "forbidden"),
     Level.USER: {"anonymous": "unauthorized"},
     Level.STAFF: {"anonymous": "unauthorized", "outsider": "workspace_not_found"},
     Level.ADMIN: {"anonymous": "unauthorized", "outsider": "workspace_not_found", "staff": "forbidden"},
