@@ -1,5 +1,5 @@
 import { formatCount, getFirstName } from '../../utils/text';
-import { formatTime } from '../../utils/time';
+import { formatInZone, formatTime } from '../../utils/time';
 import { formatWallDate } from '../../utils/wallClock';
 import { formatDay } from '../schedule/sessionText';
 import { groupByDate } from './slots';
@@ -50,8 +50,9 @@ export function formatConfirmation(outcome, timeZone) {
     return `${subject} on the waitlist for ${slot.serviceName} on ${time}${guests}. We'll tell you if a place opens.`;
   }
   const fullDates = formatFullDates(fullSessionStarts, timeZone);
-  const dates =
-    dateCount > 1 || fullDates ? `weekly from ${time} (${formatCount(dateCount, 'session')})` : `on ${time}`;
+  const weeklyTime = formatInZone(slot.start, timeZone, "EEEE's at' H:mm");
+  const seriesDates = `${formatCount(dateCount, 'session')} from ${formatInZone(slot.start, timeZone, 'd MMM')}`;
+  const dates = dateCount > 1 || fullDates ? `${weeklyTime}, ${seriesDates}` : time;
   const exceptions = fullDates && ` Not included, as already full: ${fullDates}.`;
-  return `${subject} booked for ${slot.serviceName} ${dates}${guests}.${exceptions} See you then!`;
+  return `${subject} booked for ${slot.serviceName} on ${dates}${guests}.${exceptions} See you then!`;
 }

@@ -14,6 +14,14 @@ const START_STEP_MS = 30 * MINUTE_MS;
 const DEFAULT_GROUP_CAPACITY = 10;
 const DEFAULT_REPEAT_COUNT = 8;
 
+const formatRange = ({ minimum, maximum }) => `Enter a number from ${minimum} to ${maximum}`;
+
+/** The field name and the message for each repeat mode that has a limit. */
+const REPEAT_ERRORS = {
+  count: ['repeatCount', formatRange(REPEAT_LIMITS)],
+  date: ['repeatEndDate', `Choose a date 1 to ${REPEAT_LIMITS.maximum - 1} weeks after the start`],
+};
+
 /** Returns NaN unless `text` is a whole number within the limits. */
 function parseCount(text, { minimum, maximum }) {
   const count = /^\d+$/.test(text.trim()) ? Number(text) : NaN;
@@ -54,7 +62,6 @@ export function toRecurrence({ repeatMode, repeatCount, repeatEndDate }) {
 }
 
 export function createSessionSchema(timeZone) {
-  const formatRange = ({ minimum, maximum }) => `Enter a number from ${minimum} to ${maximum}`;
   const { serviceIds, staffIds } = FIELD_LIMITS;
   return z
     .looseObject({
@@ -75,8 +82,7 @@ export function createSessionSchema(timeZone) {
         addError('end', periodError);
       }
       if (Number.isNaN(countOccurrences(values, timeZone))) {
-        addError('repeatCount', formatRange(REPEAT_LIMITS));
-        addError('repeatEndDate', `Choose a date 1 to ${REPEAT_LIMITS.maximum - 1} weeks after the start`);
+        addError(...REPEAT_ERRORS[values.repeatMode]);
       }
     });
 }

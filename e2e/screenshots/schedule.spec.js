@@ -1,0 +1,133 @@
+import { getButton, getField, setOffline } from '../support/actions';
+import { createColleague } from '../support/api';
+import { receiveConversation } from '../support/conversations';
+import { pickValue } from '../support/datePicker';
+import { test } from '../support/fixtures';
+import { addMondayBlock, chooseStaff, createMondaySession, getUpcomingMonday } from '../support/schedule';
+import { captureNarrowScreen, captureScreen, logInToSeed } from './capture';
+
+const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+
+async function closeSheet(page) {
+  const sheetCount = await page.getByRole('dialog').count();
+  await getButton(page, 'Close').last().click();
+  await page
+    .getByRole('dialog')
+    .nth(sheetCount - 1)
+    .waitFor({ state: 'detached' });
+}
+
+async function listSeededSessions(member) {
+  const [start, end] = [0, WEEK_MS].map((offsetMs) => new Date(Date.now() + offsetMs).toISOString());
+  return (await member.api.get(`/sessions?start=${start}&end=${end}`)).items;
+}
+
+test('calendar', async ({ openApp }) => {
+  const member = await logInToSeed('admin');
+  await member.api.patch('/me', { calendarSpan: 3, calendarAnchor: null });
+  const page = await openApp(member, '/schedule');
+  await page.clock.setFixedTime(new Date(`${getUpcomingMonday()}T10:41+08:00`));
+  await page.reload();
+  await getButton(page, /^Mat Pilates/)
+    .first()
+    .waitFor();
+  await captureScreen(page, 'schedule');
+  await getButton(page, /^Today, /).click();
+  await captureScreen(page, 'schedule-day');
+  await closeSheet(page);
+  await getButton(page, 'Go to date').click();
+  await captureScreen(page, 'schedule-date');
+  await closeSheet(page);
+  await getButton(page, /^Staff filter/).click();
+  await captureScreen(page, 'schedule-staff');
+  await closeSheet(page);
+  for (const span of [7, 9]) {
+    await getButton(page, /^Days shown/).click();
+    await page.getByRole('radio', { name: `${span} days` }).click();
+    await captureScreen(page, `schedule-${span}-days`);
+  }
+  await captureNarrowScreen(page, 'schedule-9-days');
+});
+
+test('session', async ({ openApp }) => {
+  const member = await logInToSeed();
+  const sessions = await listSeededSessions(member);
+  const session = sessions.find(({ services }) => services.map(({ name }) => name).join() === 'Reformer,Stretch');
+  const page = await openApp(member, `/sessions/${session.id}`);
+  await getButton(page, 'Edit').waitFor();
+  await captureScreen(page, 'session');
+  await captureNarrowScreen(page, 'session');
+  await getButton(page, /^Maya Tan/).click();
+  await captureScreen(page, 'session-booking');
+  await getButton(page, 'Move to another session').click();
+  await captureScreen(page, 'session-move');
+  await closeSheet(page);
+  await getButton(page, 'Cancel session').click();
+  await captureScreen(page, 'session-cancel-scope');
+  await closeSheet(page);
+  await getButton(page, 'Edit').click();
+  await captureScreen(page, 'session-editor');
+  await captureNarrowScreen(page, 'session-editor');
+  await getButton(page, /^Staff:/).click();
+  await captureScreen(page, 'session-editor-staff');
+  await closeSheet(page);
+  await getField(page, 'Capacity').fill('3');
+  await getField(page, 'Notes').scrollIntoViewIfNeeded();
+  await setOffline(page, true);
+  await captureScreen(page, 'session-editor-offline');
+});
+
+test('waitlist', async ({ openApp }) => {
+  const member = await logInToSeed();
+  const sessions = await listSeededSessions(member);
+  const session = sessions.findLast(({ availableSeatCount, capacity }) => availableSeatCount === 0 && capacity > 1);
+  const page = await openApp(member, `/sessions/${session.id}`);
+  await getButton(page, 'Cancel session').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'session-waitlist');
+});
+
+test('repeat with a conflict', async ({ owner, openApp }) => {
+  const colleague = await createColleague(owner);
+  await addMondayBlock(owner, colleague);
+  const session = await createMondaySession(owner, { staffIds: [colleague.id] });
+  const page = await openApp(owner, `/session-editor?start=${session.start}`);
+  await page.getByRole('checkbox', { name: 'Reformer' }).click();
+  await pickValue(page, 'Start time', '10:30');
+  await chooseStaff(page, colleague.name);
+  await getButton(page, /^Repeat:/).click();
+  await page.getByRole('radio', { name: 'Weekly, until a date' }).click();
+  await getField(page, 'Notes').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'session-editor-repeat');
+  await getButton(page, /^Repeat until/).click();
+  await captureScreen(page, 'date-picker');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'session-editor-overlap');
+});
+
+test('booking from a conversation', async ({ openApp }) => {
+  const member = await logInToSeed();
+  const [conversation] = (await member.api.get('/conversations?q=Maya')).items;
+  const page = await openApp(member, `/conversations/${conversation.id}`);
+  await getButton(page, 'Book').click();
+  await captureScreen(page, 'book');
+  await captureNarrowScreen(page, 'book');
+  await closeSheet(page);
+  await getButton(page, 'Open slots').click();
+  await page.getByRole('checkbox').nth(1).click();
+  await captureScreen(page, 'open-slots');
+  await page
+    .getByRole('button', { name: /^Book \w/ })
+    .first()
+    .click();
+  await captureScreen(page, 'open-slots-confirm');
+  await closeSheet(page);
+  await getButton(page, 'Insert 1 time').click();
+  await captureScreen(page, 'open-slots-inserted');
+});
+
+test('open slots without a service', async ({ owner, openApp }) => {
+  const page = await openApp(owner, (await receiveConversation(owner)).path);
+  await getButton(page, 'Open slots').click();
+  await captureScreen(page, 'open-slots-empty');
+});
