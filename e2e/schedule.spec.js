@@ -60,6 +60,7 @@ test('the calendar opens with the chosen span after signing in on another device
   await getButton(firstDevice, 'Days shown: 3').click();
   await firstDevice.getByRole('radio', { name: '7 days' }).click();
   await openTab(firstDevice, 'Profile');
+  await getButton(firstDevice, /^Preferences/).click();
   await getButton(firstDevice, 'Sign out').click();
   await getButton(firstDevice.getByRole('alertdialog'), 'Sign out').click();
   await getField(firstDevice, 'Email').waitFor();

@@ -3,9 +3,10 @@ import { createColleague } from '../support/api';
 import { receiveConversation } from '../support/conversations';
 import { pickValue } from '../support/datePicker';
 import { test } from '../support/fixtures';
-import { addMondayBlock, chooseStaff, createMondaySession, getUpcomingMonday } from '../support/schedule';
+import { addMondayBlock, chooseStaff, createMondaySession } from '../support/schedule';
 import { captureNarrowScreen, captureScreen, logInToSeed } from './capture';
 
+const HALF_HOUR_MS = 30 * 60 * 1000;
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
 async function closeSheet(page) {
@@ -17,6 +18,16 @@ async function closeSheet(page) {
     .waitFor({ state: 'detached' });
 }
 
+/** Shifts only Date.now, because Playwright's clock replaces Date with a class that TZDate cannot extend. */
+function setTimeOfDay(page, time) {
+  const today = new Date().toLocaleDateString('sv', { timeZone: 'Asia/Singapore' });
+  const shiftClock = (offsetMs) => {
+    const getRealTime = Date.now;
+    Date.now = () => getRealTime() + offsetMs;
+  };
+  return page.addInitScript(shiftClock, Date.parse(`${today}T${time}+08:00`) - Date.now());
+}
+
 async function listSeededSessions(member) {
   const [start, end] = [0, WEEK_MS].map((offsetMs) => new Date(Date.now() + offsetMs).toISOString());
   return (await member.api.get(`/sessions?start=${start}&end=${end}`)).items;
@@ -26,7 +37,7 @@ test('calendar', async ({ openApp }) => {
   const member = await logInToSeed('admin');
   await member.api.patch('/me', { calendarSpan: 3, calendarAnchor: null });
   const page = await openApp(member, '/schedule');
-  await page.clock.setFixedTime(new Date(`${getUpcomingMonday()}T10:41+08:00`));
+  await setTimeOfDay(page, '10:41');
   await page.reload();
   await getButton(page, /^Mat Pilates/)
     .first()
@@ -84,6 +95,9 @@ test('waitlist', async ({ openApp }) => {
   const page = await openApp(member, `/sessions/${session.id}`);
   await getButton(page, 'Cancel session').scrollIntoViewIfNeeded();
   await captureScreen(page, 'session-waitlist');
+  await getButton(page, 'Add to waitlist').click();
+  await getButton(page.getByRole('dialog'), /Aisha Rahman/).click();
+  await captureScreen(page, 'session-full');
 });
 
 test('repeat with a conflict', async ({ owner, openApp }) => {
@@ -124,6 +138,22 @@ test('booking from a conversation', async ({ openApp }) => {
   await closeSheet(page);
   await getButton(page, 'Insert 1 time').click();
   await captureScreen(page, 'open-slots-inserted');
+});
+
+test('check-in', async ({ owner, openApp }) => {
+  const [start, end] = [-1, 1].map((direction) => new Date(Date.now() + direction * HALF_HOUR_MS).toISOString());
+  const names = ['Maya Tan', 'Wolfeschlegelsteinhausen Bergerdorff-Montgomery', '陈美玲'];
+  const customers = await Promise.all(names.map((name) => owner.api.post('/customers', { name })));
+  const bookings = customers.map(({ id }, index) => ({ customerId: id, guestCount: index }));
+  const session = await createMondaySession(owner, { start, end, bookings, capacity: 30, notes: 'Bring grip socks.' });
+  const page = await openApp(owner, `/sessions/${session.id}`);
+  await page.getByRole('checkbox', { name: 'Check in Maya Tan' }).click();
+  await captureScreen(page, 'session-check-in');
+  await getButton(page, /^Wolfe/).scrollIntoViewIfNeeded();
+  await captureNarrowScreen(page, 'session-check-in');
+  await getButton(page, 'Edit').click();
+  await getButton(page, /^Remove Wolfe/).scrollIntoViewIfNeeded();
+  await captureNarrowScreen(page, 'session-editor-attendees');
 });
 
 test('open slots without a service', async ({ owner, openApp }) => {

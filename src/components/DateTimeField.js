@@ -76,6 +76,6 @@ export function DateTimeField({ label, value, onChange, minimumDate, error, hint
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  date: { flexBasis: 168, flexGrow: 3 },
+  date: { flexBasis: 184, flexGrow: 3 },
   time: { flexBasis: 112, flexGrow: 1 },
 });

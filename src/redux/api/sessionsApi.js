@@ -27,6 +27,24 @@ const sessionsApi = generatedApi.injectEndpoints({
   }),
 });
 
+/** Shows a saved booking before its session is refetched, so that the next press starts from the saved value. */
+async function applySavedBooking(_argument, { dispatch, queryFulfilled }) {
+  const { data: booking } = await queryFulfilled.catch(() => ({}));
+  if (booking) {
+    const replaceBooking = (session) => {
+      session.bookings = session.bookings.map((item) => (item.id === booking.id ? booking : item));
+    };
+    dispatch(generatedApi.util.updateQueryData('getSession', { sessionId: booking.sessionId }, replaceBooking));
+  }
+}
+
+export const { useUpdateAttendanceMutation, useUpdateBookingMutation } = generatedApi.enhanceEndpoints({
+  endpoints: {
+    updateAttendance: { onQueryStarted: applySavedBooking },
+    updateBooking: { onQueryStarted: applySavedBooking },
+  },
+});
+
 export const { useSeriesOccurrencesQuery, useSessionsInRangeQuery } = sessionsApi;
 
 /** Waits for running queries first: RTK Query does not restart one, and its response may predate the change. */

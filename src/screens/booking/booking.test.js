@@ -52,7 +52,10 @@ async function openSession(user) {
   await pressControl(user, /Reformer Basics/);
 }
 
-const expectDraft = (pattern) => waitFor(() => expect(screen.getByTestId('draft')).toHaveTextContent(pattern));
+/** An open sheet hides the draft from accessibility queries. */
+function expectDraft(pattern) {
+  return waitFor(() => expect(screen.getByTestId('draft', { includeHiddenElements: true })).toHaveTextContent(pattern));
+}
 
 test('inserts the ticked times into the composer', async () => {
   const { user } = await renderChips();

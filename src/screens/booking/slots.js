@@ -1,4 +1,4 @@
-import { toWallDate } from '../../utils/wallClock';
+import { addDaysToDate, toInstant, toWallDate } from '../../utils/wallClock';
 import { getSessionColor, joinServiceNames } from '../schedule/sessionText';
 
 /** Returns `session` in the shape of the API's OpenSlot, with its `title`. A slot without `sessionId` is a free time. */
@@ -15,10 +15,16 @@ export function getSlotKey(slot) {
 
 /** Returns `[date, items]` pairs for `items` that are in start order. */
 export function groupByDate(items, timeZone) {
-  const itemsByDate = new Map();
+  const groups = [];
+  let dayEnd = -Infinity;
   for (const item of items) {
-    const date = toWallDate(item.start, timeZone);
-    itemsByDate.set(date, [...(itemsByDate.get(date) ?? []), item]);
+    // Zone lookups are slow on a phone, so each day needs only these two.
+    if (Date.parse(item.start) >= dayEnd) {
+      const date = toWallDate(item.start, timeZone);
+      dayEnd = Date.parse(toInstant(addDaysToDate(date, 1), '00:00', timeZone));
+      groups.push([date, []]);
+    }
+    groups.at(-1)[1].push(item);
   }
-  return [...itemsByDate];
+  return groups;
 }

@@ -27,6 +27,9 @@ function formatSubtitle({ startDate, span, today }, { sessions, isLoaded, error 
   if (!isLoaded && !error) {
     return 'Loading sessions…';
   }
+  if (!isLoaded && error.code === 'offline') {
+    return 'Not saved on this phone';
+  }
   if (!isLoaded || today < startDate || today > endDate) {
     return formatDateRange(startDate, endDate);
   }
@@ -40,12 +43,16 @@ export function ScheduleScreen() {
   const monthPattern = useWindowDimensions().width < FULL_MONTH_WIDTH ? 'MMM' : 'MMMM';
   const view = useCalendarView();
   const { startDate, span, today, staff } = view;
-  const calendar = useCalendarSessions({ startDate, span, staffId: staff?.id });
+  const staffId = staff?.id;
+  const calendar = useCalendarSessions({ startDate, span, staffId });
   const refreshControl = usePullToRefresh(calendar.refetch);
   const gridRef = useRef(null);
   const [daySheet, setDaySheet] = useState({ isVisible: false, date: today });
 
-  const openEditor = useCallback((start) => navigation.navigate('SessionEditor', { start }), [navigation]);
+  const openEditor = useCallback(
+    (start) => navigation.navigate('SessionEditor', { start, staffId }),
+    [navigation, staffId],
+  );
   const openDay = useCallback((date) => setDaySheet({ isVisible: true, date }), []);
   const openSessions = useCallback(
     (sessions, date) =>
@@ -66,7 +73,7 @@ export function ScheduleScreen() {
       <TabHeader title={formatWallDate(startDate, monthPattern)} subtitle={formatSubtitle(view, calendar, timeZone)}>
         <SpanSelector span={span} onSelect={view.selectSpan} />
       </TabHeader>
-      {!calendar.isLoaded && calendar.error && (
+      {!calendar.isLoaded && calendar.error && calendar.error.code !== 'offline' && (
         <Banner
           isFullWidth
           message="Couldn't load the sessions of these days."

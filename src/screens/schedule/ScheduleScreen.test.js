@@ -141,6 +141,25 @@ test("shows only the chosen member's sessions", async () => {
   ]);
 });
 
+test('starts a new session with the member of the staff filter', async () => {
+  const { user, navigations } = await renderSchedule();
+  await pressControl(user, /^Staff filter/);
+  await pressControl(user, 'Noor Aziz', 'radio');
+
+  await pressControl(user, 'New session');
+
+  expect(navigations).toEqual([{ name: 'SessionEditor', params: { staffId: members.staff.id } }]);
+});
+
+test("opens the day's list from the sessions that do not fit side by side", async () => {
+  const sessions = Array.from({ length: 6 }, (_, index) => ({ ...todaySession, id: `session-${index}` }));
+  const { user } = await renderSchedule({ sessions, view: { calendarSpan: 9 } });
+
+  await pressControl(user, /more sessions/);
+
+  expect(screen.getAllByText('11:00 – 11:20')).toHaveLength(6);
+});
+
 test('shows a session that a colleague adds', async () => {
   const { api } = await renderSchedule({ sessions: [] });
   api.responses['GET /sessions'] = respondWithSessions([todaySession]);

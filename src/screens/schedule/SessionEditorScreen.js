@@ -8,9 +8,9 @@ import { ExistingSessionEditor } from './editor/ExistingSessionEditor';
 import { NewSessionEditor } from './editor/NewSessionEditor';
 import { OFFLINE_MESSAGE } from './scheduleErrors';
 
-/** Edits `sessionId`, or creates a session from the optional `start`, `customerId` and `conversationId`. */
+/** Edits `sessionId`, or creates a session from the optional `start`, `staffId`, `customerId` and `conversationId`. */
 export function SessionEditorScreen({ route }) {
-  const { sessionId, start, customerId, conversationId } = route.params ?? {};
+  const { sessionId, start, staffId, customerId, conversationId } = route.params ?? {};
   const servicesQuery = useListServicesQuery();
   const sessionQuery = useGetSessionQuery(sessionId ? { sessionId } : skipToken);
   const customerQuery = useGetCustomerQuery(customerId ? { customerId } : skipToken);
@@ -40,6 +40,7 @@ export function SessionEditorScreen({ route }) {
         <NewSessionEditor
           services={services}
           start={start}
+          staffId={staffId}
           customer={customerQuery.currentData}
           conversationId={conversationId}
         />

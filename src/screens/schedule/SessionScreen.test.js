@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse } from '../../testing/fakeApi';
 import { renderScreen, setOnline } from '../../testing/renderScreen';
 import { createBooking, createSession, pressControl, respondWithSessions } from '../../testing/sessions';
+import { createPage } from '../../testing/team';
 import { SessionScreen } from './SessionScreen';
 
 const STARTED_PERIOD = { start: '2027-01-12T02:30:00Z', end: '2027-01-12T03:30:00Z' };
@@ -49,6 +50,19 @@ test('records a no-show once the session has started', async () => {
   await expectBody(route, { attendance: 'noShow' });
 });
 
+test('adds a second guest before the session has been refetched', async () => {
+  const route = 'PATCH /bookings/booking-1';
+  const { api, user } = await renderSession({}, { [route]: ({ body }) => createBooking(body) });
+  api.responses['GET /sessions/session-1'] = () => new Promise(() => {});
+  await pressControl(user, /Maya Tan/);
+  await pressControl(user, 'Increase guests');
+  await screen.findByText('1');
+
+  await pressControl(user, 'Increase guests');
+
+  await waitFor(() => expect(api.listRequests(route).at(-1).body).toEqual({ guestCount: 2 }));
+});
+
 test('says that the session is full when a guest does not fit', async () => {
   const refusal = createErrorResponse(409, 'session_full', { details: { availableSeatCount: 0 } });
   const { user } = await renderSession({ capacity: 1 }, { 'PATCH /bookings/booking-1': refusal });
@@ -79,6 +93,19 @@ test('names the dates that were full after booking all remaining', async () => {
   await pressControl(user, /Book all remaining/);
 
   expect(await screen.findByText('Booked 2 dates. Full: Fri 22 Jan.')).toBeVisible();
+});
+
+test('books a chosen customer', async () => {
+  const route = 'POST /sessions/session-1/bookings';
+  const customer = { id: 'customer-2', name: 'Hana Sato', phones: [], displayPhones: [], tags: [] };
+  const responses = { 'GET /customers': createPage([customer]), [route]: createBooking() };
+  const { user, expectBody } = await renderSession({}, responses);
+  await pressControl(user, 'Add');
+  await pressControl(user, /Hana Sato/);
+
+  await pressControl(user, 'Confirm booking');
+
+  await expectBody(route, { customerId: customer.id, guestCount: 0 });
 });
 
 describe('moving a booking', () => {

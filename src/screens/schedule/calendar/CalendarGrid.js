@@ -16,13 +16,14 @@ import { toDayNumber } from './dateRanges';
 import { GRID_HEIGHT, GUTTER_WIDTH, HOUR_HEIGHT } from './geometry';
 
 const LEADING_HOUR_COUNT = 2;
+const IGNORED_PRESSES = { onOpenDay() {}, onOpenSessions() {}, onCreateSession() {} };
 
 function getOpeningHour(timeZone) {
   return Math.max(0, toZonedDate(Date.now(), timeZone).getHours() - LEADING_HOUR_COUNT);
 }
 
 /** The day columns of `view`, which scroll through the hours and swipe between ranges. `ref` has `scrollToNow()`. */
-export function CalendarGrid({ ref, view, refreshControl, onPage, onOpenDay, onOpenSessions, onCreateSession }) {
+export function CalendarGrid({ ref, view, refreshControl, onPage, ...pressHandlers }) {
   const styles = useStyles();
   const { timeZone } = useWorkspace();
   const { startDate, span, today, staff } = view;
@@ -36,7 +37,9 @@ export function CalendarGrid({ ref, view, refreshControl, onPage, onOpenDay, onO
     pageWidth,
     onPage,
   });
-  const pageProps = { startDate, span, pageWidth, position, isSwiping };
+  const pageProps = { startDate, span, pageWidth, position };
+  // The release that ends a swipe is not a press.
+  const { onOpenDay, onOpenSessions, onCreateSession } = isSwiping ? IGNORED_PRESSES : pressHandlers;
   const hasOpenedRef = useRef(false);
 
   useImperativeHandle(ref, () => ({

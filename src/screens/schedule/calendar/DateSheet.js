@@ -64,7 +64,6 @@ export function DateSheet({ isVisible, onClose, selectedDate, today, onSelect })
         key={scheme}
         current={selectedDate}
         firstDay={MONDAY}
-        showSixWeeks
         dayComponent={CalendarDay}
         markedDates={markedDates}
         renderArrow={renderArrow}

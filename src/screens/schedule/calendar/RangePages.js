@@ -17,11 +17,11 @@ function RangePage({ date, span, pageWidth, position, isCurrent, children }) {
 }
 
 /** Renders `children(pageDate)` for the range at `startDate` and for both adjacent ranges, moved by `position`. */
-export function RangePages({ startDate, isSwiping, children, ...pageProps }) {
+export function RangePages({ startDate, children, ...pageProps }) {
   const { span, pageWidth } = pageProps;
   const pageDates = [-span, 0, span].map((dayCount) => addDaysToDate(startDate, dayCount));
   return (
-    <View style={[styles.viewport, { width: pageWidth }, isSwiping && styles.untouchable]}>
+    <View style={[styles.viewport, { width: pageWidth }]}>
       {pageDates.map((date) => (
         <RangePage key={date} date={date} isCurrent={date === startDate} {...pageProps}>
           {children(date)}
@@ -33,6 +33,5 @@ export function RangePages({ startDate, isSwiping, children, ...pageProps }) {
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, marginLeft: GUTTER_WIDTH, overflow: 'hidden' },
-  untouchable: { pointerEvents: 'none' },
   page: { flexDirection: 'row', height: '100%', position: 'absolute', width: '100%' },
 });

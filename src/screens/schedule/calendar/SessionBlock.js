@@ -10,7 +10,9 @@ import { MINUTES_PER_HOUR, toOffset } from './geometry';
 const GAP = 2;
 const LINE_HEIGHT = 15;
 const WIDE_WIDTH = 72;
-const MIN_WORD_WIDTH = 28;
+const MIN_WORD_WIDTH = 40;
+const MIN_OCCUPANCY_WIDTH = 26;
+const LETTER_WIDTH = 8.5;
 const MAX_FONT_SCALE = 1.2;
 
 function getFrame({ startMinute, endMinute, laneIndex, laneSpan, laneCount }, columnWidth) {
@@ -33,7 +35,6 @@ function BlockText({ isWide, style, ...props }) {
     <Text
       variant="caption"
       numberOfLines={1}
-      ellipsizeMode={isWide ? 'tail' : 'clip'}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[isWide ? styles.wideText : styles.narrowText, style]}
       {...props}
@@ -41,19 +42,24 @@ function BlockText({ isWide, style, ...props }) {
   );
 }
 
-/** Shows as much as the frame fits: the title, its first word or its first letter, then the seats. */
+/** Returns the title, its first word or its first letters. An ellipsis would fill the narrowest blocks. */
+function shortenTitle(title, width) {
+  if (width >= WIDE_WIDTH) {
+    return title;
+  }
+  const [word] = title.split(' ');
+  return width >= MIN_WORD_WIDTH ? word : [...word].slice(0, Math.floor(width / LETTER_WIDTH)).join('');
+}
+
 function SessionLabel({ session, frame }) {
   const isWide = frame.width >= WIDE_WIDTH;
   const lineCount = Math.floor((frame.height - 4) / LINE_HEIGHT);
-  if (frame.width < MIN_WORD_WIDTH) {
-    return <BlockText weight={600}>{[...session.title][0]}</BlockText>;
-  }
   return (
     <View style={isWide && styles.wideLabel}>
       <BlockText isWide={isWide} weight={600} numberOfLines={isWide ? Math.max(1, lineCount - 1) : 1}>
-        {isWide ? session.title : session.title.split(' ')[0]}
+        {shortenTitle(session.title, frame.width)}
       </BlockText>
-      {lineCount > 1 && (
+      {lineCount > 1 && frame.width >= MIN_OCCUPANCY_WIDTH && (
         <BlockText isWide={isWide} weight={400}>
           {formatOccupancy(session)}
         </BlockText>

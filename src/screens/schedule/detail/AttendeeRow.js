@@ -8,7 +8,7 @@ import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { Tag } from '../../../components/Tag';
 import { useMember } from '../../../hooks/useWorkspace';
-import { useUpdateAttendanceMutation } from '../../../redux/api/generated/endpoints';
+import { useUpdateAttendanceMutation } from '../../../redux/api/sessionsApi';
 import { spacing } from '../../../theme/tokens';
 import { PLATFORM_NAMES } from '../../../utils/platforms';
 import { getFirstName } from '../../../utils/text';
@@ -67,7 +67,7 @@ export function AttendeeRow({ booking, isCheckInOpen, onPress }) {
           label={`Message ${name}`}
           color="accentText"
           size={20}
-          onPress={() => navigation.navigate('Conversation', { conversationId })}
+          onPress={() => navigation.navigate('Conversation', { conversationId }, { pop: true })}
         />
       ) : null}
       {isCheckInOpen && <CheckInButton booking={booking} />}

@@ -10,11 +10,8 @@ import { Card } from '../../../components/Card';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { ListRow } from '../../../components/ListRow';
 import { useWorkspace } from '../../../hooks/useWorkspace';
-import {
-  useBookRemainingSessionsMutation,
-  useUpdateAttendanceMutation,
-  useUpdateBookingMutation,
-} from '../../../redux/api/generated/endpoints';
+import { useBookRemainingSessionsMutation } from '../../../redux/api/generated/endpoints';
+import { useUpdateAttendanceMutation, useUpdateBookingMutation } from '../../../redux/api/sessionsApi';
 import { hues } from '../../../theme/tokens';
 import { formatCount } from '../../../utils/text';
 import { formatSeriesResult } from '../../booking/bookingText';
@@ -48,7 +45,11 @@ export function BookingActions({ session, booking, hasStarted, onMove, onCancel,
     <>
       {isActive && (
         <ChipGroup>
-          <Chip label="Checked in" icon={CircleCheck} {...getAttendanceProps('checkedIn')} />
+          <Chip
+            label={booking.attendance === 'checkedIn' ? 'Checked in' : 'Check in'}
+            icon={CircleCheck}
+            {...getAttendanceProps('checkedIn')}
+          />
           {hasStarted && <Chip label="No-show" icon={UserRoundX} {...getAttendanceProps('noShow')} />}
         </ChipGroup>
       )}
@@ -73,7 +74,7 @@ export function BookingActions({ session, booking, hasStarted, onMove, onCancel,
             title="Open conversation"
             icon={MessageCircle}
             hue={hues.green}
-            onPress={() => onOpenScreen('Conversation', { conversationId })}
+            onPress={() => onOpenScreen('Conversation', { conversationId }, { pop: true })}
           />
         ) : null}
         {hasCustomer && (

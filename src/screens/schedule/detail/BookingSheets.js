@@ -46,9 +46,9 @@ export function BookingSheets({ session, booking, hasStarted, openSheet, onOpenS
     }
   }
 
-  function openScreen(screenName, params) {
+  function openScreen(...navigateArguments) {
     closeSheet();
-    navigation.navigate(screenName, params);
+    navigation.navigate(...navigateArguments);
   }
 
   return (

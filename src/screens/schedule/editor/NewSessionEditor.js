@@ -24,7 +24,7 @@ import {
 import { useSessionSave } from './useSessionSave';
 
 /** With `conversationId`, the booking of `customer` links to that conversation and is confirmed in its composer. */
-export function NewSessionEditor({ services, start, customer, conversationId }) {
+export function NewSessionEditor({ services, start, staffId, customer, conversationId }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const showToast = useToast();
@@ -32,7 +32,7 @@ export function NewSessionEditor({ services, start, customer, conversationId }) 
   const [createSession] = useCreateSessionMutation();
   // A save that is repeated after a lost response returns the first session.
   const [clientSessionId] = useState(randomUUID);
-  const [defaultValues] = useState(() => getNewSessionValues({ start, customer, timeZone }));
+  const [defaultValues] = useState(() => getNewSessionValues({ start, staffId, customer, timeZone }));
   const form = useForm({ resolver: zodResolver(createSessionSchema(timeZone)), defaultValues });
   const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
   const sessionSave = useSessionSave();

@@ -88,7 +88,7 @@ export function createSessionSchema(timeZone) {
 }
 
 /** The form values of a new session. A session for one `customer` starts with one seat, so it is not offered. */
-export function getNewSessionValues({ start: requestedStart, customer, timeZone }) {
+export function getNewSessionValues({ start: requestedStart, staffId, customer, timeZone }) {
   const startTime = Date.parse(requestedStart) || Math.ceil(Date.now() / START_STEP_MS) * START_STEP_MS;
   const start = new Date(startTime).toISOString();
   return {
@@ -96,7 +96,7 @@ export function getNewSessionValues({ start: requestedStart, customer, timeZone 
     serviceIds: [],
     start,
     end: addMilliseconds(start, DEFAULT_DURATION_MS),
-    staffIds: [],
+    staffIds: staffId ? [staffId] : [],
     location: '',
     capacity: String(customer ? 1 : DEFAULT_GROUP_CAPACITY),
     notes: '',

@@ -12,7 +12,7 @@ const TIMING = { duration: 220 };
 
 /**
  * Drives horizontal paging. `position` is the day number at the left edge, as a shared value that follows the finger.
- * `onPage` receives 1 for the next range and -1 for the previous one.
+ * `onPage` receives 1 for the next range and -1 for the previous one. `isSwiping` lasts until the pages stop.
  */
 export function useRangeSwipe({ dayNumber, span, pageWidth, onPage }) {
   const position = useSharedValue(dayNumber);
@@ -25,12 +25,9 @@ export function useRangeSwipe({ dayNumber, span, pageWidth, onPage }) {
     }
   }, [dayNumber, isSwiping, position, span]);
 
-  function finishSwipe(distance) {
-    setIsSwiping(false);
-    if (Math.abs(distance) > pageWidth * PAGING_THRESHOLD) {
-      selectionAsync();
-      onPage(-Math.sign(distance));
-    }
+  function turnPage(direction) {
+    selectionAsync();
+    onPage(direction);
   }
 
   const gesture = Gesture.Pan()
@@ -39,9 +36,20 @@ export function useRangeSwipe({ dayNumber, span, pageWidth, onPage }) {
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onStart(() => scheduleOnRN(setIsSwiping, true))
     .onUpdate(({ translationX }) => position.set(dayNumber - (translationX / pageWidth) * span))
-    .onEnd(({ translationX, velocityX }, isCompleted) =>
-      scheduleOnRN(finishSwipe, isCompleted ? translationX + velocityX * MOMENTUM_SECONDS : 0),
-    );
+    .onEnd(({ translationX, velocityX }, isCompleted) => {
+      const distance = isCompleted ? translationX + velocityX * MOMENTUM_SECONDS : 0;
+      const direction = Math.abs(distance) > pageWidth * PAGING_THRESHOLD ? -Math.sign(distance) : 0;
+      if (direction !== 0) {
+        scheduleOnRN(turnPage, direction);
+      }
+      position.set(
+        withTiming(dayNumber + direction * span, TIMING, (isFinished) => {
+          if (isFinished) {
+            scheduleOnRN(setIsSwiping, false);
+          }
+        }),
+      );
+    });
 
   return { gesture, position, isSwiping };
 }
