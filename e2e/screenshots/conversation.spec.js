@@ -5,6 +5,17 @@ import { test } from '../support/fixtures';
 import { injectFault } from '../support/meta';
 import { captureNarrowScreen, captureScreen, logInToSeed } from './capture';
 
+const RARE_MESSAGES = [
+  { body: 'Is this still on? www.oak.example/trial', details: { referral: { title: 'Free trial class' } } },
+  { body: 'So pretty!', kind: 'storyReply', editedAt: '2027-01-01T00:00:00Z' },
+  { body: '', kind: 'contactCard', details: { contactCards: [{ name: 'Wei Ling', phones: ['+65 8555 0100'] }] } },
+  { body: '', kind: 'unsupported' },
+  { body: '', deletedAt: '2027-01-01T00:00:00Z' },
+  { body: 'Jo booked Mat Pilates, Thu 12:00', direction: 'internal', kind: 'bookingEvent', details: {} },
+  { body: 'مرحبا، أراك يوم الخميس', direction: 'out' },
+  { body: 'Bring grip socks!', direction: 'out', status: 'queued', scheduledAt: '2027-01-14T01:00:00Z' },
+];
+
 async function openSeededConversation(openApp, name) {
   const member = await logInToSeed();
   const { items } = await member.api.get(`/conversations?q=${name}`);
@@ -71,4 +82,15 @@ test('failed and queued messages', async ({ owner, openApp }) => {
   await sendText(page, 'See you Thursday');
   await captureScreen(page, 'conversation-offline');
   await captureNarrowScreen(page, 'conversation-offline');
+});
+
+test('rare kinds of message', async ({ owner, openApp }) => {
+  const { conversation, path } = await receiveConversation(owner, { platform: 'instagram' });
+  const [message] = (await owner.api.get(`/conversations/${conversation.id}/messages`)).items;
+  const items = RARE_MESSAGES.map((fields, index) => ({ ...message, ...fields, id: `rare-${index}` })).reverse();
+  const page = await openApp(owner, '/profile');
+  await page.route('**/messages', async (route) => route.fulfill({ response: await route.fetch(), json: { items } }));
+  await page.goto(path);
+  await getVisibleText(page, 'Bring grip socks!').waitFor();
+  await captureScreen(page, 'conversation-rare-kinds');
 });

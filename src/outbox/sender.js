@@ -9,6 +9,11 @@ function isPermanentError({ status }) {
   return status >= 400 && status < 500 && !TRANSIENT_STATUSES.includes(status);
 }
 
+/** A file adapter can throw, and the thread must not stay blocked by that attempt. */
+function convertException({ message }) {
+  return { error: { code: 'unexpected', message } };
+}
+
 function waitForDelay(delayMs, signal) {
   return new Promise((resolve) => {
     const timer = setTimeout(resolve, delayMs);
@@ -29,7 +34,7 @@ export function startSender({ store, sendEntry }) {
   let isStopped = false;
 
   async function runAttempt(entry, signal) {
-    const { error } = await sendEntry(entry, signal);
+    const { error } = await sendEntry(entry, signal).catch(convertException);
     if (!error || signal.aborted) {
       return;
     }

@@ -71,6 +71,12 @@ test('fails an entry at once on a permanent refusal', async () => {
   expect(outbox.listEntries()).toMatchObject([{ failureCount: 1, error: { code: 'reply_window_closed' } }]);
 });
 
+test('counts an exception as a failure', async () => {
+  const outbox = await runOutbox(['a'], () => Promise.reject(new Error('file is unreadable')));
+
+  expect(outbox.listEntries()).toMatchObject([{ failureCount: 3, error: { code: 'unexpected' } }]);
+});
+
 test('sends the entries after a failed one', async () => {
   const outbox = await runOutbox(['a', 'b'], (entry) => entry.id === 'a' && TIMEOUT);
 

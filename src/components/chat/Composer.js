@@ -153,6 +153,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   },
   input: {
     flex: 1,
+    fontSize: 15,
     maxHeight: 132,
     minHeight: MIN_TOUCH_SIZE,
     minWidth: 0,

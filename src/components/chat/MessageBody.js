@@ -16,7 +16,15 @@ export function MessageBody({ message: { attachments, gifUrl, body }, tone, memb
           <StickerImage url={gifUrl} />
         </View>
       ) : null}
-      {body ? <MessageText text={body} members={members} color={BUBBLE_TEXT_COLORS[tone]} style={styles.text} /> : null}
+      {body ? (
+        <MessageText
+          text={body}
+          members={members}
+          onLongPress={onLongPress}
+          color={BUBBLE_TEXT_COLORS[tone]}
+          style={styles.text}
+        />
+      ) : null}
     </>
   );
 }

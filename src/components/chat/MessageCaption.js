@@ -1,10 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
+import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-
-/** The caption's height plus this is the minimum touch size. */
-const ACTION_HIT_SLOP = { top: 6, bottom: 6 };
 
 /**
  * The line under a bubble: `parts` joined by dots, then a status icon and `actions`, each `{ label, onPress, disabled? }`.
@@ -28,7 +26,7 @@ export function MessageCaption({ parts, status, actions = [], isOutbound, color 
       {actions.length > 0 && (
         <View style={styles.actions}>
           {actions.map(({ label, ...pressProps }) => (
-            <Touchable key={label} hitSlop={ACTION_HIT_SLOP} style={styles.action} {...pressProps}>
+            <Touchable key={label} style={styles.action} {...pressProps}>
               <Text variant="label" weight={700} color={actionColor}>
                 {label}
               </Text>
@@ -54,5 +52,5 @@ const styles = StyleSheet.create({
   text: { flexShrink: 1 },
   outboundText: { textAlign: 'right' },
   actions: { flexDirection: 'row', gap: 8 },
-  action: { alignItems: 'center', justifyContent: 'center', minHeight: 32, minWidth: 44 },
+  action: { alignItems: 'center', justifyContent: 'center', minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE },
 });

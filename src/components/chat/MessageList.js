@@ -1,14 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useCallback, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { createStyles, useTheme } from '../../theme/ThemeProvider';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
+import { ListCell } from '../ListCell';
 import { ThreadRow } from './ThreadRow';
 import { buildThreadRows, getMessageKey } from './threadRows';
 
+const PRELOAD_ROW_COUNT = 8;
 const VIEWABILITY_CONFIG = { minimumViewTime: 0, itemVisiblePercentThreshold: 5 };
 const FOLLOW_NEW_MESSAGES = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.15 };
 const HOLD_POSITION = { startRenderingFromBottom: true };
@@ -25,11 +27,18 @@ function PageLoader({ label, page }) {
   );
 }
 
-/** After a failure only the button loads the page, so that reaching the edge does not repeat the request. */
-function loadAutomatically(page) {
-  if (page && !page.isLoading && !page.isError) {
-    page.load();
-  }
+/**
+ * Loads `page` while its edge is near. FlashList's onStartReached fires only once, even if a request is running then.
+ * After a failure only the button loads the page, so that the request is not repeated in a loop.
+ */
+function useAutomaticLoad(page, isNearEdge) {
+  const shouldLoad = Boolean(page) && isNearEdge && !page.isLoading && !page.isError;
+  const loadPage = useEffectEvent(() => page.load());
+  useEffect(() => {
+    if (shouldLoad) {
+      loadPage();
+    }
+  }, [shouldLoad]);
 }
 
 /**
@@ -58,7 +67,7 @@ export function MessageList({
   const styles = useStyles();
   const { timeZone } = useWorkspace();
   const listRef = useRef(null);
-  const [isAtEnd, setIsAtEnd] = useState(true);
+  const [view, setView] = useState(null);
   const { firstMessageId: firstUnreadId, count: unreadCount } = unread ?? {};
   const rows = useMemo(
     () => buildThreadRows(messages, { timeZone, getGroupKey, firstUnreadId }),
@@ -66,6 +75,10 @@ export function MessageList({
   );
   const findIndex = (messageId) => messages.findIndex((message) => message.id === messageId);
   const [initialIndex] = useState(() => findIndex(initialMessageId));
+
+  const includesMessage = (edgeMessages, message) => edgeMessages.some(({ id }) => id === message?.id);
+  useAutomaticLoad(olderPage, includesMessage(messages.slice(0, PRELOAD_ROW_COUNT), view?.firstMessage));
+  useAutomaticLoad(newerPage, includesMessage(messages.slice(-PRELOAD_ROW_COUNT), view?.lastMessage));
 
   const scrollToEnd = () => listRef.current?.scrollToEnd({ animated: false });
   useImperativeHandle(ref, () => ({
@@ -91,9 +104,10 @@ export function MessageList({
       return;
     }
     const lastMessage = visibleMessages.at(-1);
-    const isLastRowVisible = lastMessage === messages.at(-1) && !newerPage;
-    setIsAtEnd(isLastRowVisible);
-    onViewChange?.({ firstMessage: visibleMessages[0], lastMessage, isAtEnd: isLastRowVisible });
+    const isAtEnd = lastMessage === messages.at(-1) && !newerPage;
+    const nextView = { firstMessage: visibleMessages[0], lastMessage, isAtEnd };
+    setView(nextView);
+    onViewChange?.(nextView);
   }
 
   if (messages.length === 0) {
@@ -106,20 +120,19 @@ export function MessageList({
         testID="message-list"
         data={rows}
         renderItem={renderRow}
+        CellRendererComponent={ListCell}
         keyExtractor={getRowKey}
         initialScrollIndex={initialIndex >= 0 ? initialIndex : undefined}
         maintainVisibleContentPosition={newerPage ? HOLD_POSITION : FOLLOW_NEW_MESSAGES}
+        contentContainerStyle={styles.content}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={olderPage ? <PageLoader label="Load earlier messages" page={olderPage} /> : null}
         ListFooterComponent={newerPage ? <PageLoader label="Load later messages" page={newerPage} /> : null}
-        onStartReached={() => loadAutomatically(olderPage)}
-        onStartReachedThreshold={1}
-        onEndReached={() => loadAutomatically(newerPage)}
         onViewableItemsChanged={handleViewableItemsChanged}
         viewabilityConfig={VIEWABILITY_CONFIG}
       />
-      {!isAtEnd && (
+      {view && !view.isAtEnd && (
         <IconButton
           icon={ChevronDown}
           label="Jump to latest"
@@ -134,6 +147,7 @@ export function MessageList({
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   container: { flex: 1 },
+  content: { paddingBottom: spacing.xs },
   empty: { flexGrow: 1 },
   loader: { height: 48 },
   jumpButton: {

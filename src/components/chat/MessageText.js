@@ -4,13 +4,21 @@ import { Text } from '../Text';
 import { splitText } from './textSegments';
 
 /** Message text with pressable links, and with the mentions of `members` in bold. */
-export function MessageText({ text, members, color = 'text', style }) {
+export function MessageText({ text, members, color = 'text', onLongPress, style }) {
   const openUrl = useOpenUrl();
 
   function renderSegment({ text: segmentText, url, member }, index) {
     if (url) {
       return (
-        <Text key={index} role="link" color={color} weight={500} onPress={() => openUrl(url)} style={styles.link}>
+        <Text
+          key={index}
+          role="link"
+          color={color}
+          weight={500}
+          onPress={() => openUrl(url)}
+          onLongPress={onLongPress}
+          style={styles.link}
+        >
           {segmentText}
         </Text>
       );

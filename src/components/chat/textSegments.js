@@ -2,6 +2,10 @@ import { findMentions } from './mentions';
 
 const LINK_PATTERN = /\b(?:https?:\/\/|www\.)[^\s<>"，。！？]*[^\s<>"，。！？.,!?:;'’)\]]/gi;
 
+export function hasLink(text) {
+  return text.search(LINK_PATTERN) >= 0;
+}
+
 function findLinks(text) {
   return [...text.matchAll(LINK_PATTERN)].map(({ 0: link, index }) => ({
     startIndex: index,

@@ -1,11 +1,10 @@
 const isInbound = (message) => message.direction === 'in';
 
 /** The team's count covers a first visit and a conversation that was marked unread. */
-function listUnreadMessages(messages, { lastReadMessageId, teamUnreadCount }) {
+function countUnreadMessages(messages, { lastReadMessageId, teamUnreadCount }) {
   const lastReadIndex = messages.findIndex(({ id }) => id === lastReadMessageId);
   const ownUnreadCount = lastReadIndex < 0 ? 0 : messages.slice(lastReadIndex + 1).filter(isInbound).length;
-  const unreadCount = Math.max(ownUnreadCount, teamUnreadCount);
-  return unreadCount > 0 ? messages.filter(isInbound).slice(-unreadCount) : [];
+  return Math.max(ownUnreadCount, teamUnreadCount);
 }
 
 /** `around` is the message that the thread must be loaded around, because `latestMessages` lacks it. */
@@ -19,10 +18,13 @@ export function createAnchor(messageId, latestMessages) {
  * `latestMessages` are oldest first. Returns `{ anchor, unread }`.
  */
 export function getOpeningPosition({ latestMessages, readCursor, teamUnreadCount, targetMessageId }) {
-  const unreadMessages = listUnreadMessages(latestMessages, { ...readCursor, teamUnreadCount });
-  const firstMessageId = unreadMessages[0]?.id;
+  const { lastReadMessageId, scrollMessageId } = readCursor ?? {};
+  const count = countUnreadMessages(latestMessages, { lastReadMessageId, teamUnreadCount });
+  // Undefined if there are more unread messages than loaded ones; the thread then opens at the last one read.
+  const firstMessageId = count > 0 ? latestMessages.filter(isInbound).at(-count)?.id : undefined;
+  const unreadAnchorId = count > 0 ? (firstMessageId ?? lastReadMessageId) : undefined;
   return {
-    anchor: createAnchor(targetMessageId ?? readCursor?.scrollMessageId ?? firstMessageId, latestMessages),
-    unread: { firstMessageId, count: unreadMessages.length },
+    anchor: createAnchor(targetMessageId ?? scrollMessageId ?? unreadAnchorId ?? undefined, latestMessages),
+    unread: { firstMessageId, count },
   };
 }

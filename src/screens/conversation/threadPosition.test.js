@@ -81,6 +81,16 @@ test('opens at the saved scroll position without marking later messages as read'
   expect(api.listRequests(READ_ROUTE)).toEqual([]);
 });
 
+test('opens at the last read message if the unread messages fill more than a page', async () => {
+  await renderConversation({
+    conversation: { unreadCount: 839 },
+    readCursor: { lastReadMessageId: 'm110' },
+    responses: { [THREAD_ROUTE]: answerThread },
+  });
+
+  expect(await screen.findByText('Message 111')).toBeOnTheScreen();
+});
+
 test('saves the scroll position once scrolling pauses', async () => {
   const { api } = await renderConversation({ conversation: { unreadCount: 0 }, messages: createMessages(0, 50) });
 

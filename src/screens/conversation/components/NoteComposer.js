@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { Composer } from '../../../components/chat/Composer';
-import { useMembers } from '../../../hooks/useWorkspace';
+import { useCurrentMember, useMembers } from '../../../hooks/useWorkspace';
 import { limits } from '../../../redux/api/generated/limits';
 import { createStyles, useTheme } from '../../../theme/ThemeProvider';
 
@@ -12,12 +12,14 @@ import { createStyles, useTheme } from '../../../theme/ThemeProvider';
 export function NoteComposer({ conversationId, onQueue, onClose }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const currentMember = useCurrentMember();
+  const colleagues = useMembers().filter(({ id }) => id !== currentMember.id);
   return (
     <Composer
       threadId={`${conversationId}.note`}
       destination={{ type: 'note', id: conversationId }}
       maxLength={limits.InternalNoteCreate.body.maxLength}
-      mentionableMembers={useMembers()}
+      mentionableMembers={colleagues}
       sendLabel="Add note"
       inputProps={{ 'aria-label': 'Team note', placeholder: 'Type @ to mention someone', autoFocus: true }}
       inputStyle={styles.input}

@@ -17,7 +17,9 @@ export function PlaceholderBubble({ message }) {
   return (
     <Bubble tone="placeholder" isOutbound={message.direction === 'out'}>
       <View style={styles.row}>
-        <Icon size={16} color={colors.textSecondary} />
+        <View>
+          <Icon size={16} color={colors.textSecondary} />
+        </View>
         <Text variant="footnote" color="textSecondary" style={styles.text}>
           {message.deletedAt
             ? 'This message was unsent'

@@ -3,7 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Lock from 'lucide-react-native/icons/lock';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { IconButton } from '../../../components/IconButton';
@@ -21,12 +21,25 @@ import { SendLaterSheet } from './SendLaterSheet';
 
 const MAX_BODY_LENGTH = limits.MessageCreate.body.maxLength;
 
+/** Returns a ref for the input, which is focused when a quote is chosen but not when a saved draft has one. */
+function useFocusOnQuote(replyTo) {
+  const inputRef = useRef(null);
+  const [savedReplyTo] = useState(replyTo);
+  useEffect(() => {
+    if (replyTo && replyTo !== savedReplyTo) {
+      inputRef.current.focus();
+    }
+  }, [replyTo, savedReplyTo]);
+  return inputRef;
+}
+
 export function ReplyComposer({ conversation, onQueue, onAddNote, onChooseTemplate }) {
   const dispatch = useDispatch();
   const { id: threadId, platform, customerName } = conversation;
   const destination = { type: 'reply', id: conversation.id };
   const replyTo = useSelector((state) => selectDraft(state, threadId).replyTo);
   const isSendable = useSelector((state) => isDraftSendable(selectDraft(state, threadId), MAX_BODY_LENGTH));
+  const inputRef = useFocusOnQuote(replyTo);
   const reportTyping = useReportTyping(conversation.id);
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
@@ -57,6 +70,7 @@ export function ReplyComposer({ conversation, onQueue, onAddNote, onChooseTempla
         maxLength={MAX_BODY_LENGTH}
         attachOptions={{ platform, extraActions }}
         hasStickers
+        inputProps={{ ref: inputRef }}
         onType={reportTyping}
         onQueue={onQueue}
       >

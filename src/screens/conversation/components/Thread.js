@@ -21,8 +21,10 @@ function getGroupKey({ direction, senderMemberId, status, kind }) {
   return direction === 'in' ? direction : `${kind} ${senderMemberId} ${status}`;
 }
 
-function getPageLoaders(query) {
-  const createLoader = (load) => ({ load: () => load(), isLoading: query.isFetching, isError: query.isError });
+function getPageLoaders({ query, isPositionFinal }) {
+  // A further page would move an opening position that is not final.
+  const isLoading = query.isFetching || !isPositionFinal;
+  const createLoader = (load) => ({ load: () => load(), isLoading, isError: query.isError });
   return {
     olderPage: query.hasNextPage ? createLoader(query.fetchNextPage) : undefined,
     newerPage: query.hasPreviousPage ? createLoader(query.fetchPreviousPage) : undefined,
@@ -34,7 +36,7 @@ export function Thread({ ref, conversation, targetMessageId, onQuote }) {
   const { id: conversationId, platform, customerName } = conversation;
   const listRef = useRef(null);
   const thread = useThread(conversation, targetMessageId);
-  const { olderPage, newerPage } = getPageLoaders(thread.query);
+  const { olderPage, newerPage } = getPageLoaders(thread);
   const messagesWithOutbox = useMessagesWithOutbox(thread.messages, conversationId, getOutboxFields);
   const messages = newerPage ? thread.messages : messagesWithOutbox;
   const [highlightedMessageId, setHighlightedMessageId] = useState(targetMessageId);
@@ -53,8 +55,9 @@ export function Thread({ ref, conversation, targetMessageId, onQuote }) {
   function jumpToLatest() {
     if (thread.isAround || !thread.isPositionFinal) {
       thread.openAt(undefined);
+    } else {
+      listRef.current?.scrollToEnd();
     }
-    listRef.current?.scrollToEnd();
   }
   useImperativeHandle(ref, () => ({ jumpToLatest }));
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { Bubble, BUBBLE_TEXT_COLORS, getBubbleTone } from '../../../components/chat/Bubble';
 import { MessageBody } from '../../../components/chat/MessageBody';
+import { hasLink } from '../../../components/chat/textSegments';
 import { createStyles } from '../../../theme/ThemeProvider';
 import { ThreadContext } from '../ThreadContext';
 import { BookingEvent } from './BookingEvent';
@@ -22,7 +23,9 @@ function ContentBubble({ message }) {
     <Bubble
       tone={tone}
       isOutbound={isOutbound}
-      hasControls={message.attachments.length > 0 || Boolean(message.details ?? message.replyTo)}
+      hasControls={
+        message.attachments.length > 0 || hasLink(message.body) || Boolean(message.details ?? message.replyTo)
+      }
       onLongPress={handleLongPress}
     >
       <MessageReferences message={message} color={color} onLongPress={handleLongPress} />
