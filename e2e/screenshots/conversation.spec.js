@@ -1,7 +1,7 @@
 import { getButton, getField, getVisibleText, setOffline } from '../support/actions';
 import { createColleague } from '../support/api';
 import { attachPhotos, receiveConversation, sendText } from '../support/conversations';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { injectFault } from '../support/meta';
 import { captureNarrowScreen, captureScreen, logInToSeed } from './capture';
 
@@ -36,7 +36,7 @@ async function captureSheet(page, name, ...buttonNames) {
 test('conversation and its sheets', async ({ openApp }) => {
   const page = await openSeededConversation(openApp, 'Maya');
   await getButton(page, 'Draft with AI').click();
-  await getButton(page, 'Send').and(page.locator(':not([aria-disabled])')).waitFor();
+  await expect(getButton(page, 'Send')).toBeEnabled();
   await captureScreen(page, 'conversation');
   await captureNarrowScreen(page, 'conversation');
   await captureSheet(page, 'assignee', /^Assigned to/);

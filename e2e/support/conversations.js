@@ -1,5 +1,5 @@
-import { readFileSync } from 'node:fs';
 import { getButton, getField } from './actions';
+import { chooseFiles, createPhoto } from './files';
 import { expect } from './fixtures';
 import { connectChannel, receiveMessage } from './meta';
 
@@ -14,15 +14,9 @@ export async function receiveConversation(owner, { platform = 'whatsapp', ...mes
 }
 
 export async function attachPhotos(page, count) {
-  const buffer = readFileSync('assets/icon.png');
-  const files = Array.from({ length: count }, (_, index) => ({
-    name: `photo-${index}.png`,
-    mimeType: 'image/png',
-    buffer,
-  }));
+  const files = Array.from({ length: count }, (_, index) => createPhoto(`photo-${index}.png`));
   await getButton(page, 'Add to message').click();
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), getButton(page, 'Photos and videos').click()]);
-  await chooser.setFiles(files);
+  await chooseFiles(page, 'Photos and videos', files);
   await getButton(page, `Remove ${files[Math.min(count, 10) - 1].name}`).waitFor();
 }
 

@@ -10,6 +10,7 @@ export function getFailureReasons(platform) {
     content_rejected: `${name} refused this message`,
     controlled_by_other_app: 'Another app is handling this conversation',
     media_rejected: `${name} refused an attachment`,
+    not_found: 'An attachment or the quoted message is no longer available',
     partly_sent: 'Only part of this was sent. Retry sends the rest',
     platform_unavailable: `${name} didn't respond`,
     rate_limited: 'Too many messages at once',

@@ -8,7 +8,7 @@ import {
   SEND_ROUTE,
   sendText,
 } from '../../testing/conversationScreen';
-import { createErrorResponse, TIMEOUT_FAILURE } from '../../testing/fakeApi';
+import { createErrorResponse, NETWORK_FAILURE, TIMEOUT_FAILURE } from '../../testing/fakeApi';
 import { createAttachment, createPickedFile } from '../../testing/fakeFiles';
 import { emitSocketEvent } from '../../testing/fakeSocket';
 import { setOnline } from '../../testing/renderScreen';
@@ -75,6 +75,18 @@ test('sends a queued message and its attachment after a restart', async () => {
   const { api } = await renderConversation({ responses: { [UPLOAD_ROUTE]: answerUploads('upload-a') } });
 
   expect(listSentBodies(api)).toMatchObject([{ body: 'Our room', attachmentIds: ['upload-a'] }]);
+});
+
+test('opens a cached thread after a restart without a network', async () => {
+  const { api } = await renderConversation();
+  await advanceTime(2000);
+  screen.unmount();
+  const responses = Object.fromEntries(Object.keys(api.responses).map((route) => [route, NETWORK_FAILURE]));
+
+  await renderConversation({ responses });
+
+  expect(screen.getByText('Hi, any slots Friday?')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Message')).toBeOnTheScreen();
 });
 
 test('shows the reason after three failures with one clientMessageId', async () => {
