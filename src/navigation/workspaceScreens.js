@@ -2,6 +2,7 @@ import { workspaceSetupScreens } from '../screens/auth/screens';
 import { channelScreens } from '../screens/channels/screens';
 import { connectionScreens } from '../screens/connections/screens';
 import { customerScreens } from '../screens/customers/screens';
+import { formScreens } from '../screens/forms/screens';
 import { inboxScreens } from '../screens/inbox/screens';
 import { notificationScreens } from '../screens/notifications/screens';
 import { profileScreens } from '../screens/profile/screens';
@@ -14,6 +15,7 @@ const detailScreens = {
   ...inboxScreens,
   ...scheduleScreens,
   ...customerScreens,
+  ...formScreens,
   ...channelScreens,
   ...notificationScreens,
   ...profileScreens,

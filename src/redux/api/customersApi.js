@@ -1,12 +1,36 @@
 import { generatedApi } from './generated/endpoints';
 import { definePagedQuery } from './pagedQuery';
 
-const customersApi = generatedApi.injectEndpoints({
-  endpoints: (build) => ({
-    customerPages: build.infiniteQuery(
-      definePagedQuery(({ q }) => ({ url: '/customers', params: { q } }), { providesTags: ['customers'] }),
-    ),
-  }),
-});
+/** The socket announces the same tags, but it may be disconnected. */
+const invalidateOnSuccess = (...tags) => ({ invalidatesTags: (result, error) => (error ? [] : tags) });
 
-export const { useCustomerPagesInfiniteQuery } = customersApi;
+export const customersApi = generatedApi
+  .enhanceEndpoints({
+    endpoints: {
+      createCustomer: invalidateOnSuccess('customers', 'conversations'),
+      deleteCustomer: invalidateOnSuccess('customers', 'conversations', 'sessions', 'forms'),
+      mergeCustomers: invalidateOnSuccess('customers', 'conversations', 'sessions', 'forms'),
+      updateCustomer: invalidateOnSuccess('customers', 'conversations', 'sessions'),
+    },
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      customerPages: build.infiniteQuery(
+        definePagedQuery(({ q }) => ({ url: '/customers', params: { q } }), { providesTags: ['customers'] }),
+      ),
+      customerBookingPages: build.infiniteQuery(
+        definePagedQuery(({ customerId, period }) => ({ url: `/customers/${customerId}/bookings`, params: { period } }), {
+          providesTags: ['sessions'],
+        }),
+      ),
+    }),
+  });
+
+export const {
+  useCreateCustomerMutation,
+  useCustomerBookingPagesInfiniteQuery,
+  useCustomerPagesInfiniteQuery,
+  useDeleteCustomerMutation,
+  useMergeCustomersMutation,
+  useUpdateCustomerMutation,
+} = customersApi;

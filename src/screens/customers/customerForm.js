@@ -79,3 +79,8 @@ export function findInvalidPhoneIndex(error, phoneInputs) {
   const sentIndexes = phoneInputs.flatMap(({ value }, index) => (value ? [index] : []));
   return sentIndexes.find((_, sentIndex) => error.fieldErrors?.[`phones.${sentIndex}`]);
 }
+
+export function pickChangedFields(body, previousBody) {
+  const isChanged = ([name, value]) => JSON.stringify(value) !== JSON.stringify(previousBody[name]);
+  return Object.fromEntries(Object.entries(body).filter(isChanged));
+}

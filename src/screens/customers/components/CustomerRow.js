@@ -9,7 +9,7 @@ export const CustomerRow = memo(function CustomerRow({ customer, onPress, ...pro
       subtitle={[...customer.displayPhones.slice(0, 1), ...customer.tags].join(' · ')}
       subtitleLineCount={1}
       leading={<Avatar name={customer.name} size={44} />}
-      onPress={() => onPress(customer)}
+      onPress={onPress && (() => onPress(customer))}
       {...props}
     />
   );

@@ -4,7 +4,7 @@ import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { useToast } from '../../../components/Toast';
-import { useUpdateConversationMutation } from '../../../redux/api/generated/endpoints';
+import { useUpdateConversationMutation } from '../../../redux/api/conversationsApi';
 import { hues } from '../../../theme/tokens';
 import { getErrorMessage } from '../../../utils/errorMessages';
 import { CustomerSearchList } from './CustomerSearchList';

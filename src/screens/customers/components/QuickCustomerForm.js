@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ControlledTextField } from '../../../components/TextField';
-import { useCreateCustomerMutation } from '../../../redux/api/generated/endpoints';
+import { useCreateCustomerMutation } from '../../../redux/api/customersApi';
 import { getErrorMessage } from '../../../utils/errorMessages';
 import { INVALID_PHONE_MESSAGE, nameSchema, phoneSchema } from '../customerForm';
 

@@ -1,0 +1,123 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { Card } from '../../../components/Card';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { ScrollContent } from '../../../components/ScrollContent';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { ControlledTextField } from '../../../components/TextField';
+import { useToast } from '../../../components/Toast';
+import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
+import { useCreateCustomerMutation, useUpdateCustomerMutation } from '../../../redux/api/customersApi';
+import { getErrorMessage } from '../../../utils/errorMessages';
+import {
+  customerLimits,
+  customerSchema,
+  findInvalidPhoneIndex,
+  INVALID_PHONE_MESSAGE,
+  pickChangedFields,
+  toCustomerBody,
+  toFormValues,
+} from '../customerForm';
+import { TextListField } from './TextListField';
+
+export function CustomerForm({ title, details, customerId, conversationId }) {
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const [createCustomer] = useCreateCustomerMutation();
+  const [updateCustomer] = useUpdateCustomerMutation();
+  const [defaultValues] = useState(() => toFormValues(details));
+  const { control, formState, handleSubmit, setError, setFocus } = useForm({
+    resolver: zodResolver(customerSchema),
+    defaultValues,
+  });
+  const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
+
+  function saveCustomer(values) {
+    const body = toCustomerBody(values, details.handles);
+    if (!customerId) {
+      return createCustomer({ customerCreate: { ...body, conversationId } });
+    }
+    // Sending only the edits keeps what a colleague changed in other fields meanwhile.
+    const customerUpdate = pickChangedFields(body, toCustomerBody(defaultValues, details.handles));
+    return updateCustomer({ customerId, customerUpdate });
+  }
+
+  function showError(error, values) {
+    const phoneIndex = findInvalidPhoneIndex(error, values.phones);
+    if (phoneIndex === undefined) {
+      showToast({ message: getErrorMessage(error), tone: 'danger' });
+    } else {
+      setError(`phones.${phoneIndex}.value`, { message: INVALID_PHONE_MESSAGE }, { shouldFocus: true });
+    }
+  }
+
+  const submitForm = handleSubmit(async (values) => {
+    const { data, error } = await saveCustomer(values);
+    if (error) {
+      showError(error, values);
+      return;
+    }
+    allowLeaving();
+    showToast({ message: customerId ? 'Changes saved' : 'Customer added' });
+    if (customerId || conversationId) {
+      navigation.goBack();
+    } else {
+      navigation.replace('Customer', { customerId: data.id });
+    }
+  });
+
+  return (
+    <>
+      <ScreenHeader
+        title={title}
+        action={{ label: 'Save', isBusy: formState.isSubmitting, onPress: submitForm }}
+        offlineMessage="You're offline. Reconnect to save this customer."
+      />
+      <ScrollContent>
+        <ControlledTextField
+          control={control}
+          name="name"
+          label="Name"
+          autoCapitalize="words"
+          autoCorrect={false}
+          enterKeyHint="next"
+          onSubmitEditing={() => setFocus('phones.0.value')}
+        />
+        <TextListField
+          control={control}
+          name="phones"
+          label="Phone"
+          addLabel="Add another phone"
+          maxCount={customerLimits.phones.maxItems}
+          inputMode="tel"
+        />
+        <TextListField
+          control={control}
+          name="usernames"
+          label="Instagram username"
+          placeholder="@username"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <ControlledTextField control={control} name="tags" label="Tags" hint="Separate tags with commas." />
+        <ControlledTextField control={control} name="notes" label="Notes" hint="Only your team sees these." multiline />
+        <Card>
+          <Controller
+            control={control}
+            name="isOptedOut"
+            render={({ field }) => (
+              <SwitchRow
+                title="Opt out of automatic messages"
+                subtitle="No confirmations or reminders. You can still write to them."
+                value={field.value}
+                onValueChange={field.onChange}
+              />
+            )}
+          />
+        </Card>
+      </ScrollContent>
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useForm } from 'react-hook-form';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { useConfirm } from '../../../components/Dialog';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { ScrollContent } from '../../../components/ScrollContent';
+import { ControlledTextField } from '../../../components/TextField';
+import { useToast } from '../../../components/Toast';
+import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
+import { useCreateFormMutation, useDeleteFormMutation, useUpdateFormMutation } from '../../../redux/api/generated/endpoints';
+import { getErrorMessage } from '../../../utils/errorMessages';
+import { formSchema, toFormDefinition, toFormValues } from '../formDefinition';
+import { ControlledSwitchRow } from './ControlledSwitchRow';
+import { FieldList } from './FieldList';
+
+const ERROR_MESSAGES = { form_limit_reached: "You've reached the limit of forms. Delete one that you no longer use." };
+
+export function FormBuilder({ savedForm }) {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const [createForm] = useCreateFormMutation();
+  const [updateForm] = useUpdateFormMutation();
+  const [deleteForm, deletion] = useDeleteFormMutation();
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: toFormValues(savedForm),
+  });
+  const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
+  const showError = (error) => showToast({ message: getErrorMessage(error, ERROR_MESSAGES), tone: 'danger' });
+
+  async function saveForm(values) {
+    const formDefinition = toFormDefinition(values);
+    const request = savedForm ? updateForm({ formId: savedForm.id, formDefinition }) : createForm({ formDefinition });
+    const { data, error } = await request;
+    if (error) {
+      showError(error);
+      return;
+    }
+    allowLeaving();
+    showToast({ message: 'Form saved' });
+    navigation.popTo('Form', { formId: data.id });
+  }
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirm({
+      title: `Delete ${savedForm.title}?`,
+      message: 'Its link stops working and its answers are erased. The customers and bookings that it made stay.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    const { error } = await deleteForm({ formId: savedForm.id });
+    if (error) {
+      showError(error);
+      return;
+    }
+    allowLeaving();
+    showToast({ message: 'Form deleted' });
+    navigation.popTo('Forms');
+  }
+
+  // The invalid input can be off screen.
+  const submitForm = handleSubmit(saveForm, () => showToast({ message: "Check what's marked, then save.", tone: 'danger' }));
+
+  return (
+    <>
+      <ScreenHeader
+        title={savedForm ? 'Edit form' : 'New form'}
+        action={{ label: 'Save', isBusy: formState.isSubmitting, onPress: submitForm }}
+        offlineMessage="You're offline. Reconnect to save this form."
+      />
+      <ScrollContent>
+        <ControlledTextField control={control} name="title" label="Title" placeholder="Book a trial class" />
+        <ControlledTextField control={control} name="description" label="Introduction" placeholder="Optional" multiline />
+        <FieldList control={control} />
+        <Card>
+          <ControlledSwitchRow
+            control={control}
+            name="active"
+            title="Active"
+            subtitle="When this is off, the link says that the form is closed."
+          />
+        </Card>
+        {savedForm && (
+          <Button label="Delete form" variant="danger" icon={Trash} isBusy={deletion.isLoading} onPress={confirmDeletion} />
+        )}
+      </ScrollContent>
+    </>
+  );
+}
