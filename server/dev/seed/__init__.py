@@ -7,6 +7,7 @@ from app.models.accounts import User
 from dev.seed.connections import seed_connections
 from dev.seed.conversations import seed_conversations
 from dev.seed.customers import seed_customers
+from dev.seed.forms import seed_forms
 from dev.seed.schedule import seed_schedule
 from dev.seed.team import seed_team
 from dev.seed.team_channels import seed_team_channels
@@ -21,5 +22,6 @@ def seed_database() -> None:
         connections = seed_connections(db, team.workspace)
         customers = seed_customers(db, team)
         seed_conversations(db, team, connections, customers)
-        seed_schedule(db, team, customers)
+        services = seed_schedule(db, team, customers)
+        seed_forms(db, team, services)
         seed_team_channels(db, team)

@@ -62,4 +62,4 @@ def build_calendar_file(form: PublicForm, session: ConfirmedSession) -> bytes:
     calendar.add("prodid", "-//Foyer//Booking//EN")
     calendar.add("version", "2.0")
     calendar.add_component(event)
-    return calendar.to_ical()
+    return bytes(calendar.to_ical())

@@ -5,7 +5,7 @@ import { PlatformIcon } from '../../../components/PlatformIcon';
 import { Section } from '../../../components/Section';
 import { hues } from '../../../theme/tokens';
 import { PLATFORM_NAMES } from '../../../utils/platforms';
-import { useOpenUrl } from '../hooks/useOpenUrl';
+import { useOpenUrl } from '../../../hooks/useOpenUrl';
 
 export function ContactSection({ customer }) {
   const openUrl = useOpenUrl();

@@ -10,7 +10,7 @@ import { Touchable } from '../../../components/Touchable';
 import { createStyles, useTheme } from '../../../theme/ThemeProvider';
 import { BookSheet } from '../../booking/BookSheet';
 import { StartConversationSheet } from '../../templates/StartConversationSheet';
-import { useOpenUrl } from '../hooks/useOpenUrl';
+import { useOpenUrl } from '../../../hooks/useOpenUrl';
 
 /** Message opens the latest conversation, or starts one on WhatsApp. */
 export function CustomerActions({ customer, conversationsQuery }) {

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { Card } from '../../../components/Card';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ScrollContent } from '../../../components/ScrollContent';
-import { SwitchRow } from '../../../components/SwitchRow';
+import { ControlledSwitchRow } from '../../../components/ControlledSwitchRow';
 import { ControlledTextField } from '../../../components/TextField';
 import { useToast } from '../../../components/Toast';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
@@ -104,18 +104,7 @@ export function CustomerForm({ title, details, customerId, conversationId }) {
         <ControlledTextField control={control} name="tags" label="Tags" hint="Separate tags with commas." />
         <ControlledTextField control={control} name="notes" label="Notes" hint="Only your team sees these." multiline />
         <Card>
-          <Controller
-            control={control}
-            name="isOptedOut"
-            render={({ field }) => (
-              <SwitchRow
-                title="Opt out of automatic messages"
-                subtitle="No confirmations or reminders. You can still write to them."
-                value={field.value}
-                onValueChange={field.onChange}
-              />
-            )}
-          />
+          <ControlledSwitchRow control={control} name="isOptedOut" title="Opt out of automatic messages" subtitle="No confirmations or reminders. You can still write to them." />
         </Card>
       </ScrollContent>
     </>

@@ -3,23 +3,22 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
-import { useToast } from '../../../components/Toast';
+import { useResultToast } from '../../../hooks/useResultToast';
 import { useUpdateConversationMutation } from '../../../redux/api/conversationsApi';
 import { hues } from '../../../theme/tokens';
-import { getErrorMessage } from '../../../utils/errorMessages';
 import { CustomerSearchList } from './CustomerSearchList';
 import { NewCustomerRow } from './NewCustomerRow';
 
 /** Links `conversation` to an existing or a new customer, or unlinks it. */
 export function LinkCustomerSheet({ isVisible, onClose, conversation }) {
   const navigation = useNavigation();
-  const showToast = useToast();
+  const showResult = useResultToast();
   const [updateConversation] = useUpdateConversationMutation();
 
-  async function saveLink(customerId, successMessage) {
+  function saveLink(customerId, successMessage) {
     onClose();
-    const { error } = await updateConversation({ conversationId: conversation.id, conversationUpdate: { customerId } });
-    showToast(error ? { message: getErrorMessage(error), tone: 'danger' } : { message: successMessage });
+    const request = updateConversation({ conversationId: conversation.id, conversationUpdate: { customerId } });
+    return showResult(request, { successMessage });
   }
 
   function openEditor() {

@@ -5,10 +5,9 @@ import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../components/Dialog';
 import { Sheet } from '../../../components/Sheet';
-import { useToast } from '../../../components/Toast';
+import { useResultToast } from '../../../hooks/useResultToast';
 import { useIsAdmin } from '../../../hooks/useWorkspace';
 import { useDeleteCustomerMutation, useMergeCustomersMutation } from '../../../redux/api/customersApi';
-import { getErrorMessage } from '../../../utils/errorMessages';
 import { CustomerSearchList } from './CustomerSearchList';
 
 const MERGE_MESSAGES = {
@@ -20,7 +19,7 @@ export function RecordActions({ customer }) {
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showResult = useResultToast();
   const [deleteCustomer, deletion] = useDeleteCustomerMutation();
   const [mergeCustomers, merge] = useMergeCustomersMutation();
   const [isChoosingDuplicate, setIsChoosingDuplicate] = useState(false);
@@ -33,10 +32,8 @@ export function RecordActions({ customer }) {
       confirmLabel: 'Merge',
     });
     if (isConfirmed) {
-      const { error } = await mergeCustomers({ customerId: customer.id, customerMerge: { duplicateId: duplicate.id } });
-      showToast(
-        error ? { message: getErrorMessage(error, MERGE_MESSAGES), tone: 'danger' } : { message: 'Customers merged' },
-      );
+      const request = mergeCustomers({ customerId: customer.id, customerMerge: { duplicateId: duplicate.id } });
+      await showResult(request, { successMessage: 'Customers merged', messagesByCode: MERGE_MESSAGES });
     }
   }
 
@@ -51,9 +48,7 @@ export function RecordActions({ customer }) {
     if (!isConfirmed) {
       return;
     }
-    const { error } = await deleteCustomer({ customerId: customer.id });
-    showToast(error ? { message: getErrorMessage(error), tone: 'danger' } : { message: 'Customer deleted' });
-    if (!error) {
+    if (await showResult(deleteCustomer({ customerId: customer.id }), { successMessage: 'Customer deleted' })) {
       navigation.goBack();
     }
   }

@@ -10,7 +10,7 @@ import { Tag } from '../../../components/Tag';
 import { ControlledTextField } from '../../../components/TextField';
 import { createStyles } from '../../../theme/ThemeProvider';
 import { FIELD_TYPES } from '../formDefinition';
-import { ControlledSwitchRow } from './ControlledSwitchRow';
+import { ControlledSwitchRow } from '../../../components/ControlledSwitchRow';
 import { GuestLimitRow, ServiceChoices } from './PickerSettings';
 
 /** One field of the builder. `name` is its path in the form's values. */

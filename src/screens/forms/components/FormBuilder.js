@@ -9,11 +9,11 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { ControlledTextField } from '../../../components/TextField';
 import { useToast } from '../../../components/Toast';
+import { useResultToast } from '../../../hooks/useResultToast';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { useCreateFormMutation, useDeleteFormMutation, useUpdateFormMutation } from '../../../redux/api/generated/endpoints';
-import { getErrorMessage } from '../../../utils/errorMessages';
 import { formSchema, toFormDefinition, toFormValues } from '../formDefinition';
-import { ControlledSwitchRow } from './ControlledSwitchRow';
+import { ControlledSwitchRow } from '../../../components/ControlledSwitchRow';
 import { FieldList } from './FieldList';
 
 const ERROR_MESSAGES = { form_limit_reached: "You've reached the limit of forms. Delete one that you no longer use." };
@@ -22,6 +22,7 @@ export function FormBuilder({ savedForm }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showResult = useResultToast();
   const [createForm] = useCreateFormMutation();
   const [updateForm] = useUpdateFormMutation();
   const [deleteForm, deletion] = useDeleteFormMutation();
@@ -30,19 +31,15 @@ export function FormBuilder({ savedForm }) {
     defaultValues: toFormValues(savedForm),
   });
   const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
-  const showError = (error) => showToast({ message: getErrorMessage(error, ERROR_MESSAGES), tone: 'danger' });
 
   async function saveForm(values) {
     const formDefinition = toFormDefinition(values);
     const request = savedForm ? updateForm({ formId: savedForm.id, formDefinition }) : createForm({ formDefinition });
-    const { data, error } = await request;
-    if (error) {
-      showError(error);
-      return;
+    if (await showResult(request, { successMessage: 'Form saved', messagesByCode: ERROR_MESSAGES })) {
+      const { id } = await request.unwrap();
+      allowLeaving();
+      navigation.popTo('Form', { formId: id });
     }
-    allowLeaving();
-    showToast({ message: 'Form saved' });
-    navigation.popTo('Form', { formId: data.id });
   }
 
   async function confirmDeletion() {
@@ -52,17 +49,10 @@ export function FormBuilder({ savedForm }) {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (!isConfirmed) {
-      return;
+    if (isConfirmed && (await showResult(deleteForm({ formId: savedForm.id }), { successMessage: 'Form deleted' }))) {
+      allowLeaving();
+      navigation.popTo('Forms');
     }
-    const { error } = await deleteForm({ formId: savedForm.id });
-    if (error) {
-      showError(error);
-      return;
-    }
-    allowLeaving();
-    showToast({ message: 'Form deleted' });
-    navigation.popTo('Forms');
   }
 
   // The invalid input can be off screen.

@@ -9,6 +9,7 @@ import { QueryContent } from '../../../components/QueryContent';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { Stepper } from '../../../components/Stepper';
 import { useListServicesQuery } from '../../../redux/api/generated/endpoints';
+import { toggleItem } from '../../../utils/toggleItem';
 import { fieldLimits } from '../formDefinition';
 
 const isOffered = (service) => service.isPublic && !service.isRetired;
@@ -28,7 +29,7 @@ export function ServiceChoices({ control, name }) {
         label={isOffered(service) ? service.name : `${service.name} (no longer public)`}
         icon={isSelected ? Check : undefined}
         isSelected={isSelected}
-        onPress={() => field.onChange(isSelected ? field.value.filter((id) => id !== service.id) : [...field.value, service.id])}
+        onPress={() => field.onChange(toggleItem(field.value, service.id))}
       />
     );
   }

@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { SwitchRow } from '../../../components/SwitchRow';
+import { SwitchRow } from './SwitchRow';
 
 /** A SwitchRow bound to the react-hook-form field `name`. */
 export function ControlledSwitchRow({ control, name, ...props }) {

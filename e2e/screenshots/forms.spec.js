@@ -1,0 +1,39 @@
+import { getButton, getVisibleText } from '../support/actions';
+import { fillVisitorDetails } from '../support/customers';
+import { API_URL } from '../support/environment';
+import { test } from '../support/fixtures';
+import { captureNarrowScreen, captureScreen, logInToSeed } from './capture';
+
+test('forms and builder', async ({ openApp }) => {
+  const page = await openApp(await logInToSeed(), '/forms');
+  await getButton(page, /Book a trial class/).waitFor();
+  await captureScreen(page, 'forms');
+  await getButton(page, /Book a trial class/).click();
+  await getVisibleText(page, 'Amelia Koh').waitFor();
+  await captureScreen(page, 'form-submissions');
+  await getButton(page, 'Edit').click();
+  await captureScreen(page, 'form-builder');
+  await getButton(page, /^Choose a session/).click();
+  await getButton(page, 'Remove Choose a session').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'form-builder-picker');
+  await captureNarrowScreen(page, 'form-builder-picker');
+  await getButton(page, 'Add a field').click();
+  await captureScreen(page, 'form-builder-types');
+});
+
+test('public form', async ({ page }) => {
+  await page.goto(`${API_URL}/f/trial`);
+  await fillVisitorDetails(page, { name: 'Elena Reyes', phone: '8555' });
+  await page.getByRole('radio', { name: /[3-9] left/ }).first().check();
+  await captureScreen(page, 'public-form');
+  await getButton(page, 'Add a guest').click();
+  await getButton(page, 'Book 2 places').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'public-form-guests');
+  await getButton(page, 'Book 2 places').click();
+  await captureNarrowScreen(page, 'public-form-error');
+  await fillVisitorDetails(page, { name: 'Elena Reyes', phone: '8555 0164' });
+  await getButton(page, 'Book 2 places').click();
+  await captureScreen(page, 'public-form-confirmation');
+  await page.goto(`${API_URL}/f/open-day`);
+  await captureScreen(page, 'public-form-closed');
+});

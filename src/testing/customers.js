@@ -1,0 +1,13 @@
+export function createCustomer(fields) {
+  return {
+    id: 'customer-1',
+    name: 'Maya Tan',
+    phones: ['+6585550117'],
+    displayPhones: ['+65 8555 0117'],
+    handles: [],
+    notes: '',
+    tags: [],
+    isOptedOut: false,
+    ...fields,
+  };
+}
