@@ -3,13 +3,32 @@ import { addFormField, fillVisitorDetails } from './support/customers';
 import { expect, test } from './support/fixtures';
 import { createMondaySession, createService } from './support/schedule';
 
-test('a form booking with a guest fills the session, and the next one fails with "Session full"', async ({ browser, owner, page }) => {
+test('a form booking with a guest fills the session, and the next one fails with "Session full"', async ({
+  browser,
+  owner,
+  page,
+}) => {
   const customer = await owner.api.post('/customers', { name: 'Maya Tan' });
-  const session = await createMondaySession(owner, { capacity: 5, bookings: [{ customerId: customer.id, guestCount: 2 }] });
-  const picker = { key: 'session', label: 'Session', type: 'sessionPicker', required: true, serviceIds: session.serviceIds };
-  const form = await owner.api.post('/forms', { title: 'Trial', fields: [{ ...picker, allowGuests: true, maxGuests: 2 }] });
+  const session = await createMondaySession(owner, {
+    capacity: 5,
+    bookings: [{ customerId: customer.id, guestCount: 2 }],
+  });
+  const picker = {
+    key: 'session',
+    label: 'Session',
+    type: 'sessionPicker',
+    required: true,
+    serviceIds: session.serviceIds,
+  };
+  const form = await owner.api.post('/forms', {
+    title: 'Trial',
+    fields: [{ ...picker, allowGuests: true, maxGuests: 2 }],
+  });
   const scriptlessPage = await browser.newPage({ javaScriptEnabled: false });
-  for (const [visitorPage, name] of [[page, 'Sofia Reyes'], [scriptlessPage, 'Ben Carter']]) {
+  for (const [visitorPage, name] of [
+    [page, 'Sofia Reyes'],
+    [scriptlessPage, 'Ben Carter'],
+  ]) {
     await visitorPage.goto(form.publicUrl);
     await fillVisitorDetails(visitorPage, { name, phone: '8555 0163' });
     await visitorPage.getByRole('radio', { name: /Reformer.*10:00 – 11:00.*2 left/ }).check();
@@ -26,7 +45,11 @@ test('a form booking with a guest fills the session, and the next one fails with
   await scriptlessPage.close();
 });
 
-test('an admin builds a form and reads what a visitor submits without JavaScript', async ({ browser, openApp, owner }) => {
+test('an admin builds a form and reads what a visitor submits without JavaScript', async ({
+  browser,
+  openApp,
+  owner,
+}) => {
   await createMondaySession(owner, { serviceIds: [(await createService(owner, { name: 'Barre' })).id] });
   const page = await openApp(owner, '/forms');
   await getButton(page, 'Create a form').click();

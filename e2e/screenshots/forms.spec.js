@@ -24,7 +24,10 @@ test('forms and builder', async ({ openApp }) => {
 test('public form', async ({ page }) => {
   await page.goto(`${API_URL}/f/trial`);
   await fillVisitorDetails(page, { name: 'Elena Reyes', phone: '8555' });
-  await page.getByRole('radio', { name: /[3-9] left/ }).first().check();
+  await page
+    .getByRole('radio', { name: /[3-9] left/ })
+    .first()
+    .check();
   await captureScreen(page, 'public-form');
   await getButton(page, 'Add a guest').click();
   await getButton(page, 'Book 2 places').scrollIntoViewIfNeeded();

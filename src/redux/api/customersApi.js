@@ -19,9 +19,12 @@ export const customersApi = generatedApi
         definePagedQuery(({ q }) => ({ url: '/customers', params: { q } }), { providesTags: ['customers'] }),
       ),
       customerBookingPages: build.infiniteQuery(
-        definePagedQuery(({ customerId, period }) => ({ url: `/customers/${customerId}/bookings`, params: { period } }), {
-          providesTags: ['sessions'],
-        }),
+        definePagedQuery(
+          ({ customerId, period }) => ({ url: `/customers/${customerId}/bookings`, params: { period } }),
+          {
+            providesTags: ['sessions'],
+          },
+        ),
       ),
     }),
   });

@@ -26,7 +26,10 @@ test('sends only the edited fields', async () => {
   await pressSave(user);
 
   await screen.findByText('Changes saved');
-  expect(api.listRequests('PATCH /customers/customer-1')[0].body).toEqual({ tags: ['Member', 'VIP'], isOptedOut: true });
+  expect(api.listRequests('PATCH /customers/customer-1')[0].body).toEqual({
+    tags: ['Member', 'VIP'],
+    isOptedOut: true,
+  });
 });
 
 test('marks a rejected phone and keeps the input', async () => {

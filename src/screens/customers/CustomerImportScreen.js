@@ -32,7 +32,11 @@ export function CustomerImportScreen({ navigation }) {
           <ImportCounts fileName={fileName} preview={preview} />
           {errorBanner}
           {preview.newRowCount > 0 && (
-            <Button label={`Import ${formatCount(preview.newRowCount, 'customer')}`} isBusy={isStarting} onPress={startImport} />
+            <Button
+              label={`Import ${formatCount(preview.newRowCount, 'customer')}`}
+              isBusy={isStarting}
+              onPress={startImport}
+            />
           )}
           <Button label="Choose another file" variant="secondary" disabled={isStarting} onPress={chooseFile} />
           <ImportRows preview={preview} />
@@ -48,7 +52,11 @@ export function CustomerImportScreen({ navigation }) {
           </Text>
         </View>
         {errorBanner}
-        <Button label={isUploading ? 'Checking the file…' : 'Choose a file'} isBusy={isUploading} onPress={chooseFile} />
+        <Button
+          label={isUploading ? 'Checking the file…' : 'Choose a file'}
+          isBusy={isUploading}
+          onPress={chooseFile}
+        />
         <Section title="Column headings" footer="People who are already in Foyer are skipped.">
           <Card>
             <ListRow title="Name" subtitle="Required. First name and Last name also work." />

@@ -47,7 +47,12 @@ export function CustomersScreen({ navigation }) {
     <Screen>
       <TabHeader title="Customers" subtitle={customerCount ? formatCount(customerCount, 'customer') : undefined}>
         {isAdmin && (
-          <IconButton icon={Ellipsis} label="Import and export" variant="outlined" onPress={() => setIsMenuOpen(true)} />
+          <IconButton
+            icon={Ellipsis}
+            label="Import and export"
+            variant="outlined"
+            onPress={() => setIsMenuOpen(true)}
+          />
         )}
       </TabHeader>
       <Banner message={isExporting && 'Preparing your export…'} tone="accent" icon={Download} isFullWidth />

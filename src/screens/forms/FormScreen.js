@@ -28,7 +28,11 @@ export function FormScreen({ navigation, route }) {
             emptyState={
               <>
                 <FormLink form={form} />
-                <EmptyState icon={Inbox} title="No submissions yet" message="Share the link, and answers appear here." />
+                <EmptyState
+                  icon={Inbox}
+                  title="No submissions yet"
+                  message="Share the link, and answers appear here."
+                />
               </>
             }
             ListHeaderComponent={<FormLink form={form} />}

@@ -15,7 +15,12 @@ export const FIELD_TYPES = {
   text: { name: 'Text', description: 'A short written answer', icon: Type, hue: hues.blue },
   phone: { name: 'Phone', description: 'Another number, such as an emergency contact', icon: Phone, hue: hues.green },
   choice: { name: 'Choice', description: 'One option from your list', icon: ListChecks, hue: hues.violet },
-  sessionPicker: { name: 'Session picker', description: 'Books a session that has places', icon: CalendarDays, hue: hues.cyan },
+  sessionPicker: {
+    name: 'Session picker',
+    description: 'Books a session that has places',
+    icon: CalendarDays,
+    hue: hues.cyan,
+  },
 };
 
 function splitOptions(text) {

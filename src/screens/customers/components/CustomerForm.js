@@ -104,7 +104,12 @@ export function CustomerForm({ title, details, customerId, conversationId }) {
         <ControlledTextField control={control} name="tags" label="Tags" hint="Separate tags with commas." />
         <ControlledTextField control={control} name="notes" label="Notes" hint="Only your team sees these." multiline />
         <Card>
-          <ControlledSwitchRow control={control} name="isOptedOut" title="Opt out of automatic messages" subtitle="No confirmations or reminders. You can still write to them." />
+          <ControlledSwitchRow
+            control={control}
+            name="isOptedOut"
+            title="Opt out of automatic messages"
+            subtitle="No confirmations or reminders. You can still write to them."
+          />
         </Card>
       </ScrollContent>
     </>

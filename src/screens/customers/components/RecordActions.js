@@ -64,7 +64,13 @@ export function RecordActions({ customer }) {
           onPress={() => setIsChoosingDuplicate(true)}
         />
       )}
-      <Button label="Delete customer" variant="danger" icon={Trash} isBusy={deletion.isLoading} onPress={confirmDeletion} />
+      <Button
+        label="Delete customer"
+        variant="danger"
+        icon={Trash}
+        isBusy={deletion.isLoading}
+        onPress={confirmDeletion}
+      />
       <Sheet
         isVisible={isChoosingDuplicate}
         onClose={() => setIsChoosingDuplicate(false)}

@@ -24,7 +24,10 @@ test('lists customers who share the phone first, and once', async () => {
 
   await screen.findByText('Same phone');
 
-  expect(screen.getAllByText(/Maya Tan|Ben Carter/).map((text) => text.props.children)).toEqual(['Maya Tan', 'Ben Carter']);
+  expect(screen.getAllByText(/Maya Tan|Ben Carter/).map((text) => text.props.children)).toEqual([
+    'Maya Tan',
+    'Ben Carter',
+  ]);
 });
 
 test('adds a customer from the search text and the suggested phone', async () => {
@@ -50,7 +53,9 @@ test('links a conversation to an existing customer', async () => {
 });
 
 test('unlinks a linked conversation', async () => {
-  const { api, user } = await renderSheet(LinkCustomerSheet, { conversation: { ...conversation, customerId: maya.id } });
+  const { api, user } = await renderSheet(LinkCustomerSheet, {
+    conversation: { ...conversation, customerId: maya.id },
+  });
 
   await user.press(await screen.findByText(/^Unlink/));
 

@@ -44,7 +44,13 @@ export function FieldCard({ control, name, isExpanded, onToggle, onMoveUp, onMov
       <View style={styles.inputs}>
         <ControlledTextField control={control} name={`${name}.label`} label="Question" />
         {type === 'choice' && (
-          <ControlledTextField control={control} name={`${name}.optionsText`} label="Options" hint="One per line." multiline />
+          <ControlledTextField
+            control={control}
+            name={`${name}.optionsText`}
+            label="Options"
+            hint="One per line."
+            multiline
+          />
         )}
         {isPicker && <ServiceChoices control={control} name={`${name}.serviceIds`} />}
       </View>
@@ -60,8 +66,21 @@ export function FieldCard({ control, name, isExpanded, onToggle, onMoveUp, onMov
       {isPicker && allowGuests && <GuestLimitRow control={control} name={`${name}.maxGuests`} />}
       <View style={styles.toolbar}>
         <IconButton icon={ArrowUp} label={`Move ${title} up`} size={20} disabled={!onMoveUp} onPress={onMoveUp} />
-        <IconButton icon={ArrowDown} label={`Move ${title} down`} size={20} disabled={!onMoveDown} onPress={onMoveDown} />
-        <IconButton icon={Trash} label={`Remove ${title}`} size={20} color="danger" onPress={onRemove} style={styles.remove} />
+        <IconButton
+          icon={ArrowDown}
+          label={`Move ${title} down`}
+          size={20}
+          disabled={!onMoveDown}
+          onPress={onMoveDown}
+        />
+        <IconButton
+          icon={Trash}
+          label={`Remove ${title}`}
+          size={20}
+          color="danger"
+          onPress={onRemove}
+          style={styles.remove}
+        />
       </View>
     </Card>
   );

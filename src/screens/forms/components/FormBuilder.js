@@ -11,7 +11,11 @@ import { ControlledTextField } from '../../../components/TextField';
 import { useToast } from '../../../components/Toast';
 import { useResultToast } from '../../../hooks/useResultToast';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
-import { useCreateFormMutation, useDeleteFormMutation, useUpdateFormMutation } from '../../../redux/api/generated/endpoints';
+import {
+  useCreateFormMutation,
+  useDeleteFormMutation,
+  useUpdateFormMutation,
+} from '../../../redux/api/generated/endpoints';
 import { formSchema, toFormDefinition, toFormValues } from '../formDefinition';
 import { ControlledSwitchRow } from '../../../components/ControlledSwitchRow';
 import { FieldList } from './FieldList';
@@ -56,7 +60,9 @@ export function FormBuilder({ savedForm }) {
   }
 
   // The invalid input can be off screen.
-  const submitForm = handleSubmit(saveForm, () => showToast({ message: "Check what's marked, then save.", tone: 'danger' }));
+  const submitForm = handleSubmit(saveForm, () =>
+    showToast({ message: "Check what's marked, then save.", tone: 'danger' }),
+  );
 
   return (
     <>
@@ -67,7 +73,13 @@ export function FormBuilder({ savedForm }) {
       />
       <ScrollContent>
         <ControlledTextField control={control} name="title" label="Title" placeholder="Book a trial class" />
-        <ControlledTextField control={control} name="description" label="Introduction" placeholder="Optional" multiline />
+        <ControlledTextField
+          control={control}
+          name="description"
+          label="Introduction"
+          placeholder="Optional"
+          multiline
+        />
         <FieldList control={control} />
         <Card>
           <ControlledSwitchRow
@@ -78,7 +90,13 @@ export function FormBuilder({ savedForm }) {
           />
         </Card>
         {savedForm && (
-          <Button label="Delete form" variant="danger" icon={Trash} isBusy={deletion.isLoading} onPress={confirmDeletion} />
+          <Button
+            label="Delete form"
+            variant="danger"
+            icon={Trash}
+            isBusy={deletion.isLoading}
+            onPress={confirmDeletion}
+          />
         )}
       </ScrollContent>
     </>

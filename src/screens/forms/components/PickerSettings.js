@@ -59,7 +59,13 @@ export function ServiceChoices({ control, name }) {
 export function GuestLimitRow({ control, name }) {
   const { field } = useController({ control, name });
   const stepper = (
-    <Stepper label="guest limit" value={field.value} onChange={field.onChange} min={1} max={fieldLimits.maxGuests.maximum} />
+    <Stepper
+      label="guest limit"
+      value={field.value}
+      onChange={field.onChange}
+      min={1}
+      max={fieldLimits.maxGuests.maximum}
+    />
   );
   return <ListRow title="Guests per booking" trailing={stepper} />;
 }

@@ -39,7 +39,10 @@ export const SubmissionCard = memo(function SubmissionCard({ submission }) {
         ))}
         <View style={styles.tags}>
           {guestCount > 0 && <Tag label={`+${formatCount(guestCount, 'guest')}`} />}
-          <Tag label={hasConsented ? 'Agreed to WhatsApp' : 'No WhatsApp consent'} tone={hasConsented ? 'success' : 'neutral'} />
+          <Tag
+            label={hasConsented ? 'Agreed to WhatsApp' : 'No WhatsApp consent'}
+            tone={hasConsented ? 'success' : 'neutral'}
+          />
           {submission.wasAlreadyBooked && <Tag label="Already booked, not changed" tone="warning" />}
         </View>
       </View>
