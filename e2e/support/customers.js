@@ -1,10 +1,10 @@
 import { getButton, getField } from './actions';
+import { chooseFiles } from './files';
 
 /** Chooses a file with `content` on the import screen. */
-export async function chooseCsvFile(page, content) {
-  const chooserEvent = page.waitForEvent('filechooser');
-  await getButton(page, /^Choose (a|another) file/).click();
-  await (await chooserEvent).setFiles({ name: 'members.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+export function chooseCsvFile(page, content) {
+  const file = { name: 'members.csv', mimeType: 'text/csv', buffer: Buffer.from(content) };
+  return chooseFiles(page, /^Choose (a|another) file/, [file]);
 }
 
 export function buildCustomerCsv(rowCount) {

@@ -1,24 +1,13 @@
-from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
+from operator import call
 
 import pytest
 from sqlmodel import select
 
 from app.models.customers import Customer
 from app.models.sessions import Booking, BookingSource
+from tests.scheduling import run_concurrently
 
 CONFIRMATION_HEADING = "You’re booked"
-
-
-def run_concurrently(functions):
-    barrier = Barrier(len(functions))
-
-    def run_after_barrier(function):
-        barrier.wait()
-        return function()
-
-    with ThreadPoolExecutor(len(functions)) as executor:
-        return list(executor.map(run_after_barrier, functions))
 
 
 @pytest.fixture
@@ -110,7 +99,7 @@ def test_repeated_submit_of_the_last_seat_is_confirmed_and_books_once(
 ):
     session = create_session(capacity=1)
 
-    responses = run_concurrently([lambda: submit_form(booking_form, session, token="page-1")] * 8)
+    responses = run_concurrently(lambda token: submit_form(booking_form, session, token=token), ["page-1"] * 8)
 
     assert all(CONFIRMATION_HEADING in response.text for response in responses)
     assert (len(list_records(Booking)), len(list_submissions(booking_form))) == (1, 1)
@@ -119,7 +108,7 @@ def test_repeated_submit_of_the_last_seat_is_confirmed_and_books_once(
 def test_concurrent_submissions_of_one_person_create_one_customer(create_form, submit_form, list_records):
     form = create_form()
 
-    run_concurrently([lambda token=token: submit_form(form, token=token) for token in "abcdefgh"])
+    run_concurrently(lambda token: submit_form(form, token=token), [f"page-{index}" for index in range(8)])
 
     assert len(list_records(Customer)) == 1
 
@@ -134,7 +123,7 @@ def test_100_concurrent_staff_and_form_requests_sell_exactly_5_seats(
         requests.append(lambda payload=payload: staff_client.post(f"/sessions/{session.id}/bookings", json=payload))
         requests.append(lambda index=index: submit_form(booking_form, session, phone=f"8555 10{index:02d}"))
 
-    responses = run_concurrently(requests)
+    responses = run_concurrently(call, requests)
 
     rejections = [response for response in responses if not response.is_success]
     assert (len(list_records(Booking)), len(rejections)) == (5, 95)
