@@ -50,9 +50,10 @@ test('attachments', async ({ openApp }) => {
   await getButton(page, 'Close viewer').click();
 
   await getButton(page, 'Add to message').click();
+  await captureScreen(page, 'media-attach');
   const oversizedFile = { name: 'Studio tour.mp4', mimeType: 'video/mp4', buffer: Buffer.alloc(26 * 1024 * 1024) };
   await chooseFiles(page, 'Files', [createPhoto('a.png'), createPhoto('b.png'), PDF_FILE, oversizedFile]);
-  await captureScreen(page, 'media-attach');
+  await captureScreen(page, 'media-refused');
   await getButton(page, 'Close').click();
   await captureScreen(page, 'media-tray');
 

@@ -6,7 +6,11 @@ import { createLocalFile } from '../utils/files';
 // 'compatible' makes iOS export H.264 instead of HEVC.
 const EXPORT_OPTIONS = { assetRepresentationMode: 'compatible', formatAsMp4: true };
 
-/** @typedef {{ files: import('../utils/files').LocalFile[], errorCode?: 'permission' | 'camera_unavailable' | 'others' }} PickResult */
+/**
+ * @typedef {object} PickResult
+ * @property {import('../utils/files').LocalFile[]} files
+ * @property {'permission' | 'permission_unknown' | 'camera_unavailable' | 'others'} [errorCode]
+ */
 
 /** @returns {PickResult} */
 function convertResponse({ assets = [], errorCode }) {
@@ -38,7 +42,11 @@ async function captureWithCamera({ mediaType }) {
   }
   // At high quality, a few seconds of video exceed the size limit.
   const videoQuality = Platform.OS === 'ios' ? 'medium' : 'low';
-  return convertResponse(await launchCamera({ ...EXPORT_OPTIONS, mediaType, videoQuality }));
+  const response = await launchCamera({ ...EXPORT_OPTIONS, mediaType, videoQuality });
+  // On iOS a denied camera shows a dark viewfinder, and the library reports only that the user left it.
+  return Platform.OS === 'ios' && response.didCancel
+    ? { files: [], errorCode: 'permission_unknown' }
+    : convertResponse(response);
 }
 
 export const mediaPicker = { captureWithCamera, openSettings: () => Linking.openSettings(), pickFromLibrary };

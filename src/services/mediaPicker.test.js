@@ -8,6 +8,7 @@ const pickPhotos = () => mediaPicker.pickFromLibrary({ mediaType: 'mixed', maxCo
 
 afterEach(() => {
   jest.restoreAllMocks();
+  jest.clearAllMocks();
 });
 
 test('converts assets to local files', async () => {
@@ -52,4 +53,13 @@ test('does not open the Android camera without permission', async () => {
 
   expect(result.errorCode).toBe('permission');
   expect(launchCamera).not.toHaveBeenCalled();
+});
+
+test('treats a cancelled iOS camera as a possible denial', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  launchCamera.mockResolvedValueOnce({ didCancel: true });
+
+  const result = await mediaPicker.captureWithCamera({ mediaType: 'photo' });
+
+  expect(result.errorCode).toBe('permission_unknown');
 });

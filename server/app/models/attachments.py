@@ -36,10 +36,7 @@ class Attachment(WorkspaceRecord, table=True):
     """A file of a message or team message. An upload belongs to neither until it is sent."""
 
     __tablename__ = "attachments"
-    __table_args__ = (
-        Index(None, "created_at", postgresql_where=UNLINKED_CONDITION),
-        Index(None, "updated_at", postgresql_where=text("status = 'pending'")),
-    )
+    __table_args__ = (Index(None, "created_at", postgresql_where=UNLINKED_CONDITION),)
 
     message_id: UUID | None = Field(default=None, foreign_key="messages.id", ondelete="SET NULL", index=True)
     team_message_id: UUID | None = Field(default=None, foreign_key="team_messages.id", ondelete="SET NULL", index=True)

@@ -1,6 +1,7 @@
 """Writes, reads and deletes the stored files of attachments. No transaction is open during a storage call."""
 
 import os
+from contextlib import suppress
 from datetime import timedelta
 from typing import IO
 from uuid import UUID
@@ -13,7 +14,7 @@ from app.core.errors import NotFoundError
 from app.integrations.storage import get_storage
 from app.models.attachments import UNLINKED_CONDITION, Attachment, AttachmentKind, AttachmentStatus, FileVariant
 from app.models.workspaces import Member, Workspace
-from app.services.media.file_types import BINARY_MIME, build_stored_name
+from app.services.media.file_types import build_stored_name, detect_mime
 from app.services.media.files import FileContent, ImageTooLargeError, PreparedFile, UnreadableFileError
 from app.services.media.preparation import prepare_file
 
@@ -78,17 +79,21 @@ def store_upload(*, member: Member, file: IO[bytes], name: str) -> Attachment:
     return attachment
 
 
+def prepare_download(attachment: Attachment, file: IO[bytes]) -> PreparedFile:
+    """Keep a file unchanged if the customer sent it as a document, such as a scan, or if it cannot be decoded."""
+    if attachment.kind != AttachmentKind.DOCUMENT:
+        with suppress(UnreadableFileError, ImageTooLargeError):
+            return prepare_file(file, attachment.name)
+    return PreparedFile(AttachmentKind.DOCUMENT, detect_mime(file, attachment.name), file)
+
+
 def store_downloaded_file(attachment_id: UUID, file: IO[bytes]) -> None:
-    """Complete a pending attachment. Media that cannot be decoded is kept unchanged, as a document."""
+    """Complete a pending attachment."""
     with open_transaction() as db:
         attachment = db.get(Attachment, attachment_id)
     if attachment is None or attachment.status == AttachmentStatus.READY:
         return
-    try:
-        prepared = prepare_file(file, attachment.name)
-    except (UnreadableFileError, ImageTooLargeError):
-        prepared = PreparedFile(AttachmentKind.DOCUMENT, BINARY_MIME, file)
-    write_files(attachment, prepared)
+    write_files(attachment, prepare_download(attachment, file))
     values = attachment.model_dump(exclude={"id", "message_id", "team_message_id", "updated_at"})
     # The customer can unsend the message during the download.
     is_linked = col(Attachment.message_id).is_not(None)

@@ -16,16 +16,13 @@ from app.models.connections import Platform
 from app.models.messages import Message
 from app.models.workspaces import Member
 from app.schemas.attachments import AttachmentRead
-from app.services.attachment_files import mark_attachment_failed as mark_attachment_failed
-from app.services.attachment_files import read_attachment_file as read_attachment_file
-from app.services.attachment_files import store_downloaded_file as store_downloaded_file
 from app.services.file_rules import check_file_rules
 from app.services.file_urls import build_file_url
 from app.services.media.file_types import BINARY_MIME, sanitize_name
 from app.services.pagination import Row, fetch_rows
 from app.services.scoping import get_many_in_workspace
 
-READ_COLUMNS = [
+READ_COLUMNS: list[Any] = [
     *(getattr(Attachment, name) for name in AttachmentRead.model_fields if name in Attachment.model_fields),
     Attachment.has_thumbnail,
     Attachment.has_playback_copy,

@@ -17,7 +17,8 @@ from app.models.connections import ChannelConnection, Platform
 from app.models.conversations import Conversation
 from app.models.messages import Message
 from app.models.webhooks import MediaDownload
-from app.services.attachments import create_pending_attachment, mark_attachment_failed, store_downloaded_file
+from app.services.attachment_files import mark_attachment_failed, store_downloaded_file
+from app.services.attachments import create_pending_attachment
 from app.services.connections import get_access_token
 from app.services.threads import lock_conversation, save_message_change
 

@@ -6,7 +6,7 @@ from app.integrations.meta.json_values import JsonObject
 from app.models.attachments import Attachment, AttachmentKind
 from app.models.connections import Platform
 from app.models.delivery import MessagePart
-from app.services.attachments import read_attachment_file
+from app.services.attachment_files import read_attachment_file
 from app.services.file_urls import build_public_url
 from app.services.media.files import FileContent
 from app.services.stickers import read_sticker_file

@@ -48,7 +48,7 @@ def select_channel_rows(member: Member) -> Select[Any]:
     is_cursor = and_(TeamChannelCursor.channel_id == TeamChannel.id, TeamChannelCursor.member_id == member.id)
     is_last_message = and_(TeamMessage.channel_id == TeamChannel.id, TeamMessage.sequence == TeamChannel.last_sequence)
     is_first_attachment = and_(Attachment.team_message_id == TeamMessage.id, Attachment.position == 0)
-    columns = (
+    columns: tuple[Any, ...] = (
         *(TeamChannel.id, TeamChannel.name, TeamChannel.archived, TeamChannel.last_sequence),
         last_read_sequence.label("last_read_sequence"),
         unread_count.scalar_subquery().label("unread_count"),

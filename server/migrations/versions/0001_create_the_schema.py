@@ -892,13 +892,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_attachments_message_id"), "attachments", ["message_id"], unique=False)
     op.create_index(op.f("ix_attachments_team_message_id"), "attachments", ["team_message_id"], unique=False)
-    op.create_index(
-        op.f("ix_attachments_updated_at"),
-        "attachments",
-        ["updated_at"],
-        unique=False,
-        postgresql_where=sa.text("status = 'pending'"),
-    )
     op.create_index(op.f("ix_attachments_uploader_member_id"), "attachments", ["uploader_member_id"], unique=False)
     op.create_index(op.f("ix_attachments_workspace_id"), "attachments", ["workspace_id"], unique=False)
     op.create_table(
@@ -1069,9 +1062,6 @@ def downgrade() -> None:
     op.drop_table("customer_notices")
     op.drop_index(op.f("ix_attachments_workspace_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_uploader_member_id"), table_name="attachments")
-    op.drop_index(
-        op.f("ix_attachments_updated_at"), table_name="attachments", postgresql_where=sa.text("status = 'pending'")
-    )
     op.drop_index(op.f("ix_attachments_team_message_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_message_id"), table_name="attachments")
     op.drop_index(

@@ -62,6 +62,12 @@ def test_photo_becomes_a_still_sticker(staff_client, workspace):
     assert open_whatsapp_file(workspace, url).size == (512, 512)
 
 
+def test_preview_frame_of_a_camera_file_is_not_animated():
+    photo = create_animation("MPO", frame_count=2)
+
+    assert len(read_frames(BytesIO(photo))) == 1
+
+
 def test_long_animation_is_reduced_to_ten_seconds_of_few_frames():
     frames = read_frames(BytesIO(create_animation(frame_count=130, duration_ms=100)))
 

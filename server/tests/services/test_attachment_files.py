@@ -45,7 +45,7 @@ def create_pending(message):
     [
         (AttachmentKind.IMAGE, create_image(), ("image", "image.jpg")),
         (AttachmentKind.STICKER, create_animation("WEBP"), ("sticker", "sticker.webp")),
-        (AttachmentKind.IMAGE, create_image()[:200], ("document", "image")),
+        (AttachmentKind.IMAGE, create_image()[:200], ("document", "image.jpg")),
     ],
     ids=["photo", "sticker", "undecodable"],
 )
@@ -56,6 +56,15 @@ def test_download_completes_the_attachment(create_pending, kind, content, expect
 
     attachment = load_attachment(attachment_id)
     assert (attachment.status, attachment.source, attachment.kind, attachment.name) == ("ready", None, *expected)
+
+
+def test_image_sent_as_a_document_is_kept_unchanged(create_pending):
+    attachment_id = create_pending(AttachmentKind.DOCUMENT)
+    scan = create_image("PNG", size=(4000, 100))
+
+    attachment_files.store_downloaded_file(attachment_id, BytesIO(scan))
+
+    assert attachment_files.read_attachment_file(load_attachment(attachment_id)).content == scan
 
 
 def test_download_for_an_unsent_message_leaves_no_file(create_pending, message, workspace):

@@ -12,7 +12,9 @@ export function getFileKey(file) {
 /** Splits `items` into rows whose lengths differ by at most one, with the shorter rows first. */
 export function splitIntoRows(items) {
   const rowCount = Math.ceil(items.length / MAX_COLUMN_COUNT);
-  const getStartIndex = (rowIndex) => items.length - Math.ceil(((rowCount - rowIndex) * items.length) / rowCount);
+  const shortLength = Math.floor(items.length / rowCount);
+  const shortRowCount = rowCount - (items.length % rowCount);
+  const getStartIndex = (rowIndex) => rowIndex * shortLength + Math.max(0, rowIndex - shortRowCount);
   return Array.from({ length: rowCount }, (_, index) => items.slice(getStartIndex(index), getStartIndex(index + 1)));
 }
 

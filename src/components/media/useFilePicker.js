@@ -22,8 +22,11 @@ export function useFilePicker() {
   };
 
   function buildNotice(errorCode, source) {
+    const action = { label: 'Open Settings', onPress: () => mediaPicker.openSettings() };
+    if (errorCode === 'permission_unknown') {
+      return { tone: 'neutral', message: 'If the camera stayed dark, allow it in Settings.', action };
+    }
     if (errorCode === 'permission') {
-      const action = { label: 'Open Settings', onPress: () => mediaPicker.openSettings() };
       return { tone: 'warning', message: DENIAL_MESSAGES[source], action };
     }
     return { message: errorCode === 'camera_unavailable' ? 'This device has no camera.' : FAILURE_MESSAGE };

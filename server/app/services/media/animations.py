@@ -6,7 +6,7 @@ from typing import IO
 from PIL import Image, ImageOps, ImageSequence
 
 from app.services.media.files import ImageTooLargeError
-from app.services.media.images import encode_image, open_image
+from app.services.media.images import CAMERA_FORMATS, encode_image, open_image
 
 # WhatsApp's limits for stickers.
 SIDE_PIXELS = 512
@@ -14,7 +14,6 @@ MAX_ANIMATED_WEBP_BYTES = 500_000
 MAX_STATIC_WEBP_BYTES = 100_000
 MAX_DURATION_MS = 10_000
 
-MAX_SOURCE_PIXEL_COUNT = 4096 * 4096
 # Bounds the decoding work over all frames.
 MAX_DECODED_PIXEL_COUNT = 300_000_000
 MAX_FRAME_COUNT = 48
@@ -32,13 +31,25 @@ def reduce_frames(frames: Frames, step: int) -> Frames:
     return [(group[0][0], sum(duration_ms for _, duration_ms in group)) for group in groups]
 
 
+def fit_to_square(frame: Image.Image) -> Image.Image:
+    """Return frame upright, without metadata, centred on a transparent square."""
+    # Palette images are converted first, because they cannot be resampled smoothly.
+    source = frame if frame.mode == "RGB" else frame.convert("RGBA")
+    upright = ImageOps.exif_transpose(ImageOps.contain(source, (SIDE_PIXELS, SIDE_PIXELS)))
+    square = ImageOps.pad(upright.convert("RGBA"), (SIDE_PIXELS, SIDE_PIXELS))
+    square.info = {}
+    return square
+
+
 def read_frames(file: IO[bytes]) -> Frames:
     """Return at most MAX_FRAME_COUNT square frames of the first MAX_DURATION_MS, each with its duration."""
     frames: Frames = []
     elapsed_ms = 0
     step = 1
-    with open_image(file, max_pixel_count=MAX_SOURCE_PIXEL_COUNT) as image:
-        for index, frame in enumerate(ImageSequence.Iterator(image)):
+    with open_image(file) as image:
+        # The further frames of a camera file are previews and depth maps.
+        sequence = [image] if image.format in CAMERA_FORMATS else ImageSequence.Iterator(image)
+        for index, frame in enumerate(sequence):
             if (index + 1) * frame.width * frame.height > MAX_DECODED_PIXEL_COUNT:
                 raise ImageTooLargeError(f"the frames exceed {MAX_DECODED_PIXEL_COUNT} pixels")
             frame.load()
@@ -50,9 +61,7 @@ def read_frames(file: IO[bytes]) -> Frames:
             if index % step == 0 and len(frames) == MAX_FRAME_COUNT:
                 frames, step = reduce_frames(frames, 2), step * 2
             if index % step == 0:
-                square = ImageOps.pad(ImageOps.exif_transpose(frame).convert("RGBA"), (SIDE_PIXELS, SIDE_PIXELS))
-                square.info = {}
-                frames.append((square, duration_ms))
+                frames.append((fit_to_square(frame), duration_ms))
             else:
                 frames[-1] = (frames[-1][0], frames[-1][1] + duration_ms)
     return frames

@@ -14,8 +14,10 @@ register_heif_opener()
 
 IMAGE_MIME_TYPES = {"image/jpeg", "image/png", "image/apng", "image/gif", "image/webp", "image/heic", "image/avif"}
 DECODER_NAMES = ["JPEG", "PNG", "GIF", "WEBP", "HEIF", "AVIF"]
+MAX_PIXEL_COUNT = 20_000_000
 # Admits the 48 and 50 megapixel photos of phone cameras.
-MAX_PIXEL_COUNT = 52_000_000
+MAX_CAMERA_PIXEL_COUNT = 52_000_000
+CAMERA_FORMATS = {"JPEG", "MPO", "HEIF"}
 MAX_SIDE_PIXELS = 3200
 THUMBNAIL_SIDE_PIXELS = 720
 # WhatsApp's limit, which is the lowest of the platforms.
@@ -24,18 +26,19 @@ JPEG_QUALITIES = (85, 60, 30, 10)
 
 
 @contextmanager
-def open_image(file: IO[bytes], *, max_pixel_count: int = MAX_PIXEL_COUNT) -> Iterator[Image.Image]:
+def open_image(file: IO[bytes]) -> Iterator[Image.Image]:
     """Yield an image that is not yet decoded, and translate the decoding errors of the block."""
     try:
         with Image.open(file, formats=DECODER_NAMES) as image:
             # A large JPEG is decoded at a fraction of its size.
             scale = min(1, MAX_SIDE_PIXELS / max(image.size))
             image.draft(None, (max(1, round(image.width * scale)), max(1, round(image.height * scale))))
+            max_pixel_count = MAX_CAMERA_PIXEL_COUNT if image.format in CAMERA_FORMATS else MAX_PIXEL_COUNT
             if image.width * image.height > max_pixel_count:
                 raise ImageTooLargeError(f"{image.width}x{image.height} exceeds {max_pixel_count} pixels")
             yield image
     except Image.DecompressionBombError as error:
-        raise ImageTooLargeError(f"the image exceeds {max_pixel_count} pixels") from error
+        raise ImageTooLargeError("the image exceeds the pixel limit of the decoder") from error
     except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
         raise UnreadableFileError("the image cannot be decoded") from error
 
@@ -69,8 +72,10 @@ def encode_photo(image: Image.Image, *, is_lossless: bool) -> tuple[BytesIO, str
         output = encode_image(image, "PNG", compress_level=3)
         if output.tell() <= MAX_PHOTO_BYTES:
             return output, "image/png"
-    opaque_image = Image.new("RGB", image.size, "white")
-    opaque_image.paste(image, mask=image if image.mode == "RGBA" else None)
+    opaque_image = image
+    if image.mode == "RGBA":
+        opaque_image = Image.new("RGB", image.size, "white")
+        opaque_image.paste(image, mask=image)
     for quality in JPEG_QUALITIES:
         output = encode_image(opaque_image, "JPEG", quality=quality, icc_profile=image.info["icc_profile"])
         if output.tell() <= MAX_PHOTO_BYTES:

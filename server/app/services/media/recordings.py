@@ -34,12 +34,12 @@ PLAYBACK_SAMPLE_RATE = 24_000
 def copy_streams_to_mp4(container: InputContainer) -> IO[bytes]:
     """Copy the first video and audio streams without re-encoding, which drops the location and other metadata."""
     output_file = TemporaryFile()  # noqa: SIM115 (the caller closes it)
-    input_streams = [*container.streams.video[:1], *container.streams.audio[:1]]
+    input_streams = (*container.streams.video[:1], *container.streams.audio[:1])
     with av.open(output_file, "w", format="mp4") as output:
         output_streams = {stream.index: output.add_stream_from_template(stream) for stream in input_streams}
         for packet in container.demux(input_streams):
             if packet.dts is not None:
-                packet.stream = output_streams[packet.stream.index]
+                packet.stream = output_streams[packet.stream_index]
                 output.mux(packet)
     return output_file
 
@@ -65,7 +65,7 @@ def prepare_video(container: InputContainer, file: IO[bytes], mime: str) -> Prep
     if stream.cctx.width * stream.cctx.height > MAX_PIXEL_COUNT:
         raise ImageTooLargeError(f"{stream.cctx.width}x{stream.cctx.height} exceeds {MAX_PIXEL_COUNT} pixels")
     frame = next(container.decode(stream))
-    poster = frame.to_image().rotate(frame.rotation, expand=True)  # type: ignore[no-untyped-call]
+    poster = frame.to_image().rotate(frame.rotation, expand=True)
     video = PreparedFile(
         AttachmentKind.VIDEO, mime, file, thumbnail=create_thumbnail(poster), width=poster.width, height=poster.height
     )
@@ -79,8 +79,8 @@ def prepare_video(container: InputContainer, file: IO[bytes], mime: str) -> Prep
 def prepare_audio(container: InputContainer, file: IO[bytes], mime: str) -> PreparedFile:
     if not container.streams.audio:
         raise UnreadableFileError("the recording has no video or audio stream")
-    # An MP4 file with only an audio stream has the signature of a video.
-    stored_mime = mime.replace("video/", "audio/") if DEMUXERS_BY_MIME[mime] != "mp4" else "audio/mp4"
+    # An MP4 or WebM file with only an audio stream has the signature of a video.
+    stored_mime = "audio/mp4" if DEMUXERS_BY_MIME[mime] == "mp4" else mime.replace("video/", "audio/")
     playback_copy = encode_m4a(container) if mime == "audio/ogg" else None
     return PreparedFile(AttachmentKind.AUDIO, stored_mime, file, playback_copy=playback_copy)
 

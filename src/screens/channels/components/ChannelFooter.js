@@ -32,7 +32,7 @@ export function ChannelFooter({ channel, onQueue }) {
       maxLength={limits.TeamMessageCreate.body.maxLength}
       mentionableMembers={colleagues}
       attachOptions={{}}
-      inputProps={{ placeholder: 'Message or @mention' }}
+      inputProps={{ placeholder: 'Message your team' }}
       onQueue={onQueue}
     />
   );
