@@ -10,7 +10,7 @@ from uuid import UUID
 from app.core.clock import get_current_time
 from app.core.database import DatabaseSession, open_transaction
 from app.core.settings import get_settings
-from app.integrations.meta.failures import classify_error
+from app.integrations.meta.failures import classify_error, is_temporary_error
 from app.integrations.meta.graph import GraphError, GraphOutcomeUnknownError, GraphUnreachableError
 from app.integrations.meta.senders import Account, SendOptions, send_content
 from app.models.connections import ChannelConnection
@@ -104,7 +104,7 @@ def classify_refusal(error: Exception) -> tuple[FailureCode, bool]:
     """Return the failure code of a part that was certainly not sent, and whether another attempt can succeed."""
     match error:
         case GraphError():
-            return classify_error(error), error.is_retryable
+            return classify_error(error), is_temporary_error(error)
         case ChannelDisconnectedError() | ReplyWindowClosedError():
             return FailureCode(error.code), False
     return FailureCode.PLATFORM_UNAVAILABLE, True

@@ -167,6 +167,16 @@ def test_failed_upload_is_retried(open_conversation, post_reply, gif_url, exhaus
     assert [message.type for message in channel.sent_messages] == ["sticker"]
 
 
+def test_file_that_meta_could_not_fetch_is_retried(open_conversation, post_reply, gif_url, exhaust_retries):
+    channel, conversation_id = open_conversation(Platform.MESSENGER)
+    channel.inject_fault("error", code=100, subcode=2018008)
+    post_reply(conversation_id, gifUrl=gif_url)
+
+    exhaust_retries()
+
+    assert [message.type for message in channel.sent_messages] == ["image"]
+
+
 def test_storage_outage_fails_the_message_and_leaves_nothing_queued(
     open_conversation, post_reply, gif_url, exhaust_retries, list_thread, monkeypatch
 ):

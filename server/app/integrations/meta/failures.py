@@ -3,6 +3,8 @@
 from app.integrations.meta.graph import RATE_LIMIT_CODES, GraphError
 from app.models.delivery import FailureCode
 
+# Meta could not fetch a file's URL, which also happens while this server restarts.
+URL_FETCH_SUBCODES = {2018008, 2018294}
 # Codes and subcodes share this table because their ranges do not overlap.
 ERROR_CODES_BY_FAILURE = {
     FailureCode.REPLY_WINDOW_CLOSED: {131047, 2018065, 2018278, 2534022},
@@ -11,7 +13,7 @@ ERROR_CODES_BY_FAILURE = {
         *(551, 1545041, 2018001, 2018108, 2534014),
     },
     FailureCode.CONTROLLED_BY_OTHER_APP: {2018300, 2534037},
-    FailureCode.MEDIA_REJECTED: {131052, 131053, 2018008, 2018047, 2018109, 2018294},
+    FailureCode.MEDIA_REJECTED: {131052, 131053, 2018047, 2018109, *URL_FETCH_SUBCODES},
     FailureCode.TEMPLATE_REJECTED: {132000, 132001, 132005, 132012, 132015, 132016, 132018},
     FailureCode.ACCOUNT_RESTRICTED: {368, 130497, 131031, 131042, 131048, 1893063, 2018028, 2534029},
     FailureCode.RATE_LIMITED: RATE_LIMIT_CODES,
@@ -19,6 +21,10 @@ ERROR_CODES_BY_FAILURE = {
 FAILURES_BY_ERROR_CODE: dict[int | None, FailureCode] = {
     error_code: failure for failure, error_codes in ERROR_CODES_BY_FAILURE.items() for error_code in error_codes
 }
+
+
+def is_temporary_error(error: GraphError) -> bool:
+    return error.is_retryable or error.subcode in URL_FETCH_SUBCODES
 
 
 def classify_error(error: GraphError) -> FailureCode:
