@@ -161,3 +161,23 @@ def test_scheduled_message_fails_if_the_window_has_closed_when_it_is_due(
     advance_time(hours=25)
 
     assert (channel.sent_messages, list_thread()[-1]["failureCode"]) == ([], "reply_window_closed")
+
+
+def test_cancelled_message_is_not_sent(open_conversation, post_reply, staff_client, advance_time):
+    channel, conversation_id = open_conversation()
+    message = post_reply(conversation_id, "Later", scheduledAt=format_future_time(hours=1))
+
+    staff_client.post(f"/conversations/{conversation_id}/messages/{message['id']}/cancel").raise_for_status()
+    advance_time(hours=2)
+
+    assert channel.sent_messages == []
+
+
+def test_message_cannot_be_cancelled_after_it_was_sent(open_conversation, post_reply, staff_client, advance_time):
+    _, conversation_id = open_conversation()
+    message = post_reply(conversation_id, "Later", scheduledAt=format_future_time(hours=1))
+    advance_time(hours=1)
+
+    response = staff_client.post(f"/conversations/{conversation_id}/messages/{message['id']}/cancel")
+
+    assert (response.status_code, response.json()["code"]) == (409, "message_not_scheduled")
