@@ -1,3 +1,4 @@
+import { getButton } from './actions';
 import { standIns } from './api';
 
 const ACCOUNTS_PATH = '/meta/control/accounts';
@@ -36,4 +37,18 @@ export function markRead(channel, { senderId } = {}) {
 /** `fault` is `{ kind, operation, callNumber, count, code, subcode }`; docs/meta.md lists the kinds. */
 export function injectFault(channel, fault) {
   return standIns.post(getAccountPath(channel, 'faults'), fault);
+}
+
+/** Ends the review of the account's pending templates with `status`. */
+export function reviewTemplates(channel, status = 'APPROVED') {
+  return standIns.post(getAccountPath(channel, 'template-reviews'), { status });
+}
+
+/** Starts Meta's login from the Connect screen, and shares `accounts` in the simulator's dialog. */
+export async function shareAccounts(page, accounts) {
+  const [dialog] = await Promise.all([page.waitForEvent('popup'), getButton(page, 'Continue with Meta').click()]);
+  for (const { externalAccountId } of accounts) {
+    await dialog.getByLabel(externalAccountId).check();
+  }
+  await Promise.all([dialog.waitForEvent('close'), getButton(dialog, 'Continue').dispatchEvent('click')]);
 }

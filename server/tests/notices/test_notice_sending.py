@@ -54,6 +54,17 @@ def test_notice_shows_in_the_customers_thread(session, maya, schedule_actions, s
     assert conversation["lastMessage"]["body"] == CONFIRMATION
 
 
+def test_notice_does_not_count_as_a_reply(
+    session, maya, whatsapp_channel, schedule_actions, send_notices_after, staff_client
+):
+    whatsapp_channel.receive_message("Is there parking?", phone=maya.phones[0])
+    schedule_actions.book_session(session, maya)
+    send_notices_after(minutes=1)
+
+    assert send_notices_after(minutes=2) == [CONFIRMATION]
+    assert staff_client.get("/conversations").json()["items"][0]["needsReply"]
+
+
 def test_concurrent_workers_send_one_message(session, maya, schedule_actions, send_notices_after, time_machine):
     schedule_actions.book_session(session, maya)
     time_machine.shift(timedelta(minutes=3))
@@ -149,8 +160,9 @@ def test_reminder_follows_a_moved_session(session, maya, create_booking, schedul
     assert "a reminder of your booking at Oak Studio: Reformer on Thu 14 Jan, 9:00" in text
 
 
-def test_late_booking_gets_no_reminder_after_its_confirmation(session, maya, schedule_actions, send_notices_after):
-    send_notices_after(hours=30)
+@pytest.mark.parametrize("elapsed_hours", [23.5, 30])
+def test_late_booking_gets_no_reminder(session, maya, schedule_actions, send_notices_after, elapsed_hours):
+    send_notices_after(hours=elapsed_hours)
 
     schedule_actions.book_session(session, maya)
 

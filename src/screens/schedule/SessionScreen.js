@@ -4,6 +4,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useGetSessionQuery } from '../../redux/api/generated/endpoints';
+import { UnreachedAttendees } from '../notices/UnreachedAttendees';
 import { SessionSkeleton } from './components/SessionSkeleton';
 import { Attendees } from './detail/Attendees';
 import { CancelSessionButton } from './detail/CancelSessionButton';
@@ -25,6 +26,7 @@ export function SessionScreen({ navigation, route }) {
         {(session) => (
           <ScrollContent key={session.id} refreshControl={refreshControl}>
             <SessionSummary session={session} />
+            <UnreachedAttendees sessionId={session.id} />
             <Attendees session={session} />
             {session.status === 'scheduled' && session.waitlist.length > 0 && <Waitlist session={session} />}
             {session.status === 'scheduled' && <CancelSessionButton session={session} />}

@@ -19,6 +19,8 @@ from app.services.session_queries import IS_ACTIVE_BOOKING, is_future_session
 BATCH_DELAY = timedelta(minutes=2)
 # Staff who book from a conversation have this long to send their own confirmation.
 MANUAL_CONFIRMATION_DELAY = timedelta(minutes=10)
+# A reminder that would follow a booking or move sooner than this is omitted.
+MIN_REMINDER_GAP = timedelta(hours=1)
 
 IS_PENDING = col(CustomerNotice.status) == NoticeStatus.PENDING
 
@@ -46,23 +48,23 @@ def queue_notices(db: DatabaseSession, kind: NoticeKind, bookings: Sequence[Book
 
 
 def queue_reminders(db: DatabaseSession, settings: NoticeSettings) -> None:
-    """Queue one reminder per booking and start time, except for a booking made or moved within the lead time."""
+    """Queue one reminder per booking and start time, except for a booking that was made or moved recently."""
     current_time = get_current_time()
     lead_time = timedelta(hours=settings.reminder_lead_hours)
-    reminder_time = col(Session.start) - lead_time
+    cutoff_time = col(Session.start) - (lead_time + MIN_REMINDER_GAP)
     is_reminder = col(CustomerNotice.kind) == NoticeKind.REMINDER
     is_already_informed = exists().where(
         col(CustomerNotice.booking_id) == Booking.id,
         or_(
             is_reminder & (col(CustomerNotice.announced_start) == Session.start),
-            ~is_reminder & (col(CustomerNotice.created_at) > reminder_time),
+            ~is_reminder & (col(CustomerNotice.created_at) > cutoff_time),
         ),
     )
     statement = (
         select(Booking.id, Session.start)
         .join(Session)
         .where(is_in_workspace(Session, settings.workspace_id), is_future_session())
-        .where(Session.start <= current_time + lead_time, col(Booking.created_at) < reminder_time)
+        .where(Session.start <= current_time + lead_time, col(Booking.created_at) < cutoff_time)
         .where(IS_ACTIVE_BOOKING, ~is_already_informed)
     )
     values = {"workspace_id": settings.workspace_id, "kind": NoticeKind.REMINDER, "due_at": current_time}

@@ -17,6 +17,7 @@ from app.models.notices import CustomerNotice, NoticeKind, NoticeSettings, Notic
 from app.models.sessions import Booking, Session
 from app.models.workspaces import Workspace
 from app.schemas.messages import MessageCreate
+from app.services.contacts import get_or_create_whatsapp_conversation
 from app.services.events import publish_resource_change
 from app.services.notices import wording
 from app.services.notices.queue import BATCH_DELAY, IS_PENDING, find_settings
@@ -25,7 +26,6 @@ from app.services.notices.unreached import UNREACHED_TAG
 from app.services.reply_windows import WindowState, get_window_state
 from app.services.sending import send_message
 from app.services.service_catalog import list_services
-from app.services.templates import open_customer_conversation
 from app.services.threads import lock_conversation
 
 
@@ -70,7 +70,7 @@ def open_template_conversation(
             return lock_conversation(db, conversation.id, workspace_id=customer.workspace_id)
     if not customer.phones:
         return UnreachableReason.NO_PHONE
-    return open_customer_conversation(db, connection=connection, customer=customer, phone=customer.phones[0])
+    return get_or_create_whatsapp_conversation(db, connection=connection, phone=customer.phones[0])
 
 
 def build_template_values(db: DatabaseSession, customer: Customer, items: Sequence[DueNotice]) -> dict[str, str]:

@@ -1,5 +1,6 @@
 """Lists the customers whose latest notice did not arrive, so that staff can contact them another way."""
 
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import distinct_on
@@ -37,7 +38,7 @@ def list_unreached_customers(
         col(later_notice.created_at) > CustomerNotice.created_at,
         col(later_notice.status) == NoticeStatus.SENT,
     )
-    columns = (
+    columns: tuple[Any, ...] = (
         Booking.customer_id,
         col(Customer.name).label("customer_name"),
         Booking.session_id,

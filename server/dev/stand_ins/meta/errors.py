@@ -12,7 +12,7 @@ class SimulatedGraphError(Exception):
         self.status = status
 
 
-def render_graph_error(request: Request, error: SimulatedGraphError) -> JSONResponse:
+async def render_graph_error(request: Request, error: SimulatedGraphError) -> JSONResponse:
     envelope = {
         "message": f"(#{error.code}) {error}",
         "type": "OAuthException",

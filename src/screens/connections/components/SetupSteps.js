@@ -10,7 +10,7 @@ export function SetupSteps({ steps }) {
     <Card>
       {steps.map((step, index) => (
         <View key={step} style={styles.step}>
-          <Tag label={String(index + 1)} />
+          <Tag label={String(index + 1)} style={styles.number} />
           <Text style={styles.text}>{step}</Text>
         </View>
       ))}
@@ -20,5 +20,6 @@ export function SetupSteps({ steps }) {
 
 const useStyles = createStyles(({ spacing }) => ({
   step: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, padding: 14 },
+  number: { alignItems: 'center', minWidth: 28, paddingHorizontal: 0, paddingVertical: 6 },
   text: { flex: 1 },
 }));
