@@ -12,6 +12,7 @@ import {
   reviewTemplates,
   shareAccounts,
 } from './support/meta';
+import { bookAndSendNotices } from './support/notices';
 
 const CHANNELS_PATH = '/settings/channels';
 const TWO_DAYS_SECONDS = 2 * 24 * 60 * 60;
@@ -90,16 +91,34 @@ test('sends a template when the reply window is closed', async ({ openApp, owner
   await expect.poll(() => getSentTexts(channel)).toEqual([expect.stringContaining('help with a Friday class?')]);
 });
 
-test('turning on reminders submits a template and shows its approval', async ({ openApp, owner }) => {
+test("starts a WhatsApp conversation from a customer's record", async ({ openApp, owner }) => {
+  const channel = await connectChannel(owner);
+  const customer = await owner.api.post('/customers', { name: 'Hana Sato', phones: ['8555 0117'] });
+  const page = await openApp(owner, `/customers/${customer.id}`);
+  await getButton(page, 'Message').click();
+  await getButton(page, /^Say hello/).click();
+
+  await getButton(page, 'Send template').click();
+
+  await expect(page).toHaveURL(/conversations/);
+  await expect.poll(() => listSentMessages(channel)).toMatchObject([{ recipientId: '6585550117', type: 'template' }]);
+});
+
+test('approved confirmations reach customers, and staff see who was not reached', async ({ openApp, owner }) => {
   const channel = await owner.api.post('/connections', await createMetaAccount('whatsapp', { isManual: true }));
   const page = await openApp(owner, '/settings/automatic-messages');
-  await page.getByRole('switch', { name: /Reminders/ }).click();
+  await page.getByRole('switch', { name: /Confirmations/ }).click();
   await expect(page.getByText('In review')).toBeVisible();
-
   await reviewTemplates(channel);
   await getButton(page, 'Check approval').click();
-
   await expect(page.getByText('Approved by WhatsApp')).toBeVisible();
+
+  await bookAndSendNotices(owner, [{ name: 'Maya Tan', phones: ['8555 0117'] }, { name: 'Liam Walsh' }]);
+
+  await expect
+    .poll(() => getSentTexts(channel))
+    .toEqual([expect.stringMatching(/^Hi Maya, your booking .* confirmed/)]);
+  await expect(getButton(page, /Liam Walsh.*no phone number/)).toBeVisible();
 });
 
 test("the simulator's page plays the customer", async ({ openApp, owner, page: simulatorPage }) => {

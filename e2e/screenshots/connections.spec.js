@@ -2,6 +2,7 @@ import { getButton, getField } from '../support/actions';
 import { receiveConversation } from '../support/conversations';
 import { test } from '../support/fixtures';
 import { connectChannel, createMetaAccount, injectFault, reviewTemplates, shareAccounts } from '../support/meta';
+import { bookAndSendNotices } from '../support/notices';
 import { captureNarrowScreen, captureScreen } from './capture';
 
 test('channels', async ({ openApp, owner }) => {
@@ -45,6 +46,15 @@ test('templates', async ({ openApp, owner }) => {
   await captureNarrowScreen(page, 'template-form');
 });
 
+test('first message', async ({ openApp, owner }) => {
+  await connectChannel(owner);
+  const customer = await owner.api.post('/customers', { name: 'Hana Sato', phones: ['8555 0117', '8555 0118'] });
+  const page = await openApp(owner, `/customers/${customer.id}`);
+  await getButton(page, 'Message').click();
+  await getButton(page, /^Follow up/).waitFor();
+  await captureScreen(page, 'first-message');
+});
+
 test('automatic messages', async ({ openApp, owner }) => {
   const page = await openApp(owner, '/settings/automatic-messages');
   await getButton(page, 'Open Channels').waitFor();
@@ -57,12 +67,8 @@ test('automatic messages', async ({ openApp, owner }) => {
   await page.getByText('Approved by WhatsApp').waitFor();
   await captureScreen(page, 'notices');
 
-  const service = await owner.api.post('/services', { name: 'Reformer', durationMin: 60, colour: '#17CBE8' });
-  const customer = await owner.api.post('/customers', { name: 'Liam Walsh' });
-  const [start, end] = [72, 73].map((hours) => new Date(Date.now() + hours * 3_600_000).toISOString());
-  const fields = { title: 'Reformer Basics', serviceIds: [service.id], start, end, capacity: 5 };
-  const session = await owner.api.post('/sessions', { ...fields, bookings: [{ customerId: customer.id }] });
-  await page.getByText('Liam Walsh').waitFor({ timeout: 200_000 });
+  const session = await bookAndSendNotices(owner, [{ name: 'Liam Walsh' }]);
+  await page.getByText('Liam Walsh').waitFor();
   await captureScreen(page, 'notices-unreached');
   await captureNarrowScreen(page, 'notices-unreached');
   const sessionPage = await openApp(owner, `/sessions/${session.id}`);

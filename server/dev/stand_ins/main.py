@@ -9,7 +9,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from app.core.settings import get_settings
-from dev.stand_ins import accounts, drafts, emitter, mail
+from dev.stand_ins import accounts, drafts, emitter, mail, notices
 from dev.stand_ins.meta.main import create_simulator
 
 
@@ -28,6 +28,7 @@ def create_app() -> FastAPI:
     app.include_router(drafts.router)
     app.include_router(emitter.router)
     app.include_router(mail.router)
+    app.include_router(notices.router)
     app.mount("/meta", create_simulator())
     app.mount("/socket.io", socketio.ASGIApp(emitter.socket_server))
     return app

@@ -80,6 +80,13 @@ def test_expired_state_is_refused(owner, create_client, submit_dialog, time_mach
     assert get_error(create_client(owner).post("/meta-logins/results", json=result)) == (422, "meta_login_invalid")
 
 
+@pytest.mark.parametrize("state", ["a.b.c", "é", "\x00"])
+def test_malformed_state_is_refused(owner_client, state):
+    response = owner_client.post("/meta-logins/results", json={"code": "code", "state": state})
+
+    assert get_error(response) == (422, "meta_login_invalid")
+
+
 def test_code_works_once(owner_client, submit_dialog):
     result = submit_dialog(owner_client, "messenger", new_account_name="Oak")
     owner_client.post("/meta-logins/results", json=result)

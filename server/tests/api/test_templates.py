@@ -39,6 +39,12 @@ def test_approved_templates_are_listed_in_pages(staff_client, whatsapp_channel):
     assert (names, last_page["nextCursor"]) == (["follow_up", "spot_available", "say_hello"], None)
 
 
+def test_invalid_cursor_is_refused(staff_client, whatsapp_channel):
+    path = f"/connections/{whatsapp_channel.connection.id}/templates"
+
+    assert staff_client.get(path, params={"cursor": "invalid"}).status_code == 422
+
+
 def test_listing_with_a_revoked_token_sets_the_error_status(staff_client, whatsapp_channel):
     whatsapp_channel.inject_fault("revoked_token")
 

@@ -9,7 +9,7 @@ from hypothesis import strategies as st
 from app.models.sessions import Session
 from app.services.notices import wording
 
-names = st.text(min_size=1, max_size=80).filter(str.split)
+names = st.text(min_size=1, max_size=80).filter(str.strip)
 
 
 @pytest.fixture

@@ -30,7 +30,7 @@ TEMPLATES = {
 
 
 def build_values(*, customer_name: str, business_name: str, sessions_text: str) -> dict[str, str]:
-    texts = [customer_name.split()[0], business_name, sessions_text]
+    texts = [collapse_whitespace(customer_name).partition(" ")[0], business_name, sessions_text]
     return {f"body_{position}": collapse_whitespace(text) for position, text in enumerate(texts, 1)}
 
 

@@ -6,6 +6,7 @@ from typing import Annotated
 
 from fastapi import Depends, Request
 
+from dev.stand_ins.meta.errors import check_parameter
 from dev.stand_ins.meta.state import JsonObject
 
 JSON_FORM_FIELDS = {"message", "recipient", "reply_to"}
@@ -43,7 +44,9 @@ GraphPayload = Annotated[GraphRequest, Depends(parse_graph_request)]
 
 def build_page(items: list[JsonObject], request: GraphRequest) -> JsonObject:
     """Return the page of items that the request's limit and after parameters select."""
-    start_index = int(request.body.get("after", 0))
+    cursor = request.body.get("after", "0")
+    check_parameter(cursor.isdecimal(), "after is not a valid cursor")
+    start_index = int(cursor)
     end_index = start_index + int(request.body.get("limit", 25))
     paging: JsonObject = {"cursors": {"before": str(start_index), "after": str(end_index)}}
     if end_index < len(items):

@@ -7,7 +7,7 @@ export function NoWhatsAppState({ onConnect }) {
     <EmptyState
       icon={Plug}
       title="WhatsApp isn't connected"
-      message={`Writing to customers first needs your business number.${onConnect ? '' : ' Ask an admin to connect it.'}`}
+      message={`These messages are sent from your business's WhatsApp number.${onConnect ? '' : ' Ask an admin to connect it.'}`}
       action={onConnect && { label: 'Open Channels', onPress: onConnect }}
     />
   );
