@@ -5,6 +5,7 @@ import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { flattenPages } from '../redux/api/pagedQuery';
 import { useTheme } from '../theme/ThemeProvider';
 import { Button } from './Button';
+import { ListCell } from './ListCell';
 import { QueryContent } from './QueryContent';
 
 // FlashList otherwise keeps its position when a row is inserted at the top, which hides that row.
@@ -41,6 +42,7 @@ export function PagedList({ query, subject, skeleton, emptyState, ...listProps }
           </ScrollView>
         ) : (
           <FlashList
+            CellRendererComponent={ListCell}
             data={items}
             keyExtractor={(item) => item.id}
             keyboardDismissMode="on-drag"
