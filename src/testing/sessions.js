@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { hues } from '../theme/tokens';
 import { createErrorResponse } from './fakeApi';
 import { createPage, members } from './team';
 
 const SERVICE_DEFAULTS = { isPublic: true, isRetired: false };
-export const reformer = { ...SERVICE_DEFAULTS, id: 'reformer', name: 'Reformer', colour: '#17CBE8', durationMin: 45 };
-export const massage = { ...SERVICE_DEFAULTS, id: 'massage', name: 'Massage', colour: '#9B8AFB', durationMin: 90 };
+export const reformer = { ...SERVICE_DEFAULTS, id: 'reformer', name: 'Reformer', colour: hues.cyan, durationMin: 45 };
+export const massage = { ...SERVICE_DEFAULTS, id: 'massage', name: 'Massage', colour: hues.violet, durationMin: 90 };
 
 export function createBooking(fields) {
   return {

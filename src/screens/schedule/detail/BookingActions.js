@@ -74,7 +74,7 @@ export function BookingActions({ session, booking, hasStarted, onMove, onCancel,
             title="Open conversation"
             icon={MessageCircle}
             hue={hues.green}
-            onPress={() => onOpenScreen('Conversation', { conversationId }, { pop: true })}
+            onPress={() => onOpenScreen('Conversation', { conversationId })}
           />
         ) : null}
         {hasCustomer && (

@@ -46,9 +46,10 @@ export function BookingSheets({ session, booking, hasStarted, openSheet, onOpenS
     }
   }
 
-  function openScreen(...navigateArguments) {
+  function openScreen(screenName, params) {
     closeSheet();
-    navigation.navigate(...navigateArguments);
+    // The session may have been opened from that screen.
+    navigation.navigate(screenName, params, { pop: true });
   }
 
   return (
