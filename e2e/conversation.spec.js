@@ -116,7 +116,6 @@ test('restores the scroll position on another device', async ({ owner, openApp }
   const conversationPath = `/conversations/${conversation.id}`;
   await expect.poll(async () => (await owner.api.get(conversationPath)).unreadCount, { timeout: 60_000 }).toBe(91);
   const firstPage = await openApp(owner, path);
-  await getButton(firstPage, 'Jump to latest').click();
   await expect(firstPage.getByTestId('message-list').getByText('Question 90')).toBeInViewport();
   await firstPage.mouse.move(195, 400);
   const earlyMessage = firstPage.getByText('Question 15', { exact: true });
@@ -124,7 +123,10 @@ test('restores the scroll position on another device', async ({ owner, openApp }
     await firstPage.mouse.wheel(0, -400);
     await expect(earlyMessage).toBeInViewport({ timeout: 500 });
   }).toPass();
-  await firstPage.waitForResponse((response) => response.request().method() === 'PUT');
+  const { items } = await owner.api.get(`${conversationPath}/messages?limit=100`);
+  const earlyIds = items.slice(-16).map(({ id }) => id);
+  const getSavedId = async () => (await owner.api.get(`${conversationPath}/read-cursor`)).scrollMessageId;
+  await expect.poll(async () => earlyIds.includes(await getSavedId())).toBe(true);
 
   const secondPage = await openApp(owner, path);
 
