@@ -59,7 +59,6 @@ export const browserFiles = {
   deleteFile: async (uri) => (await caches.open(OUTBOX_CACHE_NAME)).delete(uri),
   downloadFile: async ({ getUrl }) => URL.createObjectURL(await readBlob(await getUrl())),
   pickDocuments,
-  readText: async (uri) => (await readBlob(uri)).text(),
   resolveUri: async (uri) => URL.createObjectURL((await readBlob(uri)) ?? new Blob()),
   shareFile,
   shareText: ({ name, mime, text }) => shareFile({ name, uri: URL.createObjectURL(new Blob([text], { type: mime })) }),

@@ -91,7 +91,6 @@ export const files = {
   deleteFile: async (uri) => deleteIfPresent(getFile(uri)),
   downloadFile,
   pickDocuments,
-  readText: (uri) => getFile(uri).text(),
   /** Resolves a local file's `uri` to one that image views and players can open. */
   resolveUri: async (uri) => getFile(uri).uri,
   shareFile,

@@ -13,6 +13,8 @@ function writePickedFile() {
   return { uri: file.uri, name: 'Price list.pdf', mime: 'application/pdf' };
 }
 
+const readText = async (uri) => new File(await files.resolveUri(uri)).text();
+
 function mockDownload() {
   return jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (url, destination) => {
     destination.write('content');
@@ -30,7 +32,7 @@ test('an outbox copy outlives the picked file', async () => {
 
   await files.deleteFile(pickedFile.uri);
 
-  expect(await files.readText(uri)).toBe('content');
+  expect(await readText(uri)).toBe('content');
 });
 
 test('stores an outbox URI without the app directory, and uploads from the current one', async () => {
@@ -65,7 +67,7 @@ test('downloads a file once per cache key', async () => {
   await files.downloadFile(request);
   const uri = await files.downloadFile(request);
 
-  expect(await files.readText(uri)).toBe('content');
+  expect(await readText(uri)).toBe('content');
   expect(request.getUrl).toHaveBeenCalledTimes(1);
 });
 
@@ -79,14 +81,14 @@ test('does not cache the partial file of a failed download', async () => {
 
   const uri = await files.downloadFile(request);
 
-  expect(await files.readText(uri)).toBe('content');
+  expect(await readText(uri)).toBe('content');
 });
 
 test('shares text as a file of its type', async () => {
   await files.shareText({ name: 'customers.csv', mime: 'text/csv', text: 'name' });
 
   const [uri, options] = shareAsync.mock.lastCall;
-  expect([await files.readText(uri), options]).toEqual(['name', { mimeType: 'text/csv' }]);
+  expect([await readText(uri), options]).toEqual(['name', { mimeType: 'text/csv' }]);
 });
 
 test('resolves to no documents when the picker is cancelled', async () => {

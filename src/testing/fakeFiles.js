@@ -33,7 +33,6 @@ export function createFakeFiles() {
     deleteFile: createAsyncMock(),
     downloadFile: jest.fn(async ({ getUrl }) => `cached:${await getUrl()}`),
     pickDocuments: createAsyncMock([]),
-    readText: createAsyncMock(''),
     resolveUri: jest.fn(async (uri) => uri),
     shareFile: createAsyncMock(),
     shareText: createAsyncMock(),

@@ -4,6 +4,9 @@ import { applyLiveChange, liveQueryOptions, updateCachedQueries } from './liveQu
 import { definePagedQuery } from './pagedQuery';
 import { addPageRange, mergeIntoPages } from './sortedPages';
 
+/** A thread opens at its first unread message only if the first page contains it. */
+const THREAD_PAGE_SIZE = 60;
+
 // Both queries keep their tags, so they are refetched after a reconnection. In between, events update them.
 const { onQueryStarted: replayLiveChanges } = liveQueryOptions;
 const getSortKey = (message) => [message.sequence, 0];
@@ -20,11 +23,17 @@ export const teamChannelsApi = generatedApi
     endpoints: (build) => ({
       /** Takes `{ channelId }`. The next page is older. */
       teamThread: build.infiniteQuery(
-        definePagedQuery(({ channelId }) => ({ url: `/team-channels/${encodeURIComponent(channelId)}/messages` }), {
-          providesTags: ['teamMessages'],
-          onQueryStarted: replayLiveChanges,
-          transformResponse: (page) => addPageRange(page, getSortKey),
-        }),
+        definePagedQuery(
+          ({ channelId }) => ({
+            url: `/team-channels/${encodeURIComponent(channelId)}/messages`,
+            params: { limit: THREAD_PAGE_SIZE },
+          }),
+          {
+            providesTags: ['teamMessages'],
+            onQueryStarted: replayLiveChanges,
+            transformResponse: (page) => addPageRange(page, getSortKey),
+          },
+        ),
       ),
     }),
   });

@@ -1,15 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { CountBadge } from '../../../components/CountBadge';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
+import { ChatListRow } from '../../../components/chat/ChatListRow';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useCurrentMember, useMember, useWorkspace } from '../../../hooks/useWorkspace';
 import { selectDraftText } from '../../../redux/slices/drafts';
 import { selectOutboxEntries } from '../../../redux/slices/outbox';
-import { createStyles } from '../../../theme/ThemeProvider';
 import { describePreview } from '../../../utils/messagePreviews';
 import { getFirstName } from '../../../utils/text';
 import { formatListTime } from '../../../utils/time';
@@ -28,7 +24,6 @@ function useSnippet({ id, lastMessage, unreadCount }) {
 }
 
 export const ChannelRow = memo(function ChannelRow({ channel }) {
-  const styles = useStyles();
   const navigation = useNavigation();
   const { timeZone } = useWorkspace();
   const currentTime = useCurrentTime();
@@ -46,40 +41,15 @@ export const ChannelRow = memo(function ChannelRow({ channel }) {
   ];
 
   return (
-    <Touchable
+    <ChatListRow
       aria-label={labelParts.filter(Boolean).join(', ')}
+      leading={<ChannelIcon channel={channel} size={52} />}
+      title={name}
+      time={time}
+      unreadCount={unreadCount}
       onPress={() => navigation.navigate('TeamChannel', { channelId })}
-      style={styles.row}
     >
-      <ChannelIcon channel={channel} size={52} />
-      <View style={styles.content}>
-        <View style={styles.line}>
-          <Text variant="headline" weight={isUnread ? 700 : 600} numberOfLines={1} style={styles.name}>
-            {name}
-          </Text>
-          <Text variant="caption" weight={isUnread ? 600 : 500} color={isUnread ? 'accentText' : 'textSecondary'}>
-            {time}
-          </Text>
-        </View>
-        <View style={styles.line}>
-          <Snippet {...snippet} isUnread={isUnread} />
-          <CountBadge count={unreadCount} />
-        </View>
-      </View>
-    </Touchable>
+      <Snippet {...snippet} isUnread={isUnread} />
+    </ChatListRow>
   );
 });
-
-const useStyles = createStyles(({ colors, spacing }) => ({
-  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg },
-  content: {
-    borderBottomColor: colors.border,
-    borderBottomWidth: 1,
-    flex: 1,
-    gap: 2,
-    justifyContent: 'center',
-    minHeight: 76,
-  },
-  line: { alignItems: 'center', flexDirection: 'row', gap: 6, minHeight: 22 },
-  name: { flex: 1, textAlign: 'left' },
-}));
