@@ -18,7 +18,8 @@ from app.services.scoping import select_columns_in_workspace
 
 
 def normalize_name(name: str) -> str:
-    return " ".join(normalize_text(name).split())
+    """Phone keyboards replace a straight apostrophe with a typographic one."""
+    return " ".join(normalize_text(name).replace("’", "'").split())
 
 
 def select_customer_columns(workspace_id: UUID, *columns: Any) -> Select[Any]:

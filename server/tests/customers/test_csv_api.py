@@ -59,6 +59,10 @@ def test_only_rows_with_the_same_name_and_phone_are_duplicates(import_csv):
     assert import_csv(content)["createdCustomerCount"] == 3
 
 
+def test_apostrophe_style_does_not_distinguish_names(import_csv):
+    assert import_csv("Name\nBen O'Hara\nBen O’Hara\n")["createdCustomerCount"] == 1
+
+
 def test_progress_is_visible_after_each_batch(owner_client, started_import_path, queued_tasks):
     task_name, arguments = queued_tasks.popleft()
 

@@ -56,6 +56,7 @@ def export_details(rows):
         "First name,Last name,Home phone,Mobile\nZoë,Tan,,85550117",
         "Name,Surname,Phone\nZoë,Tan,85550117",
         "Name,Surname,Phone\nZoë Tan,Tan,85550117",
+        "Name,Phone\n----,----\nZoë Tan,85550117\n***",
         "Name,Phone,,\nZoë Tan,'+6585550117,,\nName,Phone,,\n",
     ],
 )

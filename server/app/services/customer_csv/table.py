@@ -105,13 +105,13 @@ def find_header(text: str) -> Header:
 
 
 def read_table(content: bytes) -> Table:
-    """Skip the rows above the header, blank rows and repetitions of the header."""
+    """Skip the rows above the header, rows without a letter or digit, and repetitions of the header."""
     text = decode_file(content)
     header = find_header(text)
     data_rows = (
         (row_number, cells)
         for row_number, cells in read_rows(text, delimiter=header.delimiter, strict=True)
-        if row_number > header.row_number and "".join(cells).strip() and cells != header.cells
+        if row_number > header.row_number and any(map(str.isalnum, "".join(cells))) and cells != header.cells
     )
     cells_by_row_number = dict(islice(data_rows, MAX_ROW_COUNT + 1))
     if len(cells_by_row_number) > MAX_ROW_COUNT:

@@ -48,8 +48,8 @@ class ParsedSubmission:
 def build_session_full_message(available_seat_count: int) -> str:
     if available_seat_count == 0:
         return "Session full. Please choose another time."
-    places = "1 place is" if available_seat_count == 1 else f"{available_seat_count} places are"
-    return f"Session full for your group: only {places} left. Bring fewer guests or choose another time."
+    seat_text = "1 place is" if available_seat_count == 1 else f"{available_seat_count} places are"
+    return f"Session full for your group: only {seat_text} left. Bring fewer guests or choose another time."
 
 
 def parse_text(text: str, *, max_length: int) -> str:

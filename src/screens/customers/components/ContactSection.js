@@ -3,9 +3,9 @@ import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { PlatformIcon } from '../../../components/PlatformIcon';
 import { Section } from '../../../components/Section';
+import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { hues } from '../../../theme/tokens';
 import { PLATFORM_NAMES } from '../../../utils/platforms';
-import { useOpenUrl } from '../../../hooks/useOpenUrl';
 
 export function ContactSection({ customer }) {
   const openUrl = useOpenUrl();

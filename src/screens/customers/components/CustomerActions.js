@@ -7,10 +7,10 @@ import { View } from 'react-native';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { createStyles, useTheme } from '../../../theme/ThemeProvider';
 import { BookSheet } from '../../booking/BookSheet';
 import { StartConversationSheet } from '../../templates/StartConversationSheet';
-import { useOpenUrl } from '../../../hooks/useOpenUrl';
 
 /** Message opens the latest conversation, or starts one on WhatsApp. */
 export function CustomerActions({ customer, conversationsQuery }) {

@@ -4,13 +4,13 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { get, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
+import { ControlledSwitchRow } from '../../../components/ControlledSwitchRow';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { Tag } from '../../../components/Tag';
 import { ControlledTextField } from '../../../components/TextField';
 import { createStyles } from '../../../theme/ThemeProvider';
 import { FIELD_TYPES } from '../formDefinition';
-import { ControlledSwitchRow } from '../../../components/ControlledSwitchRow';
 import { GuestLimitRow, ServiceChoices } from './PickerSettings';
 
 /** One field of the builder. `name` is its path in the form's values. */

@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { ControlledSwitchRow } from '../../../components/ControlledSwitchRow';
 import { useConfirm } from '../../../components/Dialog';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ScrollContent } from '../../../components/ScrollContent';
@@ -17,7 +18,6 @@ import {
   useUpdateFormMutation,
 } from '../../../redux/api/generated/endpoints';
 import { formSchema, toFormDefinition, toFormValues } from '../formDefinition';
-import { ControlledSwitchRow } from '../../../components/ControlledSwitchRow';
 import { FieldList } from './FieldList';
 
 const ERROR_MESSAGES = { form_limit_reached: "You've reached the limit of forms. Delete one that you no longer use." };
