@@ -53,6 +53,7 @@ test('import', async ({ openApp, owner }) => {
   await getVisibleText(page, 'Rows left out').waitFor({ timeout: 60_000 });
   await captureScreen(page, 'customer-import-preview');
   await getButton(page, 'Import 10,000 customers').click();
+  await getVisibleText(page, /^Importing [1-9],/).waitFor();
   await captureScreen(page, 'customer-import-progress');
   await getButton(page, 'Done').waitFor({ timeout: 90_000 });
   await captureScreen(page, 'customer-import-done');

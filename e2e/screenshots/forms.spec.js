@@ -29,6 +29,7 @@ test('public form', async ({ page }) => {
     .first()
     .check();
   await captureScreen(page, 'public-form');
+  await page.getByText('Later times').first().click();
   await getButton(page, 'Add a guest').click();
   await getButton(page, 'Book 2 places').scrollIntoViewIfNeeded();
   await captureScreen(page, 'public-form-guests');

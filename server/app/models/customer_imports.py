@@ -29,5 +29,6 @@ class CustomerImportBatch(WorkspaceRecord, table=True):
     __tablename__ = "customer_import_batches"
 
     import_id: UUID = Field(foreign_key="customer_imports.id", ondelete="CASCADE", index=True)
+    position: int
     # Dumped schemas.customers.CustomerDetails values, with phones in E.164.
     rows: list[dict[str, Any]] = Field(sa_type=JSON_TYPE)

@@ -69,8 +69,7 @@ def test_progress_is_visible_after_each_batch(owner_client, started_import_path,
     celery.tasks[task_name](*arguments)
 
     progress = owner_client.get(started_import_path).json()
-    assert (progress["status"], progress["newRowCount"]) == ("running", 3)
-    assert 0 < progress["processedRowCount"] < 3
+    assert (progress["status"], progress["processedRowCount"], progress["newRowCount"]) == ("running", 2, 3)
 
 
 def test_import_resumes_after_its_task_is_lost(
@@ -105,11 +104,12 @@ def test_export_imports_into_another_workspace_unchanged(
 ):
     create_customer(name="=1+1", notes="- one\n- two; @three", tags=["+1", "Member"], is_opted_out=True)
     create_customer(name="陈美玲", phones=[], handles=[{"platform": "instagram", "external_id": "mei.ling"}])
+    create_customer(name="陈美玲")
     content = owner_client.post("/customer-exports").content
 
     result = import_csv(content, other_workspace_client)
 
-    assert result["createdCustomerCount"] == 2
+    assert result["createdCustomerCount"] == 3
     assert other_workspace_client.post("/customer-exports").content == content
 
 

@@ -7,10 +7,11 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 from icalendar import Calendar
 from redis import RedisError
+from sqlmodel import select
 
 from app.api.routes import public_forms
 from app.core.clock import get_current_time
-from app.models.sessions import SessionStatus
+from app.models.sessions import Booking, BookingStatus, SessionStatus
 
 MARKUP = "<img src=x onerror=alert(1)>"
 FUTURE_START = datetime(2041, 1, 18, 1, 30, tzinfo=UTC)
@@ -40,6 +41,15 @@ def test_session_shows_its_service_and_local_time_but_not_its_title(anonymous_cl
 
     assert all(text in html for text in ["Reformer", "Fri 18 Jan, 9:30 – 10:30", "Singapore time", "5 left"])
     assert "assessment" not in html
+
+
+def test_chosen_later_session_stays_visible_after_an_error(booking_form, create_session, submit_form):
+    sessions = [create_session(start=FUTURE_START + timedelta(days=index)) for index in range(19)]
+
+    html = submit_form(booking_form, sessions[12], phone="").text
+
+    assert list_offered_ids(html) == [str(session.id) for session in sessions]
+    assert re.findall(r"<details (\w*)>", html) == ["open", "open", ""]
 
 
 def test_page_loads_only_its_own_assets_under_a_strict_policy(anonymous_client, booking_form):
@@ -155,7 +165,7 @@ def test_confirmation_links_to_a_calendar_file(anonymous_client, booking_form, c
     assert (event["summary"], event["location"]) == ("Reformer at Oak Studio", "Oak Studio, Room 1\nEND:VEVENT")
 
 
-def test_confirmation_shows_a_later_cancellation(
+def test_confirmation_shows_a_cancelled_session(
     anonymous_client, booking_form, create_session, submit_form, save_record
 ):
     session = create_session()
@@ -163,4 +173,13 @@ def test_confirmation_shows_a_later_cancellation(
 
     save_record(session.sqlmodel_update({"status": SessionStatus.CANCELLED}))
 
-    assert "This session was cancelled" in anonymous_client.get(confirmation_url).text
+    assert "This booking was cancelled" in anonymous_client.get(confirmation_url).text
+
+
+def test_confirmation_shows_a_cancelled_booking(db, anonymous_client, booking_form, create_session, submit_form):
+    confirmation_url = submit_form(booking_form, create_session()).url
+
+    db.exec(select(Booking)).one().status = BookingStatus.CANCELLED
+    db.commit()
+
+    assert "This booking was cancelled" in anonymous_client.get(confirmation_url).text

@@ -2,7 +2,7 @@ import csv
 import io
 from uuid import UUID
 
-from sqlmodel import col
+from sqlmodel import col, func
 
 from app.core.database import DatabaseSession
 from app.models.customers import Customer
@@ -15,7 +15,9 @@ from app.services.pagination import Row, fetch_rows
 def list_export_rows(db: DatabaseSession, *, workspace_id: UUID) -> list[Row]:
     columns = [getattr(Customer, name) for name in CustomerDetails.model_fields]
     statement = select_customer_columns(workspace_id, *columns)
-    return fetch_rows(db, statement.order_by(col(Customer.normalized_name), col(Customer.id)))
+    # An imported row without a phone is a duplicate of any earlier row with its name, so it comes first.
+    ordering = (col(Customer.normalized_name), func.cardinality(Customer.phones), col(Customer.id))
+    return fetch_rows(db, statement.order_by(*ordering))
 
 
 def encode_csv(customers: list[Row]) -> bytes:

@@ -52,7 +52,8 @@ def import_next_batch(import_id: UUID) -> None:
         ).first()
         if customer_import is None:
             return
-        batch = db.exec(select(CustomerImportBatch).where(CustomerImportBatch.import_id == import_id).limit(1)).first()
+        batches = select(CustomerImportBatch).where(CustomerImportBatch.import_id == import_id)
+        batch = db.exec(batches.order_by(col(CustomerImportBatch.position)).limit(1)).first()
         if batch is None:
             customer_import.status = ImportStatus.COMPLETED
             publish_resource_change(db, customer_import.workspace_id, "customers")

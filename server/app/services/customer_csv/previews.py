@@ -37,7 +37,11 @@ def store_import(db: DatabaseSession, rows: list[CustomerDetails], *, workspace_
     db.flush()
     for index in range(0, len(rows), BATCH_SIZE):
         dumped_rows = [row.model_dump(mode="json") for row in rows[index : index + BATCH_SIZE]]
-        db.add(CustomerImportBatch(workspace_id=workspace_id, import_id=customer_import.id, rows=dumped_rows))
+        db.add(
+            CustomerImportBatch(
+                workspace_id=workspace_id, import_id=customer_import.id, position=index, rows=dumped_rows
+            )
+        )
     return customer_import
 
 

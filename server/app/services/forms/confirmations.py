@@ -11,11 +11,11 @@ from app.core.clock import get_current_time
 from app.core.database import DatabaseSession
 from app.core.errors import NotFoundError
 from app.models.forms import FormSubmission
-from app.models.sessions import Session, SessionStatus
+from app.models.sessions import Booking, Session, SessionStatus
 from app.services.forms.public_forms import PublicForm
-from app.services.scoping import get_in_workspace
+from app.services.scoping import get_in_workspace, select_in_workspace
 from app.services.service_catalog import list_public_services
-from app.services.session_queries import list_session_reads
+from app.services.session_queries import IS_ACTIVE_BOOKING, list_session_reads
 
 
 @dataclass(frozen=True)
@@ -37,6 +37,9 @@ def find_confirmed_session(db: DatabaseSession, form: PublicForm, submission_id:
     if submission.session_id is None:
         return None
     [session] = list_session_reads(db, col(Session.id) == submission.session_id, workspace_id=form.workspace_id)
+    active_bookings = select_in_workspace(Booking, form.workspace_id).where(
+        col(Booking.session_id) == session.id, col(Booking.customer_id) == submission.customer_id, IS_ACTIVE_BOOKING
+    )
     public_ids = {service.id for service in list_public_services(db, workspace_id=form.workspace_id)}
     return ConfirmedSession(
         submission_id=submission_id,
@@ -45,7 +48,7 @@ def find_confirmed_session(db: DatabaseSession, form: PublicForm, submission_id:
         end=session.end,
         location=session.location,
         guest_count=submission.guest_count,
-        is_cancelled=session.status == SessionStatus.CANCELLED,
+        is_cancelled=session.status == SessionStatus.CANCELLED or db.exec(active_bookings).first() is None,
     )
 
 

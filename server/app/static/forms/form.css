@@ -163,7 +163,7 @@ legend.label {
   min-height: 44px;
 }
 summary::-webkit-details-marker,
-details[open] summary {
+details[open] > summary {
   display: none;
 }
 

@@ -9,7 +9,7 @@
   <h1>Thank you</h1>
   <p class="description">We’ve received your answers.</p>
   {% elif session.is_cancelled %}
-  <h1>This session was cancelled</h1>
+  <h1>This booking was cancelled or moved</h1>
   {% else %}
   <h1>You’re booked</h1>
   {% endif %}

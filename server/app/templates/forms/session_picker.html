@@ -1,25 +1,27 @@
 {% set name = field.input_name %}
-{% set initial_count = 6 %}
-{% set later_sessions = sessions[initial_count:] %}
+{% set page_size = 6 %}
 
-{% macro render_session(session) %}
+{# Renders one page of sessions, and nests the rest in a disclosure that is open if it holds the chosen one. #}
+{% macro render_sessions(remaining_sessions) %}
+{% for session in remaining_sessions[:page_size] %}
 {{ inputs.render_option(name, session.session_id | string, session.service_name,
   form.format_time_range(session.start, session.end), session.available_seat_count) }}
+{% endfor %}
+{% set later_sessions = remaining_sessions[page_size:] %}
+{% if later_sessions %}
+<details {{ "open" if values.get(name) in later_sessions | map(attribute="session_id") | map("string") else "" }}>
+  <summary class="link">Later times</summary>
+  <div class="field">{{ render_sessions(later_sessions) }}</div>
+</details>
+{% endif %}
 {% endmacro %}
 
 <fieldset class="field" id="{{ name }}-field" data-session-picker {{ inputs.render_error_attributes(name) }}>
   <legend class="label">{{ inputs.render_label_text(field.label, field.required) }} · {{ form.time_zone_label }}</legend>
   {{ inputs.render_error(name) }}
-  {% for session in sessions[:initial_count] %}
-  {{ render_session(session) }}
-  {% else %}
+  {{ render_sessions(sessions) }}
+  {% if not sessions %}
   <p class="card secondary">No sessions have places right now. Check back soon, or message us.</p>
-  {% endfor %}
-  {% if later_sessions %}
-  <details {{ "open" if values.get(name) in later_sessions | map(attribute="session_id") | map("string") else "" }}>
-    <summary class="link">More times ({{ later_sessions | length }})</summary>
-    <div class="field">{% for session in later_sessions %}{{ render_session(session) }}{% endfor %}</div>
-  </details>
   {% endif %}
   {% if sessions and not field.required %}{{ inputs.render_option(name, "", "No session for now") }}{% endif %}
 </fieldset>
