@@ -8,6 +8,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Mic from 'lucide-react-native/icons/mic';
 import Sticker from 'lucide-react-native/icons/sticker';
 import Video from 'lucide-react-native/icons/video';
+import { formatPlaybackTime } from './files';
 
 /** By attachment kind or message kind. */
 const CONTENT_TYPES = {
@@ -23,11 +24,6 @@ const CONTENT_TYPES = {
   video: { icon: Video, label: 'Video' },
 };
 
-function formatDuration(durationMs) {
-  const seconds = Math.round(durationMs / 1000);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
-
 /** Returns the `{ text, icon? }` that stands for a MessagePreview in one line. */
 export function describePreview({ kind, body, attachmentKind, attachmentName, attachmentDurationMs, isDeleted }) {
   if (isDeleted) {
@@ -35,6 +31,6 @@ export function describePreview({ kind, body, attachmentKind, attachmentName, at
   }
   const { icon, label = 'Message' } = CONTENT_TYPES[attachmentKind ?? kind] ?? {};
   const fileName = attachmentKind === 'document' && attachmentName;
-  const timedLabel = attachmentDurationMs ? `${label} · ${formatDuration(attachmentDurationMs)}` : label;
+  const timedLabel = attachmentDurationMs ? `${label} · ${formatPlaybackTime(attachmentDurationMs)}` : label;
   return { icon, text: body || fileName || timedLabel };
 }

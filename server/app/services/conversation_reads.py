@@ -19,7 +19,7 @@ from app.services.scoping import select_columns_in_workspace
 UNKNOWN_CUSTOMER_NAME = "Unknown customer"
 ERASED_IDENTITY = dict.fromkeys(["customer_id", "linked_name", "contact_name", "contact_phone", "contact_username"])
 INBOX_ORDER = (col(Conversation.last_message_at), col(Conversation.id))
-CONVERSATION_COLUMNS = [
+CONVERSATION_COLUMNS: list[Any] = [
     *(getattr(Conversation, name) for name in ConversationRead.model_fields if name in Conversation.model_fields),
     Conversation.contact_name,
     col(Conversation.last_message_preview).label("last_message"),

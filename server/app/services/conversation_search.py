@@ -21,13 +21,15 @@ from app.services.scoping import is_in_workspace, select_columns_in_workspace
 
 SEARCH_TIMEOUT = "5s"
 EXCERPT_LEAD_LENGTH = 16
+# A match that starts within this many characters is visible in a row without cutting the text before it.
+MAX_VISIBLE_MATCH_INDEX = 24
 
 
 def build_excerpt(body: str, query: str) -> str:
     """Return the part of body that starts shortly before the first token of query."""
     offset = normalize_text(body).find(tokenize_text(query, is_query=True)[0])
     match_index = bisect_left(range(len(body)), offset, key=lambda index: len(normalize_text(body[:index])))
-    if match_index <= EXCERPT_LEAD_LENGTH:
+    if match_index <= MAX_VISIBLE_MATCH_INDEX:
         return body[:MAX_PREVIEW_LENGTH]
     lead_index = match_index - EXCERPT_LEAD_LENGTH
     start_index = max(lead_index, body.find(" ", lead_index, match_index) + 1)

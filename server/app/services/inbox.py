@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from typing import Any, Literal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, func, literal_column
+from sqlalchemy import ColumnElement, Select, exists, func, literal_column, true
 from sqlmodel import col
 
 from app.core.database import DatabaseSession
@@ -21,7 +21,7 @@ from app.services.scoping import is_in_workspace, select_columns_in_workspace
 
 # A bound parameter would keep a prepared statement from using the partial index.
 IS_UNREAD = col(Conversation.unread_count) > literal_column("0")
-NEEDS_REPLY = col(Conversation.needs_reply).expression
+NEEDS_REPLY = col(Conversation.needs_reply) == true()
 
 
 @dataclass(frozen=True)

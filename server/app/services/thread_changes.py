@@ -5,7 +5,6 @@ from uuid import UUID
 
 from sqlmodel import col
 
-from app.core.clock import get_current_time
 from app.core.database import DatabaseSession
 from app.models.conversations import Conversation
 from app.models.messages import Direction, Message
@@ -54,7 +53,6 @@ class ThreadChanges:
             return
         workspace_id = self.conversation.workspace_id
         messages = self.refresh_messages()
-        self.conversation.updated_at = get_current_time()
         conversation = get_conversation_read(self.db, self.conversation.id, workspace_id=workspace_id)
         for message in messages:
             event_class = MessageNewEvent if message.id in self.new_message_ids else MessageStatusEvent

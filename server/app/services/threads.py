@@ -54,6 +54,7 @@ def tokenize_conversation(db: DatabaseSession, conversation: Conversation) -> li
 def save_conversation_change(db: DatabaseSession, conversation: Conversation) -> None:
     """Refresh the search tokens and publish at commit. Also call it after changing the linked customer's record."""
     conversation.search_tokens = tokenize_conversation(db, conversation)
+    conversation.updated_at = get_current_time()
     track_thread_changes(db, conversation)
 
 

@@ -20,7 +20,7 @@ function ConnectChannelState() {
   return (
     <EmptyState
       icon={MessagesSquare}
-      title="No conversations yet — connect a channel"
+      title={'No conversations yet —\nconnect a channel'}
       message={isAdmin ? CHANNELS_MESSAGE : `${CHANNELS_MESSAGE} Ask an owner or admin to connect one.`}
       action={isAdmin && { label: 'Connect a channel', onPress: () => navigation.navigate('Connections') }}
     >

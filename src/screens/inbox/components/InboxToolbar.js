@@ -33,29 +33,29 @@ export function InboxToolbar({ filters, onChangeFilters, searchText, onChangeSea
           maxLength={MAX_SEARCH_LENGTH}
           value={searchText}
           onChangeText={onChangeSearchText}
+          style={styles.search}
         />
-      </View>
-      <View style={styles.filterRow}>
-        <ChipRow style={styles.views}>
-          {views.map((view) => (
-            <Chip
-              key={view.label}
-              label={view.label}
-              isSelected={view.isSelected}
-              onPress={() => onChangeFilters({ ...filters, status: view.status, assignee: view.assignee })}
-            />
-          ))}
-        </ChipRow>
         <IconButton
           icon={SlidersHorizontal}
           label={filterCount ? `Filters, ${filterCount} active` : 'Filters'}
           color={filterCount ? 'accentText' : 'textSecondary'}
           size={19}
+          variant="outlined"
           onPress={() => setIsSheetVisible(true)}
         >
           <CountBadge count={filterCount} style={styles.badge} />
         </IconButton>
       </View>
+      <ChipRow style={styles.views}>
+        {views.map((view) => (
+          <Chip
+            key={view.label}
+            label={view.label}
+            isSelected={view.isSelected}
+            onPress={() => onChangeFilters({ ...filters, status: view.status, assignee: view.assignee })}
+          />
+        ))}
+      </ChipRow>
       <FilterSheet
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
@@ -67,8 +67,14 @@ export function InboxToolbar({ filters, onChangeFilters, searchText, onChangeSea
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  searchRow: { paddingHorizontal: spacing.lg },
-  filterRow: { flexDirection: 'row', paddingRight: spacing.xs, paddingTop: spacing.sm },
-  views: { flex: 1 },
-  badge: { position: 'absolute', right: 0, top: -2 },
+  searchRow: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+  },
+  search: { flex: 1 },
+  views: { paddingTop: spacing.sm },
+  badge: { position: 'absolute', right: -4, top: -4 },
 }));
