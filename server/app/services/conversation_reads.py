@@ -1,5 +1,6 @@
 """Builds the API representation of conversations from one query."""
 
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -28,6 +29,7 @@ CONVERSATION_COLUMNS: list[Any] = [
 ]
 
 
+@lru_cache
 def select_conversations(workspace_id: UUID) -> Select[Any]:
     statement = select_columns_in_workspace(Conversation, workspace_id, *CONVERSATION_COLUMNS)
     return statement.outerjoin(Customer, col(Customer.id) == Conversation.customer_id)

@@ -1,6 +1,7 @@
 """Builds the API representation of messages, in a constant number of queries."""
 
 from collections.abc import Collection, Sequence
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -25,6 +26,7 @@ THREAD_ORDER = (col(Message.created_at), col(Message.sequence))
 MESSAGE_LIST_ADAPTER = TypeAdapter(list[MessageRead])
 
 
+@lru_cache
 def select_messages(workspace_id: UUID) -> Select[Any]:
     return select_columns_in_workspace(Message, workspace_id, *MESSAGE_COLUMNS)
 

@@ -15,7 +15,7 @@ from app.services.message_reads import THREAD_ORDER
 from app.services.notifications import mark_target_read
 from app.services.pagination import fetch_rows
 from app.services.scoping import get_in_workspace, select_columns_in_workspace, select_in_workspace
-from app.services.thread_changes import IS_EXCHANGED_MESSAGE, track_thread_changes
+from app.services.thread_changes import IS_AUTOMATIC_MESSAGE, find_last_message, track_thread_changes
 from app.services.thread_pages import get_thread_message
 from app.services.threads import lock_conversation
 
@@ -71,12 +71,8 @@ def mark_read(db: DatabaseSession, *, member: Member, conversation_id: UUID, mes
 def mark_unread(db: DatabaseSession, *, member: Member, conversation_id: UUID) -> ConversationRead:
     """Count the messages since the team's last reply as unread, and at least one."""
     conversation = lock_conversation(db, conversation_id, workspace_id=member.workspace_id)
-    last_reply = db.exec(
-        select_in_workspace(Message, member.workspace_id)
-        .where(Message.conversation_id == conversation.id, Message.direction == Direction.OUT, IS_EXCHANGED_MESSAGE)
-        .order_by(*(column.desc() for column in THREAD_ORDER))
-        .limit(1)
-    ).first()
+    reply_row = find_last_message(db, conversation, col(Message.direction) == Direction.OUT, ~IS_AUTOMATIC_MESSAGE)
+    last_reply = db.get_one(Message, reply_row["id"]) if reply_row else None
     unanswered_count = count_inbound_messages(db, conversation, after=last_reply)
     return set_unread_count(db, conversation, conversation.unread_count or max(unanswered_count, 1))
 

@@ -3,6 +3,7 @@
 from dataclasses import dataclass, field
 from uuid import UUID
 
+from sqlalchemy import ColumnElement
 from sqlmodel import col
 
 from app.core.database import DatabaseSession
@@ -14,28 +15,36 @@ from app.services.conversation_notifications import notify_inbound_message
 from app.services.conversation_reads import get_conversation_read
 from app.services.events import publish_to_workspace
 from app.services.message_reads import THREAD_ORDER, build_message_preview, list_message_reads
-from app.services.pagination import fetch_rows
+from app.services.pagination import Row, fetch_rows
 from app.services.scoping import select_columns_in_workspace
 
 # Notes, booking events and messages that wait for their send time are not part of the exchange with the customer.
 IS_EXCHANGED_MESSAGE = (col(Message.direction) != Direction.INTERNAL) & col(Message.scheduled_at).is_(None)
+# A reply from the platform's own app also has no sender, but it has no client_message_id.
+IS_AUTOMATIC_MESSAGE = col(Message.sender_member_id).is_(None) & col(Message.client_message_id).is_not(None)
 
 
-def find_last_message_id(db: DatabaseSession, conversation: Conversation) -> UUID | None:
+def find_last_message(db: DatabaseSession, conversation: Conversation, *conditions: ColumnElement[bool]) -> Row | None:
+    """Return the id and direction of the last exchanged message that meets conditions."""
     statement = (
-        select_columns_in_workspace(Message, conversation.workspace_id, Message.id)
-        .where(col(Message.conversation_id) == conversation.id, IS_EXCHANGED_MESSAGE)
+        select_columns_in_workspace(Message, conversation.workspace_id, Message.id, Message.direction)
+        .where(col(Message.conversation_id) == conversation.id, IS_EXCHANGED_MESSAGE, *conditions)
         .order_by(*(column.desc() for column in THREAD_ORDER))
         .limit(1)
     )
-    return next((row["id"] for row in fetch_rows(db, statement)), None)
+    return next(iter(fetch_rows(db, statement)), None)
 
 
-def set_last_message(conversation: Conversation, message: MessageRead) -> None:
+def set_last_message(db: DatabaseSession, conversation: Conversation, message: MessageRead) -> None:
+    if message.direction == Direction.OUT and message.sender_member_id is None:
+        # An automatic notice answers nothing, so the message before it decides.
+        last_personal_message = find_last_message(db, conversation, ~IS_AUTOMATIC_MESSAGE)
+        conversation.needs_reply = bool(last_personal_message and last_personal_message["direction"] == Direction.IN)
+    else:
+        conversation.needs_reply = message.direction == Direction.IN
     conversation.last_message_id = message.id
     conversation.last_message_at = message.created_at
     conversation.last_message_preview = build_message_preview(message).model_dump(mode="json")
-    conversation.needs_reply = message.direction == Direction.IN
 
 
 @dataclass
@@ -71,12 +80,12 @@ class ThreadChanges:
         message_ids = self.new_message_ids | self.changed_message_ids
         if not message_ids:
             return []
-        last_message_id = find_last_message_id(self.db, self.conversation)
-        loaded_ids = message_ids | {last_message_id} if last_message_id else message_ids
+        last_message = find_last_message(self.db, self.conversation)
+        loaded_ids = message_ids | {last_message["id"]} if last_message else message_ids
         messages = list_message_reads(self.db, loaded_ids, workspace_id=self.conversation.workspace_id)
         for message in messages:
-            if message.id == last_message_id:
-                set_last_message(self.conversation, message)
+            if last_message and message.id == last_message["id"]:
+                set_last_message(self.db, self.conversation, message)
         return [message for message in messages if message.id in message_ids]
 
 

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
@@ -35,6 +36,13 @@ def test_reply_clears_needs_reply(staff_client, conversation, add_message):
     add_message(conversation, "Yes", direction=Direction.OUT)
 
     assert list_names(staff_client, needsReply=True) == []
+
+
+def test_automatic_notice_does_not_clear_needs_reply(staff_client, conversation, add_message):
+    add_message(conversation)
+    add_message(conversation, "Reminder", direction=Direction.OUT, client_message_id=uuid4())
+
+    assert list_names(staff_client, needsReply=True) == ["Maya Tan"]
 
 
 def test_pages_list_every_conversation_once_newest_first(staff_client, create_conversation):

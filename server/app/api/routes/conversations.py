@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Query
 
 from app.api.dependencies import CurrentMember, DatabaseSession, Pagination
+from app.api.member_runner import CurrentRunner
 from app.models.connections import Platform
 from app.models.conversations import ConversationStatus
 from app.schemas.base import Page
@@ -38,11 +39,11 @@ Filters = Annotated[ConversationFilters, Depends(get_conversation_filters)]
 
 
 @router.get("")
-def list_conversations(
-    filters: Filters, page: Pagination, member: CurrentMember, db: DatabaseSession
-) -> Page[ConversationListItem]:
+async def list_conversations(filters: Filters, page: Pagination, runner: CurrentRunner) -> Page[ConversationListItem]:
     """Lists conversations by their last message, newest first. q searches names, phones and message text."""
-    return inbox.list_conversations(db, member=member, filters=filters, page=page)
+    return await runner.run_service(
+        lambda db, member: inbox.list_conversations(db, member=member, filters=filters, page=page)
+    )
 
 
 @router.get("/summary")

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from app.api.dependencies import CurrentMember, DatabaseSession, Pagination
+from app.api.member_runner import CurrentRunner
 from app.schemas.messages import InternalNoteCreate, MessageCreate, MessagePage, MessageRead
 from app.services import internal_notes, sending, thread_pages
 from app.services.message_reads import get_message_read
@@ -13,16 +14,17 @@ router = APIRouter(prefix="/conversations/{conversation_id}", tags=["messages"])
 
 
 @router.get("/messages")
-def list_messages(
+async def list_messages(
     conversation_id: UUID,
     page: Pagination,
-    member: CurrentMember,
-    db: DatabaseSession,
+    runner: CurrentRunner,
     around: Annotated[UUID | None, Query(description="A message to center the page on.")] = None,
     after: Annotated[str | None, Query(max_length=1000, description="The newerCursor of a page.")] = None,
 ) -> MessagePage:
-    return thread_pages.list_messages(
-        db, workspace_id=member.workspace_id, conversation_id=conversation_id, page=page, around=around, after=after
+    return await runner.run_service(
+        lambda db, member: thread_pages.list_messages(
+            db, workspace_id=member.workspace_id, conversation_id=conversation_id, page=page, around=around, after=after
+        )
     )
 
 

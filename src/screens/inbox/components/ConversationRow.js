@@ -55,34 +55,36 @@ export const ConversationRow = memo(function ConversationRow({ conversation, sea
 
   return (
     <SwipeAction {...archiveAction}>
-      <Touchable
-        aria-label={buildAccessibilityLabel(conversation, { snippet, time, assignee })}
-        accessibilityActions={rowActions.map(({ label }) => ({ name: label, label }))}
-        onAccessibilityAction={({ nativeEvent }) =>
-          rowActions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
-        }
-        onPress={() => actions.open(conversation)}
-        onLongPress={() => onOpenMenu(conversation)}
-        style={styles.row}
-      >
-        <Avatar name={conversation.customerName ?? ''} platform={conversation.platform} size={52} />
-        <View style={styles.content}>
-          <View style={styles.line}>
-            <Text variant="headline" weight={isUnread ? 700 : 600} numberOfLines={1} style={styles.name}>
-              {conversation.displayName}
-            </Text>
-            {conversation.status === 'archived' && <Archive size={14} color={colors.textSecondary} />}
-            <Text variant="caption" weight={isUnread ? 600 : 500} color={isUnread ? 'accentText' : 'textSecondary'}>
-              {time}
-            </Text>
+      {(isSwiping) => (
+        <Touchable
+          aria-label={buildAccessibilityLabel(conversation, { snippet, time, assignee })}
+          accessibilityActions={rowActions.map(({ label }) => ({ name: label, label }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            rowActions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+          }
+          onPress={() => !isSwiping && actions.open(conversation)}
+          onLongPress={() => onOpenMenu(conversation)}
+          style={styles.row}
+        >
+          <Avatar name={conversation.customerName ?? ''} platform={conversation.platform} size={52} />
+          <View style={styles.content}>
+            <View style={styles.line}>
+              <Text variant="headline" weight={isUnread ? 700 : 600} numberOfLines={1} style={styles.name}>
+                {conversation.displayName}
+              </Text>
+              {conversation.status === 'archived' && <Archive size={14} color={colors.textSecondary} />}
+              <Text variant="caption" weight={isUnread ? 600 : 500} color={isUnread ? 'accentText' : 'textSecondary'}>
+                {time}
+              </Text>
+            </View>
+            <View style={styles.line}>
+              <Snippet {...snippet} isUnread={isUnread} searchText={conversation.matchedMessage ? searchText : ''} />
+              {assignee && <Avatar name={assignee.name} size={22} />}
+              <CountBadge count={conversation.unreadCount} />
+            </View>
           </View>
-          <View style={styles.line}>
-            <Snippet {...snippet} isUnread={isUnread} searchText={conversation.matchedMessage ? searchText : ''} />
-            {assignee && <Avatar name={assignee.name} size={22} />}
-            <CountBadge count={conversation.unreadCount} />
-          </View>
-        </View>
-      </Touchable>
+        </Touchable>
+      )}
     </SwipeAction>
   );
 });

@@ -1,5 +1,5 @@
 import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Text } from '../../../components/Text';
@@ -7,16 +7,21 @@ import { createStyles, useTheme } from '../../../theme/ThemeProvider';
 
 const ACTION_WIDTH = 92;
 
-/** Calls `onPress` when its children are swiped left. They must offer the same action without a gesture. */
+/**
+ * Calls `onPress` when its content is swiped left. The content must offer the same action without a gesture.
+ * `children` is a function of `isSwiping`, so that the content can ignore the press that ends a mouse drag.
+ */
 export function SwipeAction({ label, icon: Icon, onPress, children }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const swipeableRef = useRef(null);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   function handleSwipe() {
     impactAsync(ImpactFeedbackStyle.Light);
     // The list recycles this component for another row, which must not start open.
     swipeableRef.current.reset();
+    setIsSwiping(false);
     onPress();
   }
 
@@ -24,6 +29,8 @@ export function SwipeAction({ label, icon: Icon, onPress, children }) {
     <ReanimatedSwipeable
       ref={swipeableRef}
       childrenContainerStyle={styles.foreground}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={handleSwipe}
       overshootRight={false}
       rightThreshold={ACTION_WIDTH * 0.75}
@@ -36,7 +43,7 @@ export function SwipeAction({ label, icon: Icon, onPress, children }) {
         </View>
       )}
     >
-      {children}
+      {children(isSwiping)}
     </ReanimatedSwipeable>
   );
 }
