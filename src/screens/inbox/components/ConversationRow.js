@@ -55,14 +55,14 @@ export const ConversationRow = memo(function ConversationRow({ conversation, sea
 
   return (
     <SwipeAction {...archiveAction}>
-      {(isSwiping) => (
+      {(hasSwiped) => (
         <Touchable
           aria-label={buildAccessibilityLabel(conversation, { snippet, time, assignee })}
           accessibilityActions={rowActions.map(({ label }) => ({ name: label, label }))}
           onAccessibilityAction={({ nativeEvent }) =>
             rowActions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
           }
-          onPress={() => !isSwiping && actions.open(conversation)}
+          onPress={() => !hasSwiped && actions.open(conversation)}
           onLongPress={() => onOpenMenu(conversation)}
           style={styles.row}
         >

@@ -9,19 +9,23 @@ const ACTION_WIDTH = 92;
 
 /**
  * Calls `onPress` when its content is swiped left. The content must offer the same action without a gesture.
- * `children` is a function of `isSwiping`, so that the content can ignore the press that ends a mouse drag.
+ * `children` is a function of whether the latest touch became a swipe, because a mouse drag also ends in a press.
  */
 export function SwipeAction({ label, icon: Icon, onPress, children }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const swipeableRef = useRef(null);
-  const [isSwiping, setIsSwiping] = useState(false);
+  const [hasSwiped, setHasSwiped] = useState(false);
+
+  function handleTouchStart() {
+    setHasSwiped(false);
+    return false;
+  }
 
   function handleSwipe() {
     impactAsync(ImpactFeedbackStyle.Light);
     // The list recycles this component for another row, which must not start open.
     swipeableRef.current.reset();
-    setIsSwiping(false);
     onPress();
   }
 
@@ -29,8 +33,7 @@ export function SwipeAction({ label, icon: Icon, onPress, children }) {
     <ReanimatedSwipeable
       ref={swipeableRef}
       childrenContainerStyle={styles.foreground}
-      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableClose={() => setIsSwiping(false)}
+      onSwipeableOpenStartDrag={() => setHasSwiped(true)}
       onSwipeableOpen={handleSwipe}
       overshootRight={false}
       rightThreshold={ACTION_WIDTH * 0.75}
@@ -43,7 +46,7 @@ export function SwipeAction({ label, icon: Icon, onPress, children }) {
         </View>
       )}
     >
-      {children(isSwiping)}
+      <View onStartShouldSetResponderCapture={handleTouchStart}>{children(hasSwiped)}</View>
     </ReanimatedSwipeable>
   );
 }
