@@ -1,16 +1,13 @@
 import Archive from 'lucide-react-native/icons/archive';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Avatar } from '../../../components/Avatar';
-import { CountBadge } from '../../../components/CountBadge';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
+import { ChatListRow } from '../../../components/chat/ChatListRow';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useMember, useWorkspace } from '../../../hooks/useWorkspace';
 import { selectDraftText } from '../../../redux/slices/drafts';
 import { selectOutboxEntries } from '../../../redux/slices/outbox';
-import { createStyles, useTheme } from '../../../theme/ThemeProvider';
+import { useTheme } from '../../../theme/ThemeProvider';
 import { PLATFORM_NAMES } from '../../../utils/platforms';
 import { formatListTime } from '../../../utils/time';
 import { buildSnippet } from '../snippets';
@@ -41,7 +38,6 @@ function buildAccessibilityLabel(conversation, { snippet, time, assignee }) {
 }
 
 export const ConversationRow = memo(function ConversationRow({ conversation, searchText, actions, onOpenMenu }) {
-  const styles = useStyles();
   const { colors } = useTheme();
   const assignee = useMember(conversation.assigneeId);
   const draftText = useSelector((state) => selectDraftText(state, conversation.id));
@@ -49,14 +45,13 @@ export const ConversationRow = memo(function ConversationRow({ conversation, sea
   const shownInstant = conversation.matchedMessage?.createdAt ?? conversation.lastMessageAt;
   const time = formatListTime(shownInstant, useWorkspace().timeZone, useCurrentTime());
   const snippet = buildSnippet(conversation, { draftText, outboxEntry });
-  const isUnread = conversation.unreadCount > 0;
   const archiveAction = getArchiveAction(conversation, actions);
   const rowActions = [archiveAction, getUnreadAction(conversation, actions)].filter(Boolean);
 
   return (
     <SwipeAction {...archiveAction}>
       {(hasSwiped) => (
-        <Touchable
+        <ChatListRow
           aria-label={buildAccessibilityLabel(conversation, { snippet, time, assignee })}
           accessibilityActions={rowActions.map(({ label }) => ({ name: label, label }))}
           onAccessibilityAction={({ nativeEvent }) =>
@@ -64,42 +59,20 @@ export const ConversationRow = memo(function ConversationRow({ conversation, sea
           }
           onPress={() => !hasSwiped && actions.open(conversation)}
           onLongPress={() => onOpenMenu(conversation)}
-          style={styles.row}
+          leading={<Avatar name={conversation.customerName ?? ''} platform={conversation.platform} size={52} />}
+          title={conversation.displayName}
+          time={time}
+          titleIcon={conversation.status === 'archived' && <Archive size={14} color={colors.textSecondary} />}
+          unreadCount={conversation.unreadCount}
         >
-          <Avatar name={conversation.customerName ?? ''} platform={conversation.platform} size={52} />
-          <View style={styles.content}>
-            <View style={styles.line}>
-              <Text variant="headline" weight={isUnread ? 700 : 600} numberOfLines={1} style={styles.name}>
-                {conversation.displayName}
-              </Text>
-              {conversation.status === 'archived' && <Archive size={14} color={colors.textSecondary} />}
-              <Text variant="caption" weight={isUnread ? 600 : 500} color={isUnread ? 'accentText' : 'textSecondary'}>
-                {time}
-              </Text>
-            </View>
-            <View style={styles.line}>
-              <Snippet {...snippet} isUnread={isUnread} searchText={conversation.matchedMessage ? searchText : ''} />
-              {assignee && <Avatar name={assignee.name} size={22} />}
-              <CountBadge count={conversation.unreadCount} />
-            </View>
-          </View>
-        </Touchable>
+          <Snippet
+            {...snippet}
+            isUnread={conversation.unreadCount > 0}
+            searchText={conversation.matchedMessage ? searchText : ''}
+          />
+          {assignee && <Avatar name={assignee.name} size={22} />}
+        </ChatListRow>
       )}
     </SwipeAction>
   );
 });
-
-const useStyles = createStyles(({ colors, spacing }) => ({
-  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg },
-  content: {
-    borderBottomColor: colors.border,
-    borderBottomWidth: 1,
-    flex: 1,
-    gap: 2,
-    justifyContent: 'center',
-    minHeight: 76,
-    paddingVertical: spacing.md,
-  },
-  line: { alignItems: 'center', flexDirection: 'row', gap: 6, minHeight: 22 },
-  name: { flex: 1, textAlign: 'left' },
-}));

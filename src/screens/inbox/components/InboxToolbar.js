@@ -29,7 +29,8 @@ export function InboxToolbar({ filters, onChangeFilters, searchText, onChangeSea
     <>
       <View style={styles.searchRow}>
         <SearchField
-          placeholder="Search name, phone or message"
+          aria-label="Search name, phone or message"
+          placeholder="Name, phone or message"
           maxLength={MAX_SEARCH_LENGTH}
           value={searchText}
           onChangeText={onChangeSearchText}
