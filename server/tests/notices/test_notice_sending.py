@@ -54,6 +54,17 @@ def test_notice_shows_in_the_customers_thread(session, maya, schedule_actions, s
     assert conversation["lastMessage"]["body"] == CONFIRMATION
 
 
+def test_notice_does_not_count_as_a_reply(
+    session, maya, whatsapp_channel, schedule_actions, send_notices_after, staff_client
+):
+    whatsapp_channel.receive_message("Is there parking?", phone=maya.phones[0])
+    schedule_actions.book_session(session, maya)
+    send_notices_after(minutes=1)
+
+    assert send_notices_after(minutes=2) == [CONFIRMATION]
+    assert staff_client.get("/conversations").json()["items"][0]["needsReply"]
+
+
 def test_concurrent_workers_send_one_message(session, maya, schedule_actions, send_notices_after, time_machine):
     schedule_actions.book_session(session, maya)
     time_machine.shift(timedelta(minutes=3))
