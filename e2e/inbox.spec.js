@@ -18,7 +18,7 @@ test('opens a new workspace on the connect-channel empty state', async ({ openAp
   await expect(getButton(page, 'Connect a channel')).toBeVisible();
 });
 
-test('shows an inbound WhatsApp message as unread within 5 seconds and rings the bell', async ({ owner, openApp }) => {
+test('shows an inbound WhatsApp message within 5 seconds, unread and notified', async ({ owner, openApp }) => {
   const channel = await connectChannel(owner, 'whatsapp');
   const page = await openApp(owner);
   await page.getByText('Waiting for your first message').waitFor();

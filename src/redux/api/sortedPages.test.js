@@ -39,7 +39,7 @@ test('leaves a record beyond the loaded pages to the next fetch', () => {
   expect(mergeAll(partialData, [createRecord('e', 1)])).toBe(partialData);
 });
 
-test('takes back the last loaded record after it has left the list', () => {
+test('reinserts the last loaded record after it has left the list', () => {
   const changes = [createRecord('d', 3, { revision: 2, isArchived: true }), createRecord('d', 3, { revision: 3 })];
 
   expect(listIds(mergeAll(partialData, changes, (record) => !record.isArchived))).toEqual(['a', 'b', 'c', 'd']);
