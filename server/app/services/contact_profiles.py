@@ -13,7 +13,7 @@ from app.models.connections import ChannelConnection, Platform
 from app.models.conversations import Conversation
 from app.models.notifications import Notification
 from app.services.connections import ChannelDisconnectedError, get_access_token
-from app.services.contacts import link_matching_customer
+from app.services.contact_links import find_erasure_time, link_matching_customer
 from app.services.conversation_reads import get_conversation_read
 from app.services.notifications import publish_feed_changes
 from app.services.threads import lock_conversation, save_conversation_change
@@ -25,7 +25,8 @@ PROFILE_FIELDS = {Platform.MESSENGER: "name", Platform.INSTAGRAM: "name,username
 
 def enqueue_profile_lookup(db: DatabaseSession, conversation: Conversation) -> None:
     """Called for every new message, so a lookup that failed is repeated until the contact has a name."""
-    if conversation.platform in PROFILE_FIELDS and not (conversation.contact_name or conversation.contact_username):
+    has_name = conversation.contact_name or conversation.contact_username
+    if conversation.platform in PROFILE_FIELDS and not has_name and not find_erasure_time(db, conversation):
         enqueue_task(db, "fetch_contact_profile", str(conversation.id))
 
 
@@ -58,6 +59,8 @@ def fetch_contact_profile(conversation_id: UUID) -> None:
         return
     with open_transaction() as db:
         conversation = lock_conversation(db, conversation_id, workspace_id=conversation.workspace_id)
+        if find_erasure_time(db, conversation):
+            return
         conversation.sqlmodel_update({"contact_name": name, "contact_username": username})
         link_matching_customer(db, conversation)
         save_conversation_change(db, conversation)

@@ -11,11 +11,11 @@ from app.core.advisory_locks import acquire_advisory_lock, create_lock_key
 from app.core.clock import get_current_time
 from app.core.database import DatabaseSession
 from app.core.phones import list_equivalent_phones
-from app.integrations.meta.events import Contact, IdentityChangeEvent
+from app.integrations.meta.events import Contact, IdentityChangeEvent, MessageEvent
 from app.models.connections import ChannelConnection
 from app.models.conversations import Conversation
 from app.models.webhooks import ContactAlias
-from app.services.customer_matching import find_matching_customer_id
+from app.services.contact_links import find_erasure_time, link_matching_customer, unlink_deleted_customer
 from app.services.threads import lock_conversation, save_conversation_change
 from app.services.webhook_queue import Deferral, erase_contact_events, resume_deferred_events
 
@@ -76,17 +76,6 @@ def add_aliases(db: DatabaseSession, conversation: Conversation, contact_ids: li
         resume_deferred_events(db, *added_ids)
 
 
-def link_matching_customer(db: DatabaseSession, conversation: Conversation) -> None:
-    conversation.customer_id = conversation.customer_id or find_matching_customer_id(
-        db,
-        workspace_id=conversation.workspace_id,
-        platform=conversation.platform,
-        external_id=conversation.external_thread_id,
-        phone=conversation.contact_phone,
-        username=conversation.contact_username,
-    )
-
-
 def create_conversation(
     db: DatabaseSession, connection: ChannelConnection, contact: Contact, *, started_at: datetime
 ) -> Conversation:
@@ -117,7 +106,11 @@ def get_or_create_whatsapp_conversation(
     """Return the locked conversation with phone, which is E.164."""
     contact = Contact(phone=phone.removeprefix("+"))
     conversation = lock_contact_conversation(db, connection, contact)
-    return conversation or create_conversation(db, connection, contact, started_at=get_current_time())
+    if conversation is None:
+        return create_conversation(db, connection, contact, started_at=get_current_time())
+    if find_erasure_time(db, conversation):
+        unlink_deleted_customer(db, conversation, phone=phone)
+    return conversation
 
 
 def change_routing_id(db: DatabaseSession, conversation: Conversation, contact: Contact) -> None:
@@ -137,11 +130,19 @@ def change_routing_id(db: DatabaseSession, conversation: Conversation, contact: 
     save_conversation_change(db, conversation)
 
 
-def update_contact(db: DatabaseSession, conversation: Conversation, contact: Contact, *, timestamp: datetime) -> None:
-    """Record what a message says about its contact. An older message only fills in what is missing."""
+def update_contact(db: DatabaseSession, conversation: Conversation, event: MessageEvent) -> None:
+    """Record what a message says about its contact. An older message only fills in what is missing.
+
+    An erased conversation stays erased, unless the contact wrote the message after the erasure.
+    """
+    contact = event.contact
+    if erased_at := find_erasure_time(db, conversation):
+        if event.is_echo or event.timestamp <= erased_at:
+            return
+        unlink_deleted_customer(db, conversation, phone=None)
     contact_ids = list_contact_ids(contact)
     add_aliases(db, conversation, contact_ids)
-    is_latest = conversation.last_inbound_at is None or timestamp >= conversation.last_inbound_at
+    is_latest = conversation.last_inbound_at is None or event.timestamp >= conversation.last_inbound_at
     for field, value in {"contact_name": contact.name, "contact_username": contact.username}.items():
         stored_value = getattr(conversation, field)
         if value and value != stored_value and (is_latest or not stored_value):

@@ -105,6 +105,6 @@ def apply_message(db: DatabaseSession, connection: ChannelConnection, event: Mes
             return apply_own_echo(db, conversation, part, event)
     stored_message = find_message(db, conversation, event.external_id)
     if stored_message is None:
-        update_contact(db, conversation, event.contact, timestamp=event.timestamp)
+        update_contact(db, conversation, event)
         stored_message = store_message(db, conversation, event)
     return link_quoted_message(db, conversation, stored_message, event.content.reply_to_external_id)

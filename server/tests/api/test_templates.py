@@ -131,6 +131,20 @@ def test_first_message_reuses_the_conversation_of_the_phone(create_customer, sta
     assert len(conversation_ids) == 1
 
 
+def test_first_message_takes_over_the_conversation_of_a_deleted_customer(
+    staff_client, create_customer, start_conversation
+):
+    deleted_customer = create_customer(phones=[PHONE])
+    path = f"/conversations/{start_conversation(deleted_customer).json()['conversationId']}"
+    staff_client.delete(f"/customers/{deleted_customer.id}")
+    customer = create_customer(name="Kai Tan", phones=[PHONE])
+
+    start_conversation(customer)
+
+    conversation = staff_client.get(path).json()
+    assert (conversation["customerId"], conversation["contactPhone"]) == (str(customer.id), PHONE)
+
+
 def test_first_message_requires_a_phone_of_the_customer(create_customer, start_conversation):
     assert list(start_conversation(create_customer(phones=[])).json()["fieldErrors"]) == ["phone"]
 
