@@ -3,14 +3,18 @@
 from collections.abc import Collection
 from uuid import UUID
 
+from sqlalchemy import ColumnElement
+from sqlmodel import col, update
+
 from app.core.database import DatabaseSession
-from app.models.messages import MessageKind
-from app.models.notifications import NotificationKind, TargetType
+from app.models.messages import Message, MessageKind
+from app.models.notifications import Notification, NotificationKind, TargetType
 from app.models.workspaces import Member
 from app.schemas.attachments import AttachmentKind
 from app.schemas.conversations import ConversationRead
 from app.schemas.messages import MessagePreview
-from app.services.notifications import NotificationContent, notify_members
+from app.services.message_reads import MAX_PREVIEW_LENGTH
+from app.services.notifications import NotificationContent, notify_members, publish_feed_changes
 
 CONTENT_LABELS = {
     AttachmentKind.IMAGE: "Photo",
@@ -23,11 +27,12 @@ CONTENT_LABELS = {
     MessageKind.STORY_MENTION: "Mentioned you in a story",
     MessageKind.STORY_REPLY: "Replied to your story",
 }
+DEFAULT_CONTENT_LABEL = "Message"
 
 
 def get_content_label(message: MessagePreview) -> str:
     """Describe a message that has no body."""
-    return CONTENT_LABELS.get(message.attachment_kind or message.kind, "Message")
+    return CONTENT_LABELS.get(message.attachment_kind or message.kind, DEFAULT_CONTENT_LABEL)
 
 
 def build_content(conversation: ConversationRead, kind: NotificationKind, text: str) -> NotificationContent:
@@ -47,6 +52,19 @@ def notify_inbound_message(
     content = build_content(conversation, NotificationKind.MESSAGE, message.body or get_content_label(message))
     member_ids = [conversation.assignee_id] if conversation.assignee_id else None
     notify_members(db, content, workspace_id=workspace_id, member_ids=member_ids)
+
+
+def match_message_notifications(message: Message) -> ColumnElement[bool]:
+    """Match the notifications that quote the current body of an inbound message."""
+    is_quote = col(Notification.text) == message.body[:MAX_PREVIEW_LENGTH]
+    return is_quote & (col(Notification.target_id) == message.conversation_id)
+
+
+def replace_notified_body(db: DatabaseSession, message: Message, body: str) -> None:
+    """Call it before assigning body to message."""
+    text = body[:MAX_PREVIEW_LENGTH] or DEFAULT_CONTENT_LABEL
+    statement = update(Notification).where(match_message_notifications(message)).values(text=text)
+    publish_feed_changes(db, db.connection().scalars(statement.returning(col(Notification.member_id))))
 
 
 def notify_assignee(db: DatabaseSession, *, actor: Member, conversation: ConversationRead, assignee_id: UUID) -> None:

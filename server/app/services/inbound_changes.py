@@ -1,16 +1,14 @@
 """Applies edits, unsends and reactions. Each compares timestamps, so the order of arrival does not matter."""
 
-from sqlmodel import col
-
 from app.core.database import DatabaseSession
 from app.integrations.meta.events import EditEvent, PlatformEvent, ReactionEvent, UnsendEvent
 from app.models.connections import ChannelConnection, Platform
 from app.models.conversations import Conversation
 from app.models.messages import Message
-from app.models.notifications import Notification
 from app.services.attachments import delete_message_attachments
 from app.services.contacts import lock_contact_conversation
-from app.services.notifications import MAX_TEXT_LENGTH, delete_notifications
+from app.services.conversation_notifications import match_message_notifications, replace_notified_body
+from app.services.notifications import delete_notifications
 from app.services.platform_ids import find_message
 from app.services.threads import save_message_change
 from app.services.webhook_queue import Deferral
@@ -19,6 +17,7 @@ from app.services.webhook_queue import Deferral
 def apply_edit(db: DatabaseSession, conversation: Conversation, message: Message, event: EditEvent) -> None:
     if message.deleted_at or (message.edited_at and event.timestamp < message.edited_at):
         return
+    replace_notified_body(db, message, event.body)
     message.sqlmodel_update({"body": event.body, "edited_at": event.timestamp})
     if db.is_modified(message):
         save_message_change(db, conversation=conversation, message=message)
@@ -27,12 +26,7 @@ def apply_edit(db: DatabaseSession, conversation: Conversation, message: Message
 def apply_unsend(db: DatabaseSession, conversation: Conversation, message: Message, event: UnsendEvent) -> None:
     if message.deleted_at:
         return
-    delete_notifications(
-        db,
-        col(Notification.target_id) == conversation.id,
-        col(Notification.text) == message.body[:MAX_TEXT_LENGTH],
-        workspace_id=conversation.workspace_id,
-    )
+    delete_notifications(db, match_message_notifications(message), workspace_id=conversation.workspace_id)
     delete_message_attachments(db, [message.id])
     message.sqlmodel_update(
         {"deleted_at": event.timestamp, "body": "", "gif_url": None, "details": None, "edited_at": None}

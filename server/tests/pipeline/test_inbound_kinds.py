@@ -117,3 +117,20 @@ def test_instagram_unsend_removes_the_text_from_the_thread_and_the_bell(receive_
 
     assert [(message["body"], message["deletedAt"]) for message in list_thread()] == [("", format_time(5))]
     assert staff_client.get("/notifications").json()["items"] == []
+
+
+def test_unsend_of_a_long_message_removes_it_from_the_bell(receive_webhooks, staff_client):
+    receive_webhooks(build_whatsapp_text("wamid.1", "Wrong chat. " * 30))
+
+    receive_webhooks(build_whatsapp_message("wamid.2", "revoke", {"original_message_id": "wamid.1"}, seconds=5))
+
+    assert staff_client.get("/notifications").json()["items"] == []
+
+
+def test_edit_replaces_the_text_in_the_bell(receive_webhooks, staff_client):
+    receive_webhooks(build_whatsapp_text("wamid.1", "My PIN is 1234"))
+    edit = {"original_message_id": "wamid.1", "message": {"type": "text", "text": {"body": "Hello"}}}
+
+    receive_webhooks(build_whatsapp_message("wamid.2", "edit", edit, seconds=5))
+
+    assert [item["text"] for item in staff_client.get("/notifications").json()["items"]] == ["Hello"]
