@@ -3,10 +3,11 @@
 Rows are locked in the order that schedule_locks.py sets: customers, then sessions, then conversations.
 """
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from pydantic import ValidationError
-from sqlalchemy import ColumnElement
+from sqlalchemy import union
 from sqlmodel import col, delete, or_, select, update
 
 from app.core.clock import get_current_time
@@ -24,7 +25,7 @@ from app.services.customer_bookings import cancel_future_bookings, transfer_book
 from app.services.customers import add_customer, dump_details, get_customer, get_customers, normalize_customer
 from app.services.events import publish_resource_change
 from app.services.notifications import delete_notifications
-from app.services.scoping import select_in_workspace
+from app.services.scoping import get_many_in_workspace
 from app.services.threads import lock_conversation, save_conversation_change, save_message_change
 
 # The OpenAPI tags of the routes that show a customer.
@@ -35,9 +36,33 @@ class MergeLimitError(ConflictError):
     code = "merge_exceeds_limits"
 
 
-def lock_conversations(db: DatabaseSession, condition: ColumnElement[bool], workspace_id: UUID) -> list[Conversation]:
-    statement = select_in_workspace(Conversation, workspace_id).where(condition).order_by(col(Conversation.id))
-    return list(db.exec(statement.with_for_update(key_share=True).execution_options(populate_existing=True)))
+def lock_involved_conversations(db: DatabaseSession, customers: Sequence[Customer]) -> list[Conversation]:
+    """Lock the conversations that are linked to customers, and those in which their bookings were made."""
+    customer_ids = [customer.id for customer in customers]
+    statement = union(
+        select(Conversation.id).where(col(Conversation.customer_id).in_(customer_ids)),
+        select(Booking.conversation_id).where(col(Booking.customer_id).in_(customer_ids)),
+    )
+    conversation_ids = filter(None, db.scalars(statement))
+    return get_many_in_workspace(db, Conversation, conversation_ids, workspace_id=customers[0].workspace_id, lock=True)
+
+
+def rename_in_booking_events(db: DatabaseSession, conversation: Conversation, *, old_name: str, new_name: str) -> None:
+    """A booking made in another person's conversation, such as a parent's, is recorded as "Booked for <name>:".
+
+    The line follows every change of name, so that a deletion finds it by the current one.
+    """
+    if old_name == new_name:
+        return
+    mention = f" for {old_name}:"
+    statement = select(Message).where(
+        Message.conversation_id == conversation.id,
+        Message.kind == MessageKind.BOOKING_EVENT,
+        col(Message.body).contains(mention, autoescape=True),
+    )
+    for message in db.exec(statement).all():
+        message.body = message.body.replace(mention, f" for {new_name}:", 1)
+        save_message_change(db, conversation=conversation, message=message)
 
 
 def create_customer(db: DatabaseSession, *, workspace_id: UUID, payload: CustomerCreate) -> Customer:
@@ -51,8 +76,10 @@ def create_customer(db: DatabaseSession, *, workspace_id: UUID, payload: Custome
 
 def update_customer(db: DatabaseSession, customer_id: UUID, *, workspace_id: UUID, payload: CustomerUpdate) -> Customer:
     customer = get_customer(db, customer_id, workspace_id=workspace_id, lock=True)
+    old_name = customer.name
     normalize_customer(customer.sqlmodel_update(dump_details(db, payload, workspace_id=workspace_id)))
-    for conversation in lock_conversations(db, col(Conversation.customer_id) == customer.id, workspace_id):
+    for conversation in lock_involved_conversations(db, [customer]):
+        rename_in_booking_events(db, conversation, old_name=old_name, new_name=customer.name)
         save_conversation_change(db, conversation)
     publish_resource_change(db, workspace_id, "customers", "sessions")
     return customer
@@ -63,19 +90,6 @@ def erase_details(customer: Customer) -> None:
     customer.sqlmodel_update({"normalized_name": "", "search_tokens": [], "deleted_at": get_current_time()})
 
 
-def erase_name_from_booking_events(db: DatabaseSession, conversation: Conversation, name: str) -> None:
-    """A booking made in another person's conversation, such as a parent's, is recorded as "Booked for <name>:"."""
-    mention = f" for {name}:"
-    statement = select(Message).where(
-        Message.conversation_id == conversation.id,
-        Message.kind == MessageKind.BOOKING_EVENT,
-        col(Message.body).contains(mention, autoescape=True),
-    )
-    for message in db.exec(statement).all():
-        message.body = message.body.replace(mention, f" for {UNKNOWN_CUSTOMER_NAME}:", 1)
-        save_message_change(db, conversation=conversation, message=message)
-
-
 def delete_customer(db: DatabaseSession, customer_id: UUID, *, workspace_id: UUID) -> None:
     """Erase the customer and every copy of their details. Their conversations keep the messages and the routing id."""
     customer = get_customer(db, customer_id, workspace_id=workspace_id, lock=True)
@@ -83,12 +97,9 @@ def delete_customer(db: DatabaseSession, customer_id: UUID, *, workspace_id: UUI
     cancel_future_bookings(db, customer)
     erase_details(customer)
 
-    is_linked = col(Conversation.customer_id) == customer.id
-    booking_conversation_ids = db.exec(select(Booking.conversation_id).where(Booking.customer_id == customer.id)).all()
-    is_involved = or_(is_linked, col(Conversation.id).in_(set(booking_conversation_ids) - {None}))
     linked_ids = []
-    for conversation in lock_conversations(db, is_involved, workspace_id):
-        erase_name_from_booking_events(db, conversation, name)
+    for conversation in lock_involved_conversations(db, [customer]):
+        rename_in_booking_events(db, conversation, old_name=name, new_name=UNKNOWN_CUSTOMER_NAME)
         if conversation.customer_id == customer.id:
             erase_contact_identity(db, conversation)
             linked_ids.append(conversation.id)
@@ -120,8 +131,10 @@ def merge_customers(db: DatabaseSession, *, workspace_id: UUID, target_id: UUID,
     target, source = sorted(customers, key=lambda customer: customer.id == source_id)
     combine_details(target, source)
     transfer_bookings(db, source=source, target=target)
-    for conversation in lock_conversations(db, col(Conversation.customer_id).in_([target_id, source_id]), workspace_id):
-        conversation.customer_id = target_id
+    for conversation in lock_involved_conversations(db, customers):
+        rename_in_booking_events(db, conversation, old_name=source.name, new_name=target.name)
+        if conversation.customer_id == source_id:
+            conversation.customer_id = target_id
         save_conversation_change(db, conversation)
     for model in (FormSubmission, Notification):
         db.exec(update(model).where(col(model.customer_id) == source_id).values(customer_id=target_id))

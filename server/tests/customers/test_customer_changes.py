@@ -23,6 +23,15 @@ def list_tables_containing(db, text):
     ]
 
 
+@pytest.fixture
+def book_in_parent_conversation(staff_client, create_conversation, create_session):
+    def post_booking(customer):
+        booking = {"customerId": str(customer.id), "conversationId": str(create_conversation(contact_name="Parent").id)}
+        staff_client.post(f"/sessions/{create_session().id}/bookings", json=booking).raise_for_status()
+
+    return post_booking
+
+
 def test_unknown_sender_becomes_a_customer(staff_client, conversation):
     payload = {"name": "Maya Tan-Lee", "conversationId": str(conversation.id)}
 
@@ -68,15 +77,22 @@ def test_deleted_customer_is_not_found(staff_client, customer, method):
 
 
 def test_deletion_leaves_no_copy_of_the_details_in_any_table(
-    db, staff_client, owner, create_customer, create_conversation, create_session, create_form, submit_form, add_message
+    db,
+    staff_client,
+    owner,
+    create_customer,
+    create_conversation,
+    book_in_parent_conversation,
+    create_form,
+    submit_form,
+    add_message,
 ):
     handles = [{"platform": "instagram", "external_id": "quixley.moves"}]
     customer = create_customer(name="Quixley Tan", tags=["Quixley tag"], notes="Quixley note", handles=handles)
     conversation = create_conversation(contact_name="Quixley", contact_phone="+6585550117", contact_username="quixley")
     add_message(conversation, "Hello")
     staff_client.patch(f"/conversations/{conversation.id}", json={"customerId": str(customer.id)})
-    booking = {"customerId": str(customer.id), "conversationId": str(create_conversation(contact_name="Parent").id)}
-    staff_client.post(f"/sessions/{create_session().id}/bookings", json=booking)
+    book_in_parent_conversation(customer)
     form = create_form({"key": "goal", "label": "Goal", "type": "text"})
     submit_form(form, answers={"goal": "Quixley answer"}, name="Quixley Tan", phone="8555 0117")
     expected_tables = {"conversations", "customers", "form_submissions", "messages", "notifications"}
@@ -85,6 +101,28 @@ def test_deletion_leaves_no_copy_of_the_details_in_any_table(
     staff_client.delete(f"/customers/{customer.id}")
 
     assert list_tables_containing(db, "quixley") + list_tables_containing(db, "85550117") == []
+
+
+def test_deletion_erases_a_former_name(db, staff_client, create_customer, book_in_parent_conversation):
+    customer = create_customer(name="Quixley Tan")
+    book_in_parent_conversation(customer)
+    staff_client.patch(f"/customers/{customer.id}", json={"name": "Maya Tan"})
+
+    staff_client.delete(f"/customers/{customer.id}")
+
+    assert list_tables_containing(db, "quixley") == []
+
+
+def test_deletion_erases_the_name_of_a_merged_duplicate(
+    db, admin_client, customer, create_customer, book_in_parent_conversation
+):
+    duplicate = create_customer(name="Quixley Tan")
+    book_in_parent_conversation(duplicate)
+    admin_client.post(f"/customers/{customer.id}/merge", json={"duplicateId": str(duplicate.id)})
+
+    admin_client.delete(f"/customers/{customer.id}")
+
+    assert list_tables_containing(db, "quixley") == []
 
 
 def test_deletion_cancels_only_future_bookings(db, staff_client, customer, create_session, create_booking):
