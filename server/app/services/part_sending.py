@@ -112,7 +112,8 @@ def classify_refusal(error: Exception) -> tuple[FailureCode, bool]:
 
 def record_refusal(attempt: Attempt, error: Exception) -> None:
     failure_code, is_retryable = classify_refusal(error)
-    logger.warning("attempt %d of part %s failed: %r", attempt.part.attempt_count, attempt.part.id, error)
+    attempt_count = attempt.part.attempt_count
+    logger.warning("attempt %d of part %s failed: %s", attempt_count, attempt.part.id, failure_code, exc_info=error)
     with lock_part(attempt) as (db, conversation, part):
         if failure_code == FailureCode.CHANNEL_DISCONNECTED:
             mark_connection_error(db, attempt.connection.id, access_token_ref=attempt.connection.access_token_ref)

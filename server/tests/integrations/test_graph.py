@@ -1,5 +1,6 @@
 import socket
 
+import httpx
 import pytest
 
 from app.integrations.meta.graph import GraphError, GraphOutcomeUnknownError, GraphUnreachableError, call_graph
@@ -69,3 +70,12 @@ def test_refused_connection_is_certainly_not_received(override_settings):
 
         with pytest.raises(GraphUnreachableError):
             call_graph("GET", "app", access_token="token")
+
+
+def test_refusal_that_quotes_the_token_does_not_disclose_it(monkeypatch):
+    body = {"error": {"message": "Malformed access token EAAG123", "code": 190}}
+    client = httpx.Client(transport=httpx.MockTransport(lambda request: httpx.Response(400, json=body)))
+    monkeypatch.setattr("app.integrations.meta.graph.get_http_client", lambda: client)
+
+    with pytest.raises(GraphError, match=r"Malformed access token \(omitted\)$"):
+        call_graph("GET", "app", access_token="EAAG123")

@@ -220,3 +220,14 @@ def test_late_failure_of_the_first_call_does_not_fail_a_retry(
     advance_time(seconds=1)
 
     assert (list_thread()[-1]["status"], list_sent_texts(channel)) == ("sent", ["Hello"])
+
+
+def test_log_of_a_failed_attempt_omits_the_error_text(open_conversation, post_reply, run_tasks, monkeypatch, caplog):
+    _, conversation_id = open_conversation()
+    monkeypatch.setattr("app.services.part_sending.prepare_content", Mock(side_effect=ValueError("Private text")))
+    post_reply(conversation_id, "Private text")
+
+    run_tasks()
+
+    [message] = [record.getMessage() for record in caplog.records if record.name == "app.services.part_sending"]
+    assert "Private text" not in message

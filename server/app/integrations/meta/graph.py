@@ -87,10 +87,10 @@ def call_graph(
         raise GraphUnreachableError(f"{method} {path} could not connect: {type(error).__name__}") from error
     except httpx.RequestError as error:
         raise GraphOutcomeUnknownError(f"{method} {path} received no response: {type(error).__name__}") from error
-    return parse_response(response)
+    return parse_response(response, access_token=access_token)
 
 
-def parse_response(response: httpx.Response) -> dict[str, Any]:
+def parse_response(response: httpx.Response, *, access_token: str | None) -> dict[str, Any]:
     try:
         body: dict[str, Any] = response.json()
     except ValueError as error:
@@ -103,9 +103,11 @@ def parse_response(response: httpx.Response) -> dict[str, Any]:
     subcode = envelope.get("error_subcode")
     if subcode == POSSIBLY_SENT_SUBCODE:
         raise GraphOutcomeUnknownError(f"subcode {subcode} can accompany a message that was sent")
-    raise GraphError(
-        envelope.get("message", ""), status=response.status_code, code=envelope.get("code"), subcode=subcode
-    )
+    message = envelope.get("message", "")
+    if access_token:
+        # Meta quotes a token that it cannot parse, and the message reaches API responses.
+        message = message.replace(access_token, "(omitted)")
+    raise GraphError(message, status=response.status_code, code=envelope.get("code"), subcode=subcode)
 
 
 def iterate_edge(path: str, *, access_token: str, **params: Any) -> Iterator[dict[str, Any]]:

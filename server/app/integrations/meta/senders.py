@@ -1,6 +1,6 @@
 """Builds and makes the send calls of the three platforms."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from app.integrations.meta.graph import GraphOutcomeUnknownError, call_graph
 from app.integrations.meta.json_values import SHAPE_ERRORS, JsonObject
@@ -15,7 +15,7 @@ MESSAGING_ATTACHMENT_TYPES = {AttachmentKind.DOCUMENT: "file", AttachmentKind.ST
 class Account:
     platform: Platform
     external_id: str
-    access_token: str
+    access_token: str = field(repr=False)
 
 
 @dataclass(frozen=True)
