@@ -5,12 +5,13 @@ from dataclasses import dataclass, field
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlmodel import col
+from sqlmodel import col, select
 
 from app.core.database import DatabaseSession
 from app.core.intervals import Interval, merge_intervals, subtract_intervals
 from app.core.wall_clock import list_local_dates, resolve_wall_clock_time
 from app.models.roster import AvailabilityException, AvailabilityExceptionKind, RosterBlock
+from app.models.workspaces import Member
 from app.schemas.conflicts import ConflictKind
 from app.services.scoping import select_in_workspace
 from app.services.workspaces import get_time_zone
@@ -52,14 +53,15 @@ class Availability:
 def load_availabilities(
     db: DatabaseSession, *, workspace_id: UUID, member_ids: Collection[UUID], period: Interval
 ) -> dict[UUID, Availability]:
-    """Return each member's availability, which is valid only within period."""
+    """Return each member's availability, which is valid only within period. A removed member has none."""
     zone = get_time_zone(db, workspace_id)
     availabilities = {member_id: Availability(zone) for member_id in member_ids}
-    blocks = select_in_workspace(RosterBlock, workspace_id).where(col(RosterBlock.member_id).in_(member_ids))
+    active_ids = select(Member.id).where(col(Member.id).in_(member_ids), col(Member.removed_at).is_(None))
+    blocks = select_in_workspace(RosterBlock, workspace_id).where(col(RosterBlock.member_id).in_(active_ids))
     for block in db.exec(blocks):
         availabilities[block.member_id].blocks.append(block)
     exceptions = select_in_workspace(AvailabilityException, workspace_id).where(
-        col(AvailabilityException.member_id).in_(member_ids),
+        col(AvailabilityException.member_id).in_(active_ids),
         AvailabilityException.end > period.start,
         AvailabilityException.start < period.end,
     )

@@ -12,6 +12,7 @@ from app.models.workspaces import Member
 from app.schemas.bookings import SeriesScope
 from app.services.bookings import list_active_bookings, reserve_seats
 from app.services.capacity import check_capacity
+from app.services.customers import get_customer
 from app.services.schedule_announcements import ScheduleChange, announce_booking_change
 from app.services.schedule_locks import check_not_cancelled, lock_sessions_in_scope
 from app.services.scoping import get_in_workspace, get_many_in_workspace
@@ -100,6 +101,8 @@ def cancel_booking(db: DatabaseSession, *, member: Member, booking_id: UUID, sco
 def move_booking(db: DatabaseSession, *, member: Member, booking_id: UUID, session_id: UUID) -> Booking:
     """Move the booking to session_id, also out of a cancelled session. On failure it keeps its seats. Idempotent."""
     booking = get_booking_with_customer_lock(db, booking_id, workspace_id=member.workspace_id)
+    # A deleted customer keeps the bookings of past and cancelled sessions.
+    get_customer(db, booking.customer_id, workspace_id=member.workspace_id)
     session_ids = [booking.session_id, session_id]
     sessions = get_many_in_workspace(db, Session, session_ids, workspace_id=member.workspace_id, lock=True)
     db.refresh(booking)

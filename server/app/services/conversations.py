@@ -3,37 +3,27 @@
 from uuid import UUID
 
 from app.core.database import DatabaseSession
-from app.core.errors import NotFoundError
 from app.models.conversations import Conversation
-from app.models.customers import Customer
 from app.models.workspaces import Member
 from app.schemas.conversations import ConversationRead, ConversationTypingEvent, ConversationUpdate
 from app.services.conversation_notifications import notify_assignee
 from app.services.conversation_reads import get_conversation_read
+from app.services.customers import get_customer
 from app.services.events import publish_resource_change, publish_to_workspace
+from app.services.schedule_locks import check_members_active, lock_members
 from app.services.scoping import get_in_workspace
 from app.services.threads import lock_conversation, save_conversation_change
-
-
-def check_active_member(db: DatabaseSession, member_id: UUID, *, workspace_id: UUID) -> None:
-    if get_in_workspace(db, Member, member_id, workspace_id=workspace_id).removed_at:
-        raise NotFoundError(f"Member {member_id} was removed from this workspace")
-
-
-def lock_active_customer(db: DatabaseSession, customer_id: UUID, *, workspace_id: UUID) -> None:
-    """Keep the customer from being deleted or merged before the link to it commits."""
-    if get_in_workspace(db, Customer, customer_id, workspace_id=workspace_id, lock=True).deleted_at:
-        raise NotFoundError(f"Customer {customer_id} was deleted")
 
 
 def update_conversation(
     db: DatabaseSession, *, member: Member, conversation_id: UUID, payload: ConversationUpdate
 ) -> ConversationRead:
     workspace_id = member.workspace_id
-    if payload.assignee_id:
-        check_active_member(db, payload.assignee_id, workspace_id=workspace_id)
+    # The locks keep the customer from being deleted, and the assignee from being removed, before this commits.
     if payload.customer_id:
-        lock_active_customer(db, payload.customer_id, workspace_id=workspace_id)
+        get_customer(db, payload.customer_id, workspace_id=workspace_id, lock=True)
+    if payload.assignee_id:
+        check_members_active(lock_members(db, [payload.assignee_id], workspace_id=workspace_id))
     conversation = lock_conversation(db, conversation_id, workspace_id=workspace_id)
     previous_assignee_id = conversation.assignee_id
 

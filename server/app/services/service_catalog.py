@@ -3,6 +3,7 @@ from uuid import UUID
 
 from sqlmodel import col, func
 
+from app.core.advisory_locks import acquire_advisory_lock, create_lock_key
 from app.core.database import DatabaseSession
 from app.core.errors import ConflictError, InvalidFieldError
 from app.models.sessions import Service
@@ -41,6 +42,7 @@ def check_services_active(db: DatabaseSession, service_ids: Collection[UUID], *,
 
 
 def save_service(db: DatabaseSession, service: Service) -> Service:
+    acquire_advisory_lock(db, create_lock_key("service-names", service.workspace_id))
     services = list_services(db, workspace_id=service.workspace_id)
     active_names = [other.name.casefold() for other in services if other.id != service.id and not other.is_retired]
     if not service.is_retired:

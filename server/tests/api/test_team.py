@@ -2,7 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 from app.models.workspaces import Member
 from app.services import team
-from tests.waiting import wait_until
+from tests.waiting import is_blocking_a_transaction, wait_until
 
 
 def get_roles(client):
@@ -107,3 +107,15 @@ def test_push_token_is_stored_once(staff_client, staff, db):
         staff_client.post("/me/push-tokens", json={"token": "installation-1"})
 
     assert db.get_one(Member, staff.id).push_tokens == ["installation-1"]
+
+
+def test_conversation_is_not_assigned_to_a_member_who_is_being_removed(db, admin_client, owner, staff, conversation):
+    team.remove_member(db, actor=db.get_one(Member, owner.id), member_id=staff.id)
+
+    with ThreadPoolExecutor() as executor:
+        path, payload = f"/conversations/{conversation.id}", {"assigneeId": str(staff.id)}
+        request = executor.submit(admin_client.patch, path, json=payload)
+        wait_until(lambda: request.done() or is_blocking_a_transaction(db))
+        db.commit()
+
+    assert request.result().status_code == 404

@@ -136,3 +136,12 @@ def test_no_show_is_rejected_before_the_start(staff_client, create_session, crea
     booking = create_booking(create_session(), customer)
 
     assert get_error(put_attendance(staff_client, booking, "noShow")) == (409, "session_not_started")
+
+
+def test_booking_of_a_deleted_customer_cannot_be_moved(staff_client, create_session, create_booking, customer):
+    booking = create_booking(create_session(status=SessionStatus.CANCELLED), customer)
+    staff_client.delete(f"/customers/{customer.id}")
+
+    response = post_json(staff_client, f"/bookings/{booking.id}/move", sessionId=create_session().id)
+
+    assert response.status_code == 404

@@ -6,6 +6,7 @@ from tests.scheduling import (
     get_invalid_fields,
     get_json,
     post_session,
+    run_concurrently,
 )
 
 FIELDS = {"name": "Barre", "durationMin": 45, "colour": "#F472B6"}
@@ -34,6 +35,12 @@ def test_active_services_cannot_share_a_name(admin_client, create_service):
     create_service(name="barre")
 
     assert get_error(admin_client.post("/services", json=FIELDS)) == (409, "service_name_taken")
+
+
+def test_concurrent_creates_cannot_share_a_name(admin_client):
+    responses = run_concurrently(lambda _: admin_client.post("/services", json=FIELDS), range(10))
+
+    assert sorted(response.status_code for response in responses) == [201] + [409] * 9
 
 
 def test_name_of_a_retired_service_can_be_reused(admin_client, create_service):

@@ -136,3 +136,12 @@ def test_cancelled_session_cannot_be_edited(staff_client, create_session):
     session = create_session(status=SessionStatus.CANCELLED)
 
     assert get_error(edit_session(staff_client, session.id, title="Barre")) == (409, "session_closed")
+
+
+def test_removed_member_does_not_return_with_a_past_session_that_is_moved(admin_client, create_session, instructor):
+    session = create_session(get_past_time(), staff_ids=[instructor.id])
+    admin_client.delete(f"/members/{instructor.id}")
+
+    response = edit_session(admin_client, session.id, start=get_monday_time("10:00"), end=get_monday_time("11:00"))
+
+    assert get_error(response) == (409, "staff_unavailable")
