@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { BellButton } from '../screens/notifications/components/BellButton';
 import { createStyles } from '../theme/ThemeProvider';
+import { BellButton } from './BellButton';
 import { OfflineBanner } from './OfflineBanner';
 import { Text } from './Text';
 

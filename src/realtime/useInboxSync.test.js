@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { buildSnippet } from '../screens/inbox/snippets';
+import { buildSnippet } from '../components/chat/snippets';
 import { createMessage } from '../testing/conversations';
 import { NETWORK_FAILURE } from '../testing/fakeApi';
 import { emitSocketConnect, emitSocketEvent } from '../testing/fakeSocket';
@@ -17,8 +17,8 @@ import { createPage } from '../testing/team';
 import { SYNC_INTERVAL_MS } from './useInboxSync';
 
 // A row calls buildSnippet once per render.
-jest.mock('../screens/inbox/snippets', () => {
-  const snippets = jest.requireActual('../screens/inbox/snippets');
+jest.mock('../components/chat/snippets', () => {
+  const snippets = jest.requireActual('../components/chat/snippets');
   return { ...snippets, buildSnippet: jest.fn(snippets.buildSnippet) };
 });
 

@@ -20,9 +20,14 @@ export function formatTime(instant, timeZone) {
   return formatInZone(instant, timeZone, 'H:mm');
 }
 
+/** "Fri 15 Jan, 9:30" */
+export function formatDateTime(instant, timeZone) {
+  return formatInZone(instant, timeZone, 'EEE d MMM, H:mm');
+}
+
 /** "Fri 15 Jan, 9:30 – 10:30" */
 export function formatTimeRange(start, end, timeZone) {
-  return `${formatInZone(start, timeZone, 'EEE d MMM, H:mm')} – ${formatTime(end, timeZone)}`;
+  return `${formatDateTime(start, timeZone)} – ${formatTime(end, timeZone)}`;
 }
 
 function formatPastDay(instant, timeZone, currentTime, patterns) {

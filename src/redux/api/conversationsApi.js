@@ -110,7 +110,6 @@ export const {
   useGetReadCursorQuery,
   useInboxInfiniteQuery,
   useMarkConversationReadMutation,
-  useMarkConversationUnreadMutation,
   useReportTypingMutation,
   useUpdateConversationMutation,
   useUpdateReadCursorMutation,

@@ -1,19 +1,9 @@
 import { generatedApi } from './generated/endpoints';
-
-/** Shows a changed preference at once, and reverts it if the server refuses. */
-async function applyMemberUpdate({ currentMemberUpdate }, { dispatch, queryFulfilled }) {
-  const patch = dispatch(
-    generatedApi.util.updateQueryData('getCurrentMember', undefined, (member) => ({
-      ...member,
-      ...currentMemberUpdate,
-    })),
-  );
-  await queryFulfilled.catch(patch.undo);
-}
+import { createOptimisticOptions } from './optimisticUpdates';
 
 export const { useUpdateCurrentMemberMutation } = generatedApi.enhanceEndpoints({
   endpoints: {
-    updateCurrentMember: { onQueryStarted: applyMemberUpdate },
+    updateCurrentMember: createOptimisticOptions('getCurrentMember', 'currentMemberUpdate'),
     addPushToken: { invalidatesTags: [] },
   },
 });

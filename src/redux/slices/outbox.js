@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-export const MAX_FAILURE_COUNT = 3;
+const MAX_FAILURE_COUNT = 3;
 
 /**
  * A message that the server has not accepted yet.

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
-import { useToast } from '../../components/Toast';
+import { useResultToast } from '../../hooks/useResultToast';
 import { useDeviceDispatch } from '../../redux/DeviceStoreProvider';
 import { useLogInWithCodeMutation, useRequestLoginCodeMutation } from '../../redux/api/generated/endpoints';
 import { signedIn } from '../../redux/slices/auth';
@@ -20,7 +20,7 @@ export function CodeScreen({ route }) {
   const { email, isPasswordReset } = route.params;
   const styles = useStyles();
   const dispatch = useDeviceDispatch();
-  const showToast = useToast();
+  const showResult = useResultToast();
   const [logInWithCode, { error, isLoading: isVerifying, reset: clearError }] = useLogInWithCodeMutation();
   const [requestLoginCode, { isLoading: isResending }] = useRequestLoginCodeMutation();
   const [code, setCode] = useState('');
@@ -44,10 +44,8 @@ export function CodeScreen({ route }) {
     }
   }
 
-  async function resendCode() {
-    const result = await requestLoginCode({ loginCodeRequest: { email } });
-    showToast(result.error ? { message: getErrorMessage(result.error), tone: 'danger' } : { message: 'New code sent' });
-  }
+  const resendCode = () =>
+    showResult(requestLoginCode({ loginCodeRequest: { email } }), { successMessage: 'New code sent' });
 
   return (
     <Screen>

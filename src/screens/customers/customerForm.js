@@ -15,7 +15,7 @@ const usernameSchema = createTextSchema(limits.Handle.externalId).regex(
   'Use only letters, numbers, dots and underscores',
 );
 
-export function splitTags(text) {
+function splitTags(text) {
   return text
     .split(/[,;，、\n]/)
     .map((tag) => tag.trim())
@@ -78,9 +78,4 @@ export function getSenderDetails({ customerId, customerName, contactPhone, conta
 export function findInvalidPhoneIndex(error, phoneInputs) {
   const sentIndexes = phoneInputs.flatMap(({ value }, index) => (value ? [index] : []));
   return sentIndexes.find((_, sentIndex) => error.fieldErrors?.[`phones.${sentIndex}`]);
-}
-
-export function pickChangedFields(body, previousBody) {
-  const isChanged = ([name, value]) => JSON.stringify(value) !== JSON.stringify(previousBody[name]);
-  return Object.fromEntries(Object.entries(body).filter(isChanged));
 }

@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useResultToast } from '../../hooks/useResultToast';
+import { useUnreadNotificationCount } from '../../hooks/useUnreadNotificationCount';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import {
   useMarkAllNotificationsReadMutation,
@@ -17,7 +18,6 @@ import { flattenPages } from '../../redux/api/pagedQuery';
 import { spacing } from '../../theme/tokens';
 import { formatDayHeading, formatListTime, formatTime } from '../../utils/time';
 import { NotificationRow } from './components/NotificationRow';
-import { useUnreadNotificationCount } from './hooks/useUnreadNotificationCount';
 import { openTarget } from './targets';
 
 export function NotificationsScreen({ navigation }) {

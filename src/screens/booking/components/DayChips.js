@@ -1,8 +1,8 @@
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import { useState } from 'react';
 import { Chip, ChipRow } from '../../../components/Chip';
+import { DateSheet } from '../../../components/DateSheet';
 import { formatWallDate } from '../../../utils/wallClock';
-import { DateSheet } from '../../schedule/calendar/DateSheet';
 import { listDates } from '../../schedule/calendar/dateRanges';
 import { UPCOMING_DAY_COUNT } from '../hooks/useDayRange';
 

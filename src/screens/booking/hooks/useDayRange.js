@@ -1,7 +1,7 @@
 import { useState } from 'react';
+import { useToday } from '../../../hooks/useToday';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { addDaysToDate, toInstant } from '../../../utils/wallClock';
-import { useToday } from '../../schedule/hooks/useToday';
 
 export const UPCOMING_DAY_COUNT = 14;
 

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { ChatListRow } from '../../../components/chat/ChatListRow';
+import { Snippet } from '../../../components/chat/Snippet';
+import { buildSnippet } from '../../../components/chat/snippets';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useCurrentMember, useMember, useWorkspace } from '../../../hooks/useWorkspace';
 import { selectDraftText } from '../../../redux/slices/drafts';
@@ -9,8 +11,6 @@ import { selectOutboxEntries } from '../../../redux/slices/outbox';
 import { describePreview } from '../../../utils/messagePreviews';
 import { getFirstName } from '../../../utils/text';
 import { formatListTime } from '../../../utils/time';
-import { Snippet } from '../../inbox/components/Snippet';
-import { buildSnippet } from '../../inbox/snippets';
 import { ChannelIcon } from './ChannelIcon';
 
 function useSnippet({ id, lastMessage, unreadCount }) {

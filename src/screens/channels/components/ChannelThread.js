@@ -2,13 +2,13 @@ import Hash from 'lucide-react-native/icons/hash';
 import { useCallback, useMemo, useState } from 'react';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
+import { MessageActionsSheet } from '../../../components/chat/MessageActionsSheet';
 import { MessageList } from '../../../components/chat/MessageList';
 import { ThreadSkeleton } from '../../../components/chat/ThreadSkeleton';
 import { useCurrentMember } from '../../../hooks/useWorkspace';
 import { useMessagesWithOutbox } from '../../../outbox/useMessagesWithOutbox';
 import { flattenPages } from '../../../redux/api/pagedQuery';
 import { useTeamThreadInfiniteQuery } from '../../../redux/api/teamChannelsApi';
-import { MessageActionsSheet } from '../../conversation/components/MessageActionsSheet';
 import { useChannelReadPosition } from '../hooks/useChannelReadPosition';
 import { ShowActionsContext, TeamMessage } from './TeamMessage';
 

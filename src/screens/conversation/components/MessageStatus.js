@@ -13,7 +13,7 @@ import { useCancelScheduledMessageMutation, useRetryMessageMutation } from '../.
 import { draftTextInserted } from '../../../redux/slices/drafts';
 import { PLATFORM_NAMES } from '../../../utils/platforms';
 import { getFirstName } from '../../../utils/text';
-import { formatInZone, formatTime } from '../../../utils/time';
+import { formatDateTime, formatTime } from '../../../utils/time';
 import { ThreadContext } from '../ThreadContext';
 import { getFailureReasons } from '../failureReasons';
 
@@ -67,7 +67,7 @@ function ScheduledCaption({ message }) {
   return (
     <MessageCaption
       isOutbound
-      parts={[`Sends ${formatInZone(message.scheduledAt, timeZone, 'EEE d MMM, H:mm')}`]}
+      parts={[`Sends ${formatDateTime(message.scheduledAt, timeZone)}`]}
       status={{ icon: CalendarClock }}
       actions={[{ label: 'Cancel', onPress: handleCancel, disabled: isLoading }]}
     />

@@ -4,7 +4,7 @@ import { Chip, ChipGroup } from '../../../components/Chip';
 import { DateTimeField } from '../../../components/DateTimeField';
 import { Sheet } from '../../../components/Sheet';
 import { useWorkspace } from '../../../hooks/useWorkspace';
-import { formatInZone, HOUR_MS } from '../../../utils/time';
+import { formatDateTime, HOUR_MS } from '../../../utils/time';
 import { addDaysToDate, toInstant, toWallDate } from '../../../utils/wallClock';
 
 function listPresets(currentTime, timeZone) {
@@ -22,7 +22,7 @@ function SendLaterForm({ deadline, onSchedule }) {
   const presets = listPresets(openingTime, timeZone);
   const [scheduledAt, setScheduledAt] = useState(presets[0].instant);
   const [error, setError] = useState(null);
-  const deadlineText = formatInZone(deadline, timeZone, 'EEE d MMM, H:mm');
+  const deadlineText = formatDateTime(deadline, timeZone);
 
   function selectTime(instant) {
     setScheduledAt(instant);

@@ -2,13 +2,13 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
+import { MessageActionsSheet } from '../../../components/chat/MessageActionsSheet';
 import { MessageList } from '../../../components/chat/MessageList';
 import { ThreadSkeleton } from '../../../components/chat/ThreadSkeleton';
 import { useMessagesWithOutbox } from '../../../outbox/useMessagesWithOutbox';
 import { ThreadContext } from '../ThreadContext';
 import { useReadPosition } from '../hooks/useReadPosition';
 import { useThread } from '../hooks/useThread';
-import { MessageActionsSheet } from './MessageActionsSheet';
 import { ThreadMessage } from './ThreadMessage';
 
 function getOutboxFields({ destination }) {

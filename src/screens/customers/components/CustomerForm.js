@@ -11,12 +11,12 @@ import { useToast } from '../../../components/Toast';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { useCreateCustomerMutation, useUpdateCustomerMutation } from '../../../redux/api/customersApi';
 import { getErrorMessage } from '../../../utils/errorMessages';
+import { pickChangedFields } from '../../../utils/pickChangedFields';
 import {
   customerLimits,
   customerSchema,
   findInvalidPhoneIndex,
   INVALID_PHONE_MESSAGE,
-  pickChangedFields,
   toCustomerBody,
   toFormValues,
 } from '../customerForm';

@@ -3,6 +3,8 @@ import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { Avatar } from '../../../components/Avatar';
 import { ChatListRow } from '../../../components/chat/ChatListRow';
+import { Snippet } from '../../../components/chat/Snippet';
+import { buildSnippet } from '../../../components/chat/snippets';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useMember, useWorkspace } from '../../../hooks/useWorkspace';
 import { selectDraftText } from '../../../redux/slices/drafts';
@@ -10,9 +12,7 @@ import { selectOutboxEntries } from '../../../redux/slices/outbox';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { PLATFORM_NAMES } from '../../../utils/platforms';
 import { formatListTime } from '../../../utils/time';
-import { buildSnippet } from '../snippets';
 import { getArchiveAction, getUnreadAction } from './ConversationMenu';
-import { Snippet } from './Snippet';
 import { SwipeAction } from './SwipeAction';
 
 /** Returns an entry that has failed, or else the last queued reply. */

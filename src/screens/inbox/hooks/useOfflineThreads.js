@@ -6,7 +6,7 @@ import { prefetchThread } from '../../../redux/api/messagesApi';
 
 const OFFLINE_THREAD_COUNT = 10;
 /** Lets the list render first, and lets a burst of changes settle. */
-export const PREFETCH_DELAY_MS = 1000;
+const PREFETCH_DELAY_MS = 1000;
 
 /** Caches the threads of the first `conversations`, so that they open without a network. */
 export function useOfflineThreads(conversations) {

@@ -8,7 +8,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { useSocketEvent } from '../../../realtime/RealtimeProvider';
-import { formatInZone } from '../../../utils/time';
+import { formatDateTime } from '../../../utils/time';
 import { describeMissedNotice } from '../noticeText';
 
 const PAGE_SIZE = 5;
@@ -35,7 +35,7 @@ export function UnreachedSection({ query, showsSession = false }) {
   }
 
   function formatSubtitle(item) {
-    const sessionText = `${item.sessionTitle}, ${formatInZone(item.sessionStart, timeZone, 'EEE d MMM, H:mm')}\n`;
+    const sessionText = `${item.sessionTitle}, ${formatDateTime(item.sessionStart, timeZone)}\n`;
     return (showsSession ? sessionText : '') + describeMissedNotice(item);
   }
 

@@ -6,10 +6,9 @@ import { DateField } from '../../../components/DateTimeField';
 import { Sheet } from '../../../components/Sheet';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { ControlledTextField } from '../../../components/TextField';
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useToday } from '../../../hooks/useToday';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { useCreateAvailabilityExceptionMutation } from '../../../redux/api/generated/endpoints';
-import { toWallDate } from '../../../utils/wallClock';
 import { EXCEPTION_KINDS } from '../exceptions';
 import { useRosterForm } from '../hooks/useRosterForm';
 import { createExceptionSchema } from '../rosterForms';
@@ -18,7 +17,7 @@ import { TimeRangeFields } from './TimeRangeFields';
 /** Adds time off or extra availability. The form lives outside the sheet, so closing it keeps the input. */
 export function ExceptionSheet({ isVisible, onClose, kind, memberId, onChange }) {
   const { timeZone } = useWorkspace();
-  const today = toWallDate(useCurrentTime(), timeZone);
+  const today = useToday();
   const isTimeOff = kind === 'timeOff';
   const { label } = EXCEPTION_KINDS[kind];
   const [createException] = useCreateAvailabilityExceptionMutation();

@@ -5,6 +5,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStyles } from '../../../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE } from '../../../theme/tokens';
+import { toggleItem } from '../../../utils/toggleItem';
 import { WEEKDAY_NAMES } from '../blocks';
 
 /** Binds the react-hook-form field `name` to a weekday or, if its value is an array, to several. */
@@ -13,11 +14,6 @@ export function WeekdayField({ control, name, label, hint, isWeekdayDisabled = (
   const { field, fieldState } = useController({ control, name });
   const isMultiple = Array.isArray(field.value);
   const selectedWeekdays = isMultiple ? field.value : [field.value];
-
-  function toggleWeekday(weekday) {
-    const otherWeekdays = selectedWeekdays.filter((selected) => selected !== weekday);
-    field.onChange(selectedWeekdays.includes(weekday) ? otherWeekdays : [...otherWeekdays, weekday]);
-  }
 
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
@@ -31,7 +27,7 @@ export function WeekdayField({ control, name, label, hint, isWeekdayDisabled = (
               aria-label={weekdayName}
               aria-checked={isSelected}
               disabled={isWeekdayDisabled(weekday)}
-              onPress={() => (isMultiple ? toggleWeekday(weekday) : field.onChange(weekday))}
+              onPress={() => field.onChange(isMultiple ? toggleItem(field.value, weekday) : weekday)}
               style={[styles.day, isSelected && styles.selected]}
             >
               <Text variant="label" color={isSelected ? 'onAccent' : 'textSecondary'} maxFontSizeMultiplier={1.2}>

@@ -6,12 +6,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Chip } from '../../../components/Chip';
+import { DateSheet } from '../../../components/DateSheet';
 import { IconButton } from '../../../components/IconButton';
 import { OptionSheet } from '../../../components/OptionSheet';
 import { useMembers } from '../../../hooks/useWorkspace';
 import { createStyles } from '../../../theme/ThemeProvider';
 import { getFirstName } from '../../../utils/text';
-import { DateSheet } from './DateSheet';
 
 const ALL_STAFF = { value: null, label: 'All staff', leading: <Avatar name="" /> };
 

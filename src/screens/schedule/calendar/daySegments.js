@@ -3,7 +3,7 @@ import { addDaysToDate, toInstant } from '../../../utils/wallClock';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from './geometry';
 
 /** The duration whose height fits one line of text. */
-export const MIN_SEGMENT_MINUTES = 20;
+const MIN_SEGMENT_MINUTES = 20;
 
 export function getWallMinute(instant, timeZone) {
   const date = toZonedDate(instant, timeZone);

@@ -6,12 +6,13 @@ import { useToast } from '../../../components/Toast';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { useUpdateSessionMutation } from '../../../redux/api/generated/endpoints';
+import { pickChangedFields } from '../../../utils/pickChangedFields';
 import { ScopeSheet } from '../components/ScopeSheet';
 import { getScheduleErrorMessage, VERSION_CONFLICT_MESSAGE } from '../scheduleErrors';
 import { EditorLayout } from './EditorLayout';
 import { SessionFields } from './SessionFields';
 import { toBookingChanges } from './attendeeChanges';
-import { applyChanges, createSessionSchema, getEditedValues, getSessionValues, toSessionFields } from './sessionForm';
+import { applyChanges, createSessionSchema, getSessionValues, toSessionFields } from './sessionForm';
 import { useSessionSave } from './useSessionSave';
 
 /** `session` is live. The form keeps the version that it was filled from, so the server detects a concurrent edit. */
@@ -41,7 +42,7 @@ export function ExistingSessionEditor({ services, session, refetchSession }) {
       showToast({ message: getScheduleErrorMessage(error), tone: 'danger' });
       return;
     }
-    const editedValues = getEditedValues(form.getValues(), defaultValues);
+    const editedValues = pickChangedFields(form.getValues(), defaultValues);
     form.reset(getSessionValues(data));
     applyChanges(form, editedValues);
     sessionSave.clearError();
@@ -65,7 +66,7 @@ export function ExistingSessionEditor({ services, session, refetchSession }) {
   }
 
   function submitValues(values) {
-    const editedFields = getEditedValues(toSessionFields(values), toSessionFields(defaultValues));
+    const editedFields = pickChangedFields(toSessionFields(values), toSessionFields(defaultValues));
     const needsScope = session.followingCount > 0 && Object.keys(editedFields).length > 0;
     return needsScope ? setValuesAwaitingScope(values) : saveValues(values, 'this');
   }

@@ -128,11 +128,6 @@ export function toSessionFields({ title, serviceIds, start, end, staffIds, locat
   return { title, serviceIds, start, end, staffIds, location, capacity: Number(capacity), notes };
 }
 
-export function getEditedValues(values, initialValues) {
-  const isEdited = ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialValues[name]);
-  return Object.fromEntries(Object.entries(values).filter(isEdited));
-}
-
 /** Returns the values that change with a new `start`, which keeps the duration. */
 export function getStartChanges(values, start) {
   const durationMs = findPeriodError(values) ? DEFAULT_DURATION_MS : getDurationMs(values);

@@ -1,4 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
+import { useToday } from '../../../hooks/useToday';
 import { useCurrentMember, useMembers } from '../../../hooks/useWorkspace';
 import {
   calendarStaffSelected,
@@ -6,7 +7,6 @@ import {
   selectCalendarStaffId,
   selectUnsavedView,
 } from '../../../redux/slices/calendarView';
-import { useToday } from './useToday';
 
 /** Returns the member's calendar view and the functions that change it. `staff` is undefined without a filter. */
 export function useCalendarView() {

@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import Globe from 'lucide-react-native/icons/globe';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { ControlledSwitchRow } from '../../../components/ControlledSwitchRow';
 import { ScrollContent } from '../../../components/ScrollContent';
-import { SwitchRow } from '../../../components/SwitchRow';
 import { ControlledTextField } from '../../../components/TextField';
 import { useToast } from '../../../components/Toast';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
@@ -64,18 +64,12 @@ export function ServiceForm({ service, services }) {
       />
       <ColorField control={control} name="colour" label="Colour" />
       <Card>
-        <Controller
+        <ControlledSwitchRow
           control={control}
           name="isPublic"
-          render={({ field }) => (
-            <SwitchRow
-              icon={Globe}
-              title="Public"
-              subtitle="Offer it in forms, open slots and AI drafts"
-              value={field.value}
-              onValueChange={field.onChange}
-            />
-          )}
+          icon={Globe}
+          title="Public"
+          subtitle="Offer it in forms, open slots and AI drafts"
         />
       </Card>
       <Banner message={formState.errors.root?.message} />

@@ -7,7 +7,7 @@ import {
   useRemoveMemberMutation,
   useTransferOwnershipMutation,
 } from '../../../redux/api/generated/endpoints';
-import { formatInZone } from '../../../utils/time';
+import { formatDateTime } from '../../../utils/time';
 
 const LISTED_SESSION_COUNT = 5;
 
@@ -16,7 +16,7 @@ function describeRemoval({ items, nextCursor }, timeZone) {
   if (items.length === 0) {
     return consequence;
   }
-  const lines = items.map(({ title, start }) => `• ${title}, ${formatInZone(start, timeZone, 'EEE d MMM, H:mm')}`);
+  const lines = items.map(({ title, start }) => `• ${title}, ${formatDateTime(start, timeZone)}`);
   return [
     `${consequence} They are also taken off these sessions:\n`,
     ...lines,

@@ -1,8 +1,8 @@
 import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
-import { ActionSheet } from '../../../components/ActionSheet';
-import { useCopyAction } from '../../../components/chat/useCopyAction';
-import { useDeleteEntry } from '../../../outbox/useDeleteEntry';
+import { useDeleteEntry } from '../../outbox/useDeleteEntry';
+import { ActionSheet } from '../ActionSheet';
+import { useCopyAction } from './useCopyAction';
 
 /** A platform can quote only a message that it has. */
 function isQuotable({ direction, status }) {

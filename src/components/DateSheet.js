@@ -1,13 +1,13 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Calendar } from 'react-native-calendars';
-import { Sheet } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
-import { createStyles, useTheme } from '../../../theme/ThemeProvider';
-import { fontFamilies } from '../../../theme/fonts';
-import { MIN_TOUCH_SIZE } from '../../../theme/tokens';
-import { formatWallDate } from '../../../utils/wallClock';
+import { createStyles, useTheme } from '../theme/ThemeProvider';
+import { fontFamilies } from '../theme/fonts';
+import { MIN_TOUCH_SIZE } from '../theme/tokens';
+import { formatWallDate } from '../utils/wallClock';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const MONDAY = 1;
 

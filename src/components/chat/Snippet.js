@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../components/Text';
-import { useTheme } from '../../../theme/ThemeProvider';
-import { splitMatches } from '../snippets';
+import { useTheme } from '../../theme/ThemeProvider';
+import { Text } from '../Text';
+import { splitMatches } from './snippets';
 
 /** Renders the result of buildSnippet on one line, with the words of `searchText` emphasized. */
 export function Snippet({ text, icon: Icon, statusMark, isDraft, isUnread, searchText }) {

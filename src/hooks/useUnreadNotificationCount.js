@@ -1,4 +1,4 @@
-import { useCountUnreadNotificationsQuery } from '../../../redux/api/generated/endpoints';
+import { useCountUnreadNotificationsQuery } from '../redux/api/generated/endpoints';
 
 /** Reads the count that useNotificationSync keeps current. */
 export function useUnreadNotificationCount() {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import { StyleSheet } from 'react-native';
-import { CountBadge } from '../../../components/CountBadge';
-import { IconButton } from '../../../components/IconButton';
 import { useUnreadNotificationCount } from '../hooks/useUnreadNotificationCount';
+import { CountBadge } from './CountBadge';
+import { IconButton } from './IconButton';
 
 export function BellButton() {
   const navigation = useNavigation();
