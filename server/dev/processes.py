@@ -5,6 +5,7 @@ import sys
 import time
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager, suppress
+from typing import IO
 
 from dev.environment import SERVER_DIRECTORY
 
@@ -31,9 +32,14 @@ def stop_processes(processes: Sequence[subprocess.Popen[bytes]]) -> None:
 
 
 @contextmanager
-def start_processes(commands: Sequence[list[str]]) -> Iterator[list[subprocess.Popen[bytes]]]:
+def start_processes(
+    commands: Sequence[list[str]], log_file: IO[bytes] | None = None
+) -> Iterator[list[subprocess.Popen[bytes]]]:
     environment = os.environ | {"C_FORCE_ROOT": "1"}
-    processes = [subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=environment) for command in commands]
+    processes = [
+        subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=environment, stdout=log_file, stderr=log_file)
+        for command in commands
+    ]
     try:
         yield processes
     finally:

@@ -78,13 +78,18 @@ def queue_messaging_event(
     account.pending_webhooks.append({"object": object_name, "entry": [entry]})
 
 
+def build_webhook_headers(content: bytes) -> dict[str, str]:
+    signature = hmac.digest(get_settings().meta_app_secret.get_secret_value().encode(), content, "sha256").hex()
+    return {"Content-Type": "application/json", "X-Hub-Signature-256": f"sha256={signature}"}
+
+
 def deliver_webhooks(account_id: str) -> None:
     """Post the account's pending webhooks to the local API, in order."""
     with edit_account(account_id) as account:
         bodies, account.pending_webhooks = account.pending_webhooks, []
     for body in bodies:
         content = json.dumps(body).encode()
-        signature = hmac.digest(get_settings().meta_app_secret.get_secret_value().encode(), content, "sha256").hex()
-        headers = {"Content-Type": "application/json", "X-Hub-Signature-256": f"sha256={signature}"}
         url = f"{os.environ['LOOPBACK_API_URL']}/webhooks/meta"
-        get_http_client().post(url, content=content, headers=headers, timeout=30).raise_for_status()
+        get_http_client().post(
+            url, content=content, headers=build_webhook_headers(content), timeout=30
+        ).raise_for_status()
