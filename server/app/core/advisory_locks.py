@@ -2,10 +2,12 @@
 
 import hashlib
 
-from sqlalchemy import BigInteger, literal
+from sqlalchemy import BigInteger, bindparam
 from sqlmodel import func, select
 
 from app.core.database import DatabaseSession
+
+ACQUIRE_LOCK = select(func.pg_advisory_xact_lock(bindparam("key", type_=BigInteger)))
 
 
 def create_lock_key(*parts: object) -> int:
@@ -15,4 +17,4 @@ def create_lock_key(*parts: object) -> int:
 
 def acquire_advisory_lock(db: DatabaseSession, key: int) -> None:
     """Wait for the lock and hold it until the transaction ends."""
-    db.connection().execute(select(func.pg_advisory_xact_lock(literal(key, BigInteger))))
+    db.connection().execute(ACQUIRE_LOCK, {"key": key})

@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Sequence
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -20,7 +21,7 @@ from app.services.file_rules import check_file_rules
 from app.services.file_urls import build_file_url
 from app.services.media.file_types import BINARY_MIME, sanitize_name
 from app.services.pagination import Row, fetch_rows
-from app.services.scoping import get_many_in_workspace
+from app.services.scoping import get_many_in_workspace, is_in_array
 
 READ_COLUMNS: list[Any] = [
     *(getattr(Attachment, name) for name in AttachmentRead.model_fields if name in Attachment.model_fields),
@@ -48,13 +49,19 @@ def build_attachment_read(row: Row) -> AttachmentRead:
     )
 
 
+@cache
+def select_linked_attachments(link_name: str) -> Select[Any]:
+    link_column = getattr(Attachment, link_name)
+    statement: Select[Any] = Select(link_column, *READ_COLUMNS)
+    return statement.where(is_in_array(link_column, "message_ids")).order_by(col(Attachment.position))
+
+
 def list_attachment_reads(
     db: DatabaseSession, message_ids: Collection[UUID], *, link_column: Any = Attachment.message_id
 ) -> dict[UUID, list[AttachmentRead]]:
     """Return the attachments of workspace-scoped message_ids in one query. A message without any maps to []."""
-    statement: Select[Any] = Select(link_column, *READ_COLUMNS)
     reads = defaultdict(list)
-    for row in fetch_rows(db, statement.where(link_column.in_(message_ids)).order_by(col(Attachment.position))):
+    for row in fetch_rows(db, select_linked_attachments(link_column.key), message_ids=list(message_ids)):
         reads[row[link_column.key]].append(build_attachment_read(row))
     return reads
 

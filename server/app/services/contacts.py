@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import uuid4
 
-from sqlalchemy import union
+from sqlalchemy import bindparam, union
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
 
@@ -16,8 +16,19 @@ from app.models.connections import ChannelConnection
 from app.models.conversations import Conversation
 from app.models.webhooks import ContactAlias
 from app.services.contact_links import find_erasure_time, link_matching_customer, unlink_deleted_customer
+from app.services.scoping import is_in_array
 from app.services.threads import lock_conversation, save_conversation_change
 from app.services.webhook_queue import Deferral, erase_contact_events, resume_deferred_events
+
+SELECT_CONTACT_MATCHES = union(
+    select(Conversation.external_thread_id, Conversation.id).where(
+        Conversation.connection_id == bindparam("connection_id"), is_in_array(Conversation.external_thread_id, "ids")
+    ),
+    select(ContactAlias.external_id, ContactAlias.conversation_id).where(
+        ContactAlias.connection_id == bindparam("connection_id"), is_in_array(ContactAlias.external_id, "ids")
+    ),
+)
+INSERT_ALIASES = insert(ContactAlias).on_conflict_do_nothing().returning(col(ContactAlias.external_id))
 
 
 def list_contact_ids(contact: Contact) -> list[str]:
@@ -29,15 +40,8 @@ def list_contact_ids(contact: Contact) -> list[str]:
 def lock_known_conversation(
     db: DatabaseSession, connection: ChannelConnection, contact_ids: list[str]
 ) -> Conversation | None:
-    statement = union(
-        select(Conversation.external_thread_id, Conversation.id).where(
-            Conversation.connection_id == connection.id, col(Conversation.external_thread_id).in_(contact_ids)
-        ),
-        select(ContactAlias.external_id, ContactAlias.conversation_id).where(
-            ContactAlias.connection_id == connection.id, col(ContactAlias.external_id).in_(contact_ids)
-        ),
-    )
-    matches = db.connection().execute(statement).all()
+    params = {"connection_id": connection.id, "ids": contact_ids}
+    matches = db.connection().execute(SELECT_CONTACT_MATCHES, params).all()
     if not matches:
         return None
     _, conversation_id = min(matches, key=lambda match: contact_ids.index(match[0]))
@@ -71,8 +75,7 @@ def add_aliases(db: DatabaseSession, conversation: Conversation, contact_ids: li
         for contact_id in contact_ids
         if contact_id != conversation.external_thread_id
     ]
-    statement = insert(ContactAlias).on_conflict_do_nothing().returning(col(ContactAlias.external_id))
-    if rows and (added_ids := db.connection().scalars(statement, rows).all()):
+    if rows and (added_ids := db.connection().scalars(INSERT_ALIASES, rows).all()):
         resume_deferred_events(db, *added_ids)
 
 

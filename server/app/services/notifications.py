@@ -1,7 +1,7 @@
 """Creates and clears the entries of the bell feed."""
 
 from collections.abc import Collection, Iterable
-from dataclasses import asdict, dataclass, replace
+from dataclasses import asdict, dataclass, fields, replace
 from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement
@@ -16,7 +16,7 @@ from app.schemas.base import ResourceChangeEvent
 from app.schemas.notifications import NotificationNewEvent, NotificationRead
 from app.services.events import publish_to_member
 from app.services.pagination import fetch_rows
-from app.services.scoping import is_in_workspace, select_columns_in_workspace
+from app.services.scoping import WORKSPACE_ID, is_in_workspace, select_columns_in_workspace
 
 MAX_TEXT_LENGTH = 200
 NOTIFICATION_COLUMNS = [getattr(Notification, name) for name in NotificationRead.model_fields]
@@ -32,6 +32,20 @@ class NotificationContent:
     customer_id: UUID | None = None
 
 
+SELECT_ACTIVE_MEMBERS = (
+    select_columns_in_workspace(Member, WORKSPACE_ID, Member.id, Member.role, Member.muted_notification_kinds)
+    .where(col(Member.removed_at).is_(None))
+    .order_by(col(Member.id))
+)
+INSERT_NOTIFICATIONS = insert(Notification)
+REPLACED_COLUMN_NAMES = [*(field.name for field in fields(NotificationContent)), "created_at", "updated_at"]
+UPSERT_NOTIFICATIONS = INSERT_NOTIFICATIONS.on_conflict_do_update(
+    index_elements=["target_id", "member_id"],
+    index_where=UNREAD_MESSAGE_CONDITION,
+    set_={name: INSERT_NOTIFICATIONS.excluded[name] for name in REPLACED_COLUMN_NAMES},
+).returning(col(Notification.member_id), *NOTIFICATION_COLUMNS)
+
+
 def notify_members(
     db: DatabaseSession,
     content: NotificationContent,
@@ -45,12 +59,9 @@ def notify_members(
 
     A message notification replaces the member's unread one for the same conversation.
     """
-    statement = select_columns_in_workspace(
-        Member, workspace_id, Member.id, Member.role, Member.muted_notification_kinds
-    )
     recipient_ids = [
         member["id"]
-        for member in fetch_rows(db, statement.where(col(Member.removed_at).is_(None)).order_by(col(Member.id)))
+        for member in fetch_rows(db, SELECT_ACTIVE_MEMBERS, workspace_id=workspace_id)
         if (member_ids is None or member["id"] in member_ids or (include_admins and member["role"] in ADMIN_ROLES))
         and member["id"] != actor_id
         and content.kind not in member["muted_notification_kinds"]
@@ -60,17 +71,10 @@ def notify_members(
     current_time = get_current_time()
     content = replace(content, text=content.text[:MAX_TEXT_LENGTH])
     values = {**asdict(content), "read": False, "created_at": current_time, "updated_at": current_time}
-    upsert = (
-        insert(Notification)
-        .on_conflict_do_update(
-            index_elements=["target_id", "member_id"], index_where=UNREAD_MESSAGE_CONDITION, set_=values
-        )
-        .returning(col(Notification.member_id), *NOTIFICATION_COLUMNS)
-    )
     rows = [
         {**values, "id": uuid4(), "workspace_id": workspace_id, "member_id": member_id} for member_id in recipient_ids
     ]
-    for row in db.connection().execute(upsert, rows):
+    for row in db.connection().execute(UPSERT_NOTIFICATIONS, rows):
         publish_to_member(db, row.member_id, NotificationNewEvent(notification=NotificationRead.model_validate(row)))
 
 

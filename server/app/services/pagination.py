@@ -1,12 +1,12 @@
 import base64
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, cached_property
 from typing import Any
 
 from pydantic import TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Select, literal, tuple_
+from sqlalchemy import Integer, Select, bindparam, tuple_
 
 from app.core.database import DatabaseSession
 from app.core.errors import InvalidFieldError
@@ -23,10 +23,10 @@ class PageRequest:
     limit: int = DEFAULT_PAGE_SIZE
 
 
-def fetch_rows(db: DatabaseSession, statement: Select[Any]) -> list[Row]:
+def fetch_rows(db: DatabaseSession, statement: Select[Any], **params: Any) -> list[Row]:
     """Run a column select and return one dictionary per row, keyed by column name."""
     db.flush()
-    result = db.connection().execute(statement)
+    result = db.connection().execute(statement, params)
     column_names = list(result.keys())
     return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
@@ -49,20 +49,40 @@ def decode_cursor(cursor: str, sort_columns: Sequence[Any]) -> tuple[Any, ...]:
         raise InvalidFieldError("cursor", "must be the nextCursor of a previous page of this list") from error
 
 
+@dataclass(frozen=True)
+class PageQuery:
+    """A column select that is read in pages. sort_columns must be selected, non-null and together unique."""
+
+    statement: Select[Any]
+    sort_columns: Sequence[Any]
+    descending: bool
+
+    @cached_property
+    def first_page_statement(self) -> Select[Any]:
+        ordering = [column.desc() if self.descending else column for column in self.sort_columns]
+        return self.statement.order_by(*ordering).limit(bindparam("row_limit", type_=Integer))
+
+    @cached_property
+    def next_page_statement(self) -> Select[Any]:
+        sort_key = tuple_(*self.sort_columns)
+        boundary = tuple_(*(bindparam(f"cursor_{column.key}", type_=column.type) for column in self.sort_columns))
+        return self.first_page_statement.where(sort_key < boundary if self.descending else sort_key > boundary)
+
+    def fetch_page(self, db: DatabaseSession, page: PageRequest, **params: Any) -> tuple[list[Row], str | None]:
+        """Return one page and the cursor of the next. params are the values of the statement's bound parameters."""
+        statement = self.first_page_statement
+        if page.cursor is not None:
+            statement = self.next_page_statement
+            values = decode_cursor(page.cursor, self.sort_columns)
+            params |= {f"cursor_{column.key}": value for column, value in zip(self.sort_columns, values, strict=True)}
+        rows = fetch_rows(db, statement, row_limit=page.limit + 1, **params)
+        if len(rows) <= page.limit:
+            return rows, None
+        return rows[: page.limit], encode_cursor([rows[page.limit - 1][column.key] for column in self.sort_columns])
+
+
 def fetch_page(
     db: DatabaseSession, statement: Select[Any], page: PageRequest, *, sort_columns: Sequence[Any], descending: bool
 ) -> tuple[list[Row], str | None]:
-    """Return one page of a column select and the cursor of the next page.
-
-    sort_columns must be selected by statement, non-null and together unique.
-    """
-    if page.cursor is not None:
-        values = decode_cursor(page.cursor, sort_columns)
-        boundary = tuple_(*(literal(value, column.type) for value, column in zip(values, sort_columns, strict=True)))
-        sort_key = tuple_(*sort_columns)
-        statement = statement.where(sort_key < boundary if descending else sort_key > boundary)
-    ordering = [column.desc() if descending else column for column in sort_columns]
-    rows = fetch_rows(db, statement.order_by(*ordering).limit(page.limit + 1))
-    if len(rows) <= page.limit:
-        return rows, None
-    return rows[: page.limit], encode_cursor([rows[page.limit - 1][column.key] for column in sort_columns])
+    """Read a page of a statement that was built for this request."""
+    return PageQuery(statement, sort_columns, descending).fetch_page(db, page)

@@ -3,16 +3,19 @@
 from collections.abc import Sequence
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, select
 
 from app.core.database import DatabaseSession
 from app.models.conversations import Conversation
 from app.models.delivery import FailureCode, MessagePart, PartStatus
 from app.models.messages import Message, MessageStatus
+from app.services.scoping import get_in_workspace
 from app.services.threads import save_message_change
 
 ACCEPTED_STATUSES = (PartStatus.SENT, PartStatus.DELIVERED, PartStatus.READ)
 RECEIVED_STATUSES = (PartStatus.DELIVERED, PartStatus.READ)
+SELECT_PARTS = select(MessagePart).filter_by(message_id=bindparam("message_id")).order_by(col(MessagePart.position))
 
 
 def get_progress(status: PartStatus) -> int:
@@ -20,8 +23,7 @@ def get_progress(status: PartStatus) -> int:
 
 
 def list_parts(db: DatabaseSession, message_id: UUID) -> Sequence[MessagePart]:
-    statement = select(MessagePart).where(MessagePart.message_id == message_id)
-    return db.exec(statement.order_by(col(MessagePart.position))).all()
+    return db.exec(SELECT_PARTS, params={"message_id": message_id}).all()
 
 
 def get_message_status(parts: Sequence[MessagePart]) -> MessageStatus:
@@ -34,7 +36,7 @@ def get_message_status(parts: Sequence[MessagePart]) -> MessageStatus:
 
 def update_message_status(db: DatabaseSession, conversation: Conversation, message_id: UUID) -> None:
     parts = list_parts(db, message_id)
-    message = db.get_one(Message, message_id)
+    message = get_in_workspace(db, Message, message_id, workspace_id=conversation.workspace_id)
     message.status = get_message_status(parts)
     message.failure_code = next((part.failure_code for part in parts if part.failure_code), None)
     message.external_id = parts[0].external_id

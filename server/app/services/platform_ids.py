@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import union_all
+from sqlalchemy import bindparam, union_all
 from sqlmodel import col, select
 
 from app.core.database import DatabaseSession
@@ -12,7 +12,22 @@ from app.models.conversations import Conversation
 from app.models.delivery import MessagePart
 from app.models.messages import Message
 from app.services.contacts import lock_contact_conversation
-from app.services.threads import lock_conversation
+
+EXTERNAL_KEY = {"conversation_id": bindparam("conversation_id"), "external_id": bindparam("external_id")}
+LOCK_PART_CONVERSATION = (
+    select(Conversation)
+    .join(MessagePart)
+    .where(MessagePart.id == bindparam("part_id"), Conversation.connection_id == bindparam("connection_id"))
+    .with_for_update(of=Conversation, key_share=True)
+    .execution_options(populate_existing=True)
+)
+SELECT_PART_BY_ID = select(MessagePart).filter_by(conversation_id=bindparam("conversation_id"), id=bindparam("part_id"))
+SELECT_PART_BY_EXTERNAL_ID = select(MessagePart).filter_by(**EXTERNAL_KEY)
+SELECT_MESSAGE_BY_EXTERNAL_ID = select(Message).where(
+    col(Message.id).in_(
+        union_all(select(Message.id).filter_by(**EXTERNAL_KEY), select(MessagePart.message_id).filter_by(**EXTERNAL_KEY))
+    )
+)
 
 
 def parse_correlation_id(event: PlatformEvent) -> UUID | None:
@@ -28,29 +43,20 @@ def lock_event_conversation(
 ) -> Conversation | None:
     """Prefer the correlated part's conversation, since WhatsApp can report another form of the dialled number."""
     if part_id := parse_correlation_id(event):
-        statement = (
-            select(Conversation.id)
-            .join(MessagePart)
-            .where(MessagePart.id == part_id, Conversation.connection_id == connection.id)
-        )
-        if conversation_id := db.exec(statement).first():
-            return lock_conversation(db, conversation_id, workspace_id=connection.workspace_id)
+        params = {"part_id": part_id, "connection_id": connection.id}
+        if conversation := db.exec(LOCK_PART_CONVERSATION, params=params).first():
+            return conversation
     return lock_contact_conversation(db, connection, event.contact)
 
 
 def find_part(db: DatabaseSession, conversation: Conversation, event: PlatformEvent) -> MessagePart | None:
-    parts = select(MessagePart).where(MessagePart.conversation_id == conversation.id)
     part_id = parse_correlation_id(event)
-    correlated_part = db.exec(parts.where(MessagePart.id == part_id)).first() if part_id else None
-    return correlated_part or db.exec(parts.where(MessagePart.external_id == event.external_id)).first()
+    params = {"conversation_id": conversation.id, "part_id": part_id, "external_id": event.external_id}
+    correlated_part = db.exec(SELECT_PART_BY_ID, params=params).first() if part_id else None
+    return correlated_part or db.exec(SELECT_PART_BY_EXTERNAL_ID, params=params).first()
 
 
 def find_message(db: DatabaseSession, conversation: Conversation, external_id: str) -> Message | None:
     """Return the message with external_id, or the one that has a part with it."""
-    message_ids = union_all(
-        select(Message.id).where(Message.conversation_id == conversation.id, Message.external_id == external_id),
-        select(MessagePart.message_id).where(
-            MessagePart.conversation_id == conversation.id, MessagePart.external_id == external_id
-        ),
-    )
-    return db.exec(select(Message).where(col(Message.id).in_(message_ids))).first()
+    params = {"conversation_id": conversation.id, "external_id": external_id}
+    return db.exec(SELECT_MESSAGE_BY_EXTERNAL_ID, params=params).first()

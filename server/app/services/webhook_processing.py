@@ -5,6 +5,7 @@ import logging
 from datetime import timedelta
 from uuid import UUID
 
+from sqlalchemy import bindparam, literal_column
 from sqlalchemy.exc import OperationalError
 from sqlmodel import col, select
 
@@ -24,6 +25,20 @@ MAX_RETRY_DELAY_SECONDS = 60 * 60
 # About four days, in which a corrected deployment recovers the event.
 MAX_ATTEMPT_COUNT = 100
 
+SELECT_CONNECTION = select(ChannelConnection).where(
+    ChannelConnection.platform == bindparam("platform"),
+    ChannelConnection.external_account_id == bindparam("account_id"),
+    # A bound parameter would keep a prepared statement from using the partial index.
+    ChannelConnection.status != literal_column(f"'{ConnectionStatus.DISCONNECTED}'"),
+)
+SELECT_DUE_EVENTS = (
+    select(WebhookEvent)
+    .where(WebhookEvent.thread_key == bindparam("thread_key"), col(WebhookEvent.payload).is_not(None))
+    .where(col(WebhookEvent.due_at) <= bindparam("current_time"))
+    .order_by(col(WebhookEvent.sequence))
+    .limit(2)
+)
+
 
 def apply_platform_event(
     db: DatabaseSession, connection: ChannelConnection, event: events.PlatformEvent
@@ -42,12 +57,7 @@ def apply_platform_event(
 
 
 def apply_webhook_event(db: DatabaseSession, event: WebhookEvent) -> None:
-    statement = select(ChannelConnection).where(
-        ChannelConnection.platform == event.platform,
-        ChannelConnection.external_account_id == event.account_id,
-        ChannelConnection.status != ConnectionStatus.DISCONNECTED,
-    )
-    connection = db.exec(statement).first()
+    connection = db.exec(SELECT_CONNECTION, params={"platform": event.platform, "account_id": event.account_id}).first()
     if connection is None:
         db.delete(event)
         return
@@ -78,14 +88,11 @@ def process_next_event(thread_key: int) -> bool:
     """Apply the earliest due event of thread_key, and return whether another is due."""
     with DatabaseSession() as db:
         acquire_advisory_lock(db, thread_key)
-        statement = (
-            select(WebhookEvent)
-            .where(WebhookEvent.thread_key == thread_key, col(WebhookEvent.payload).is_not(None))
-            .where(col(WebhookEvent.due_at) <= get_current_time())
-            .order_by(col(WebhookEvent.sequence))
-        )
-        due_events = db.exec(statement.limit(2)).all()
+        params = {"thread_key": thread_key, "current_time": get_current_time()}
+        due_events = db.exec(SELECT_DUE_EVENTS, params=params).all()
         if not due_events:
+            # A rollback would make psycopg discard the connection's prepared statements.
+            db.commit()
             return False
         event_id = due_events[0].id
         try:

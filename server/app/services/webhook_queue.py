@@ -8,6 +8,7 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import uuid4
 
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, or_, select, update
 
@@ -22,12 +23,21 @@ from app.integrations.meta.json_values import (
 )
 from app.models.connections import ChannelConnection
 from app.models.webhooks import WebhookEvent
+from app.services.scoping import is_in_array
 
 # Meta repeats a webhook for up to 7 days.
 RETENTION = timedelta(days=7)
 MAX_THREADS_PER_TASK = 20
 MAX_THREADS_PER_SWEEP = 2000
 DELETION_BATCH_SIZE = 5000
+
+INSERT_EVENTS = insert(WebhookEvent).on_conflict_do_nothing().returning(col(WebhookEvent.thread_key))
+RESUME_EVENTS = (
+    update(WebhookEvent)
+    .where(is_in_array(WebhookEvent.awaited_id, "awaited_ids"))
+    .values(due_at=bindparam("current_time"))
+    .returning(col(WebhookEvent.thread_key))
+)
 
 
 @dataclass(frozen=True)
@@ -67,19 +77,13 @@ def store_webhook(db: DatabaseSession, body: bytes) -> None:
     if not items:
         return
     received_at = get_current_time()
-    statement = insert(WebhookEvent).on_conflict_do_nothing().returning(col(WebhookEvent.thread_key))
-    enqueue_threads(db, db.connection().scalars(statement, [build_event_row(item, received_at) for item in items]))
+    enqueue_threads(db, db.connection().scalars(INSERT_EVENTS, [build_event_row(item, received_at) for item in items]))
 
 
 def resume_deferred_events(db: DatabaseSession, *awaited_ids: str) -> None:
     """Make the events that await these message or contact ids due. The caller holds the conversation's lock."""
-    statement = (
-        update(WebhookEvent)
-        .where(col(WebhookEvent.awaited_id).in_(awaited_ids))
-        .values(due_at=get_current_time())
-        .returning(col(WebhookEvent.thread_key))
-    )
-    enqueue_threads(db, db.connection().scalars(statement))
+    params = {"awaited_ids": list(awaited_ids), "current_time": get_current_time()}
+    enqueue_threads(db, db.connection().scalars(RESUME_EVENTS, params))
 
 
 def enqueue_due_events() -> None:
