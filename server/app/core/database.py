@@ -15,8 +15,16 @@ CallbackT = TypeVar("CallbackT", bound=Callable[[], object])
 
 # Requests hold at most database_pool_size connections; the overflow serves open_transaction() outside that limit.
 POOL_OVERFLOW_SIZE = 10
-# A transaction must end well within the overlap that GET /sync reads.
-CONNECTION_OPTIONS = "-c timezone=UTC -c statement_timeout=30s -c idle_in_transaction_session_timeout=30s -c jit=off"
+CONNECTION_SETTINGS = {
+    "timezone": "UTC",
+    # A transaction must end well within the overlap that GET /sync reads.
+    "statement_timeout": "30s",
+    "idle_in_transaction_session_timeout": "30s",
+    "jit": "off",
+    # The default of 4 describes a spinning disk, and makes the planner scan whole tables for a large workspace.
+    "random_page_cost": "1.1",
+}
+CONNECTION_OPTIONS = " ".join(f"-c {name}={value}" for name, value in CONNECTION_SETTINGS.items())
 
 
 class DatabaseSession(Session):

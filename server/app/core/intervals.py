@@ -1,6 +1,7 @@
 """Half-open time intervals. Their bounds are in UTC, because datetimes of one zone compare by wall-clock time."""
 
-from collections.abc import Iterable
+from bisect import bisect_right
+from collections.abc import Iterable, Sequence
 from datetime import datetime, timedelta
 from typing import NamedTuple
 
@@ -41,6 +42,12 @@ def subtract_intervals(intervals: Iterable[Interval], excluded: Iterable[Interva
             start = gap.end
         remainders.append(Interval(start, interval.end))
     return merge_intervals(remainders)
+
+
+def is_covered(period: Interval, merged_intervals: Sequence[Interval]) -> bool:
+    """Return whether one of merged_intervals, which is a result of merge_intervals, contains period."""
+    index = bisect_right(merged_intervals, period.start, key=lambda interval: interval.start) - 1
+    return index >= 0 and merged_intervals[index].contains(period)
 
 
 def get_bounding_interval(intervals: Iterable[Interval]) -> Interval:

@@ -68,6 +68,6 @@ class Sticker(WorkspaceRecord, table=True):
 
     __tablename__ = "stickers"
 
-    uploader_member_id: UUID = Field(foreign_key="members.id")
+    uploader_member_id: UUID = Field(foreign_key="members.id", index=True)
     name: str
     removed_at: datetime | None = None

@@ -65,7 +65,7 @@ class ReadCursor(WorkspaceRecord, table=True):
     __table_args__ = (UniqueConstraint("conversation_id", "member_id"),)
 
     conversation_id: UUID = Field(foreign_key="conversations.id", ondelete="CASCADE")
-    member_id: UUID = Field(foreign_key="members.id")
+    member_id: UUID = Field(foreign_key="members.id", index=True)
     last_read_message_id: UUID | None = None
     # None while the member is at the end of the thread.
     scroll_message_id: UUID | None = None

@@ -16,5 +16,5 @@ class Invitation(WorkspaceRecord, table=True):
 
     email: str
     role: Role = Field(sa_type=create_enum_type(Role))
-    inviter_id: UUID = Field(foreign_key="members.id")
+    inviter_id: UUID = Field(foreign_key="members.id", index=True)
     expires_at: datetime

@@ -46,6 +46,7 @@ class Message(WorkspaceRecord, table=True):
         UniqueConstraint("conversation_id", "client_message_id"),
         Index(None, "conversation_id", "created_at", "sequence"),
         Index(None, "workspace_id", "updated_at"),
+        Index("ix_messages_failed", "workspace_id", postgresql_where=text("status = 'failed'")),
         Index(None, "search_tokens", postgresql_using="gin"),
     )
 
@@ -54,7 +55,7 @@ class Message(WorkspaceRecord, table=True):
     sequence: int = Field(default=None, sa_column=Column(BigInteger, Identity(), nullable=False))
     direction: Direction = Field(sa_type=create_enum_type(Direction))
     kind: MessageKind = Field(default=MessageKind.STANDARD, sa_type=create_enum_type(MessageKind))
-    sender_member_id: UUID | None = Field(default=None, foreign_key="members.id")
+    sender_member_id: UUID | None = Field(default=None, foreign_key="members.id", index=True)
     body: str = ""
     gif_url: str | None = None
     # A dumped schemas.messages.MessageDetails.

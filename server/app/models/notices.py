@@ -41,7 +41,7 @@ class NoticeSettings(WorkspaceRecord, table=True):
     __tablename__ = "notice_settings"
     __table_args__ = (UniqueConstraint("workspace_id"),)
 
-    connection_id: UUID = Field(foreign_key="channel_connections.id")
+    connection_id: UUID = Field(foreign_key="channel_connections.id", index=True)
     enabled_kinds: list[str] = Field(default_factory=list, sa_type=TEXT_ARRAY_TYPE)
     reminder_lead_hours: int = DEFAULT_REMINDER_LEAD_HOURS
     # Meta's review status of each kind's template.
@@ -54,6 +54,7 @@ class CustomerNotice(WorkspaceRecord, table=True):
     __tablename__ = "customer_notices"
     __table_args__ = (
         Index(None, "due_at", postgresql_where=text("status = 'pending'")),
+        Index("ix_customer_notices_unreachable", "workspace_id", postgresql_where=text("status = 'unreachable'")),
         Index(None, "booking_id", "announced_start", unique=True, postgresql_where=text("kind = 'reminder'")),
     )
 

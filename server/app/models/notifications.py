@@ -30,6 +30,7 @@ class Notification(WorkspaceRecord, table=True):
     __table_args__ = (
         Index(None, "member_id", "created_at", "id"),
         Index(None, "member_id", "read"),
+        Index(None, "created_at"),
         Index(None, "target_id", "member_id", unique=True, postgresql_where=UNREAD_MESSAGE_CONDITION),
     )
 
@@ -61,5 +62,5 @@ class WaitingEmail(WorkspaceRecord, table=True):
     __tablename__ = "waiting_emails"
     __table_args__ = (Index(None, "message_id", "member_id", unique=True),)
 
-    member_id: UUID = Field(foreign_key="members.id")
+    member_id: UUID = Field(foreign_key="members.id", index=True)
     message_id: UUID = Field(foreign_key="messages.id", ondelete="CASCADE")

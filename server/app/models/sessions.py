@@ -91,7 +91,7 @@ class Booking(WorkspaceRecord, table=True):
     source: BookingSource = Field(sa_type=create_enum_type(BookingSource))
     conversation_id: UUID | None = Field(default=None, foreign_key="conversations.id", index=True)
     status: BookingStatus = Field(default=BookingStatus.BOOKED, sa_type=create_enum_type(BookingStatus))
-    booked_by_id: UUID | None = Field(default=None, foreign_key="members.id")
+    booked_by_id: UUID | None = Field(default=None, foreign_key="members.id", index=True)
     attendance: AttendanceStatus | None = Field(default=None, sa_type=create_enum_type(AttendanceStatus))
 
 

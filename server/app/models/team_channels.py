@@ -39,5 +39,5 @@ class TeamChannelCursor(WorkspaceRecord, table=True):
     __table_args__ = (UniqueConstraint("channel_id", "member_id"),)
 
     channel_id: UUID = Field(foreign_key="team_channels.id", ondelete="CASCADE")
-    member_id: UUID = Field(foreign_key="members.id")
+    member_id: UUID = Field(foreign_key="members.id", index=True)
     last_read_sequence: int

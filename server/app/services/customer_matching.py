@@ -9,7 +9,7 @@ from sqlmodel import col, or_
 from app.core.database import DatabaseSession
 from app.core.phones import list_equivalent_phones
 from app.core.search import normalize_text
-from app.models.connections import Platform
+from app.models.connections import ChannelConnection, Platform
 from app.models.conversations import Conversation
 from app.models.customers import Customer
 from app.schemas.customers import normalize_handle
@@ -49,10 +49,14 @@ def find_matching_customer_id(
     A linked conversation of the same sender takes precedence over handles, and handles over phone, which is E.164.
     """
     customer_ids = select_customer_columns(workspace_id, Customer.id)
+    connection_ids = select_columns_in_workspace(ChannelConnection, workspace_id, ChannelConnection.id).filter_by(
+        platform=platform
+    )
     handle_conditions = [match_handle(platform, handle) for handle in (external_id, username) if handle]
     statements = [
         customer_ids.join(Conversation)
-        .where(col(Conversation.platform) == platform, col(Conversation.external_thread_id) == external_id)
+        # Conversations are indexed by connection and sender, so naming the connections avoids a scan of the inbox.
+        .where(col(Conversation.connection_id).in_(connection_ids), col(Conversation.external_thread_id) == external_id)
         .distinct(),
         customer_ids.where(or_(*handle_conditions)),
         *([customer_ids.where(match_phone(phone))] if phone else []),

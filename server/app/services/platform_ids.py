@@ -25,7 +25,9 @@ SELECT_PART_BY_ID = select(MessagePart).filter_by(conversation_id=bindparam("con
 SELECT_PART_BY_EXTERNAL_ID = select(MessagePart).filter_by(**EXTERNAL_KEY)
 SELECT_MESSAGE_BY_EXTERNAL_ID = select(Message).where(
     col(Message.id).in_(
-        union_all(select(Message.id).filter_by(**EXTERNAL_KEY), select(MessagePart.message_id).filter_by(**EXTERNAL_KEY))
+        union_all(
+            select(Message.id).filter_by(**EXTERNAL_KEY), select(MessagePart.message_id).filter_by(**EXTERNAL_KEY)
+        )
     )
 )
 

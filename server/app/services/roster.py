@@ -9,15 +9,17 @@ from sqlmodel import col, delete
 from app.core.clock import get_current_time
 from app.core.database import DatabaseSession
 from app.core.errors import ConflictError, ForbiddenError
-from app.core.intervals import Interval, get_bounding_interval
+from app.core.intervals import Interval, get_bounding_interval, is_covered
 from app.models.roster import AvailabilityException, RosterBlock
+from app.models.sessions import Session
 from app.models.workspaces import Member
 from app.schemas.roster import AvailabilityExceptionCreate, RosterBlockWrite, RosterDayCopy, RosterRead
 from app.schemas.sessions import SessionRead
 from app.services.availability import load_availabilities
 from app.services.events import publish_resource_change
+from app.services.pagination import fetch_rows
 from app.services.schedule_locks import check_members_active, lock_members
-from app.services.scoping import get_in_workspace, select_in_workspace
+from app.services.scoping import get_in_workspace, select_columns_in_workspace, select_in_workspace
 from app.services.session_queries import has_staff_member, is_future_session, list_session_reads
 
 MAX_BLOCKS_PER_DAY = 12
@@ -45,12 +47,16 @@ def list_exceptions(db: DatabaseSession, *, workspace_id: UUID, member_id: UUID)
 
 
 def list_affected_sessions(db: DatabaseSession, *, workspace_id: UUID, member_id: UUID) -> list[SessionRead]:
-    sessions = list_session_reads(db, has_staff_member(member_id), is_future_session(), workspace_id=workspace_id)
-    if not sessions:
+    statement = select_columns_in_workspace(Session, workspace_id, Session.id, Session.start, Session.end)
+    rows = fetch_rows(db, statement.where(has_staff_member(member_id), is_future_session()))
+    periods = {row["id"]: Interval(row["start"], row["end"]) for row in rows}
+    if not periods:
         return []
-    period = get_bounding_interval(Interval(session.start, session.end) for session in sessions)
+    period = get_bounding_interval(periods.values())
     availability = load_availabilities(db, workspace_id=workspace_id, member_ids=[member_id], period=period)[member_id]
-    return [item for item in sessions if availability.find_unavailability_reason(Interval(item.start, item.end))]
+    bookable_intervals = availability.list_bookable_intervals(period)
+    affected_ids = [session_id for session_id, item in periods.items() if not is_covered(item, bookable_intervals)]
+    return list_session_reads(db, col(Session.id).in_(affected_ids), workspace_id=workspace_id) if affected_ids else []
 
 
 def get_roster(db: DatabaseSession, *, viewer: Member, member_id: UUID) -> RosterRead:

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import aliased
-from sqlmodel import col, exists, or_
+from sqlmodel import col, exists, or_, union_all
 
 from app.core.clock import get_current_time
 from app.core.database import DatabaseSession
@@ -15,13 +15,14 @@ from app.models.notices import CustomerNotice, NoticeKind, NoticeStatus, Unreach
 from app.models.sessions import Booking, Session
 from app.schemas.notices import UnreachedCustomerRead
 from app.services.pagination import fetch_rows
-from app.services.scoping import select_columns_in_workspace
+from app.services.scoping import is_in_workspace, select_columns_in_workspace
 from app.services.session_queries import IS_ACTIVE_BOOKING
 
 UNREACHED_TAG = "unreached-customers"
 # Nobody needs to act when a customer who opted out gets no confirmation or reminder.
 KINDS_LISTED_AFTER_OPT_OUT = (NoticeKind.MOVE, NoticeKind.CANCELLATION)
 MAX_LISTED_COUNT = 500
+IS_FAILED_MESSAGE = col(Message.status) == MessageStatus.FAILED
 
 
 def list_unreached_customers(
@@ -32,6 +33,10 @@ def list_unreached_customers(
         col(CustomerNotice.unreachable_reason) != UnreachableReason.OPTED_OUT,
         col(CustomerNotice.kind).in_(KINDS_LISTED_AFTER_OPT_OUT),
     )
+    # Each branch has a partial index, which their disjunction could not use.
+    notice_ids = select_columns_in_workspace(CustomerNotice, workspace_id, CustomerNotice.id)
+    failed_ids = notice_ids.join(Message).where(is_in_workspace(Message, workspace_id), IS_FAILED_MESSAGE)
+    unreached_ids = union_all(notice_ids.where(is_unreachable).correlate(None), failed_ids.correlate(None))
     later_notice = aliased(CustomerNotice)
     is_superseded = exists().where(
         col(later_notice.booking_id) == CustomerNotice.booking_id,
@@ -55,7 +60,7 @@ def list_unreached_customers(
         .join(CustomerNotice, col(CustomerNotice.booking_id) == Booking.id)
         .outerjoin(Message, col(Message.id) == CustomerNotice.message_id)
         .where(col(Session.start) > get_current_time(), IS_ACTIVE_BOOKING, ~is_superseded)
-        .where(is_unreachable | (col(Message.status) == MessageStatus.FAILED))
+        .where(col(CustomerNotice.id).in_(unreached_ids))
         .ext(distinct_on(col(Booking.customer_id)))
         .order_by(col(Booking.customer_id), col(Session.start), col(CustomerNotice.created_at).desc())
     )
