@@ -5,7 +5,7 @@ from zoneinfo import ZoneInfo
 from hypothesis import given
 from hypothesis import strategies as st
 
-from app.core.intervals import Interval, merge_intervals, subtract_intervals
+from app.core.intervals import Interval, is_covered, merge_intervals, subtract_intervals
 from app.core.wall_clock import resolve_wall_clock_time
 from app.models.roster import RosterBlock
 from app.schemas.sessions import Recurrence
@@ -51,6 +51,13 @@ def test_merged_intervals_are_separated_by_gaps(ranges):
     merged = merge_intervals(map(build_interval, ranges))
 
     assert all(first.end < second.start for first, second in pairwise(merged))
+
+
+@given(st.lists(step_ranges, max_size=6), step_ranges)
+def test_period_is_covered_if_all_of_its_steps_are(ranges, period_steps):
+    merged = merge_intervals(map(build_interval, ranges))
+
+    assert is_covered(build_interval(period_steps), merged) == (set(period_steps) <= set().union(*ranges))
 
 
 @given(st.lists(step_ranges, max_size=5), st.lists(step_ranges, max_size=5))
