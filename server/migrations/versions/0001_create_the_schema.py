@@ -431,6 +431,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_invitations")),
         sa.UniqueConstraint("email", "workspace_id", name=op.f("uq_invitations_email_workspace_id")),
     )
+    op.create_index(op.f("ix_invitations_inviter_id"), "invitations", ["inviter_id"], unique=False)
     op.create_index(op.f("ix_invitations_workspace_id"), "invitations", ["workspace_id"], unique=False)
     op.create_table(
         "notice_settings",
@@ -451,6 +452,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notice_settings")),
         sa.UniqueConstraint("workspace_id", name=op.f("uq_notice_settings_workspace_id")),
     )
+    op.create_index(op.f("ix_notice_settings_connection_id"), "notice_settings", ["connection_id"], unique=False)
     op.create_index(op.f("ix_notice_settings_workspace_id"), "notice_settings", ["workspace_id"], unique=False)
     op.create_table(
         "notifications",
@@ -472,6 +474,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
+    op.create_index(op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False)
     op.create_index(op.f("ix_notifications_customer_id"), "notifications", ["customer_id"], unique=False)
     op.create_index(
         op.f("ix_notifications_member_id_created_at_id"),
@@ -558,6 +561,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stickers")),
     )
+    op.create_index(op.f("ix_stickers_uploader_member_id"), "stickers", ["uploader_member_id"], unique=False)
     op.create_index(op.f("ix_stickers_workspace_id"), "stickers", ["workspace_id"], unique=False)
     op.create_table(
         "team_channel_cursors",
@@ -578,6 +582,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_team_channel_cursors")),
         sa.UniqueConstraint("channel_id", "member_id", name=op.f("uq_team_channel_cursors_channel_id_member_id")),
     )
+    op.create_index(op.f("ix_team_channel_cursors_member_id"), "team_channel_cursors", ["member_id"], unique=False)
     op.create_index(
         op.f("ix_team_channel_cursors_workspace_id"), "team_channel_cursors", ["workspace_id"], unique=False
     )
@@ -655,6 +660,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
     )
+    op.create_index(op.f("ix_bookings_booked_by_id"), "bookings", ["booked_by_id"], unique=False)
     op.create_index(op.f("ix_bookings_conversation_id"), "bookings", ["conversation_id"], unique=False)
     op.create_index(op.f("ix_bookings_customer_id"), "bookings", ["customer_id"], unique=False)
     op.create_index(op.f("ix_bookings_session_id"), "bookings", ["session_id"], unique=False)
@@ -777,8 +783,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_messages_failed", "messages", ["workspace_id"], unique=False, postgresql_where=sa.text("status = 'failed'")
+    )
+    op.create_index(
         op.f("ix_messages_search_tokens"), "messages", ["search_tokens"], unique=False, postgresql_using="gin"
     )
+    op.create_index(op.f("ix_messages_sender_member_id"), "messages", ["sender_member_id"], unique=False)
     op.create_index(op.f("ix_messages_workspace_id"), "messages", ["workspace_id"], unique=False)
     op.create_index(
         op.f("ix_messages_workspace_id_updated_at"), "messages", ["workspace_id", "updated_at"], unique=False
@@ -803,6 +813,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_read_cursors")),
         sa.UniqueConstraint("conversation_id", "member_id", name=op.f("uq_read_cursors_conversation_id_member_id")),
     )
+    op.create_index(op.f("ix_read_cursors_member_id"), "read_cursors", ["member_id"], unique=False)
     op.create_index(op.f("ix_read_cursors_workspace_id"), "read_cursors", ["workspace_id"], unique=False)
     op.create_table(
         "session_alerts",
@@ -936,6 +947,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_index(op.f("ix_customer_notices_message_id"), "customer_notices", ["message_id"], unique=False)
+    op.create_index(
+        "ix_customer_notices_unreachable",
+        "customer_notices",
+        ["workspace_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'unreachable'"),
+    )
     op.create_index(op.f("ix_customer_notices_workspace_id"), "customer_notices", ["workspace_id"], unique=False)
     op.create_table(
         "message_parts",
@@ -1007,6 +1025,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_waiting_emails")),
     )
+    op.create_index(op.f("ix_waiting_emails_member_id"), "waiting_emails", ["member_id"], unique=False)
     op.create_index(
         op.f("ix_waiting_emails_message_id_member_id"), "waiting_emails", ["message_id", "member_id"], unique=True
     )
@@ -1039,6 +1058,7 @@ def downgrade() -> None:
     op.drop_table("media_downloads")
     op.drop_index(op.f("ix_waiting_emails_workspace_id"), table_name="waiting_emails")
     op.drop_index(op.f("ix_waiting_emails_message_id_member_id"), table_name="waiting_emails")
+    op.drop_index(op.f("ix_waiting_emails_member_id"), table_name="waiting_emails")
     op.drop_table("waiting_emails")
     op.drop_index(op.f("ix_message_parts_workspace_id"), table_name="message_parts")
     op.drop_index("ix_message_parts_queue", table_name="message_parts", postgresql_where=sa.text("due_at IS NOT NULL"))
@@ -1048,6 +1068,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_message_parts_conversation_id_external_id"), table_name="message_parts")
     op.drop_table("message_parts")
     op.drop_index(op.f("ix_customer_notices_workspace_id"), table_name="customer_notices")
+    op.drop_index(
+        "ix_customer_notices_unreachable",
+        table_name="customer_notices",
+        postgresql_where=sa.text("status = 'unreachable'"),
+    )
     op.drop_index(op.f("ix_customer_notices_message_id"), table_name="customer_notices")
     op.drop_index(
         op.f("ix_customer_notices_due_at"),
@@ -1079,10 +1104,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_session_alerts_session_id_session_start"), table_name="session_alerts")
     op.drop_table("session_alerts")
     op.drop_index(op.f("ix_read_cursors_workspace_id"), table_name="read_cursors")
+    op.drop_index(op.f("ix_read_cursors_member_id"), table_name="read_cursors")
     op.drop_table("read_cursors")
     op.drop_index(op.f("ix_messages_workspace_id_updated_at"), table_name="messages")
     op.drop_index(op.f("ix_messages_workspace_id"), table_name="messages")
+    op.drop_index(op.f("ix_messages_sender_member_id"), table_name="messages")
     op.drop_index(op.f("ix_messages_search_tokens"), table_name="messages", postgresql_using="gin")
+    op.drop_index("ix_messages_failed", table_name="messages", postgresql_where=sa.text("status = 'failed'"))
     op.drop_index(op.f("ix_messages_conversation_id_created_at_sequence"), table_name="messages")
     op.drop_table("messages")
     op.drop_index(op.f("ix_form_submissions_workspace_id"), table_name="form_submissions")
@@ -1100,6 +1128,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_bookings_session_id"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_customer_id"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_conversation_id"), table_name="bookings")
+    op.drop_index(op.f("ix_bookings_booked_by_id"), table_name="bookings")
     op.drop_table("bookings")
     op.drop_index(op.f("ix_watermarks_workspace_id"), table_name="watermarks")
     op.drop_table("watermarks")
@@ -1108,8 +1137,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_team_messages_channel_id_sequence"), table_name="team_messages")
     op.drop_table("team_messages")
     op.drop_index(op.f("ix_team_channel_cursors_workspace_id"), table_name="team_channel_cursors")
+    op.drop_index(op.f("ix_team_channel_cursors_member_id"), table_name="team_channel_cursors")
     op.drop_table("team_channel_cursors")
     op.drop_index(op.f("ix_stickers_workspace_id"), table_name="stickers")
+    op.drop_index(op.f("ix_stickers_uploader_member_id"), table_name="stickers")
     op.drop_table("stickers")
     op.drop_index(op.f("ix_sessions_workspace_id_start"), table_name="sessions")
     op.drop_index(op.f("ix_sessions_workspace_id"), table_name="sessions")
@@ -1129,10 +1160,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_member_id_read"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_member_id_created_at_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_customer_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_index(op.f("ix_notice_settings_workspace_id"), table_name="notice_settings")
+    op.drop_index(op.f("ix_notice_settings_connection_id"), table_name="notice_settings")
     op.drop_table("notice_settings")
     op.drop_index(op.f("ix_invitations_workspace_id"), table_name="invitations")
+    op.drop_index(op.f("ix_invitations_inviter_id"), table_name="invitations")
     op.drop_table("invitations")
     op.drop_index(op.f("ix_customer_import_batches_workspace_id"), table_name="customer_import_batches")
     op.drop_index(op.f("ix_customer_import_batches_import_id"), table_name="customer_import_batches")
