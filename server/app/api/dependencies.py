@@ -1,8 +1,9 @@
-from collections.abc import AsyncIterator, Iterator
+from collections.abc import AsyncIterator
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Header, Query, Request
+from fastapi.concurrency import contextmanager_in_threadpool
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from app.core import database
@@ -15,19 +16,12 @@ from app.services.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, PageReques
 bearer_scheme = HTTPBearer(auto_error=False)
 
 
-async def acquire_pool_slot(request: Request) -> AsyncIterator[None]:
+async def open_request_transaction(request: Request) -> AsyncIterator[database.DatabaseSession]:
     """Wait for a connection in the event loop.
 
-    Without this, requests waiting for the pool occupy every thread while requests that hold a connection wait for one.
+    Otherwise, requests waiting for the pool occupy every thread while requests that hold a connection wait for one.
     """
-    async with request.app.state.pool_semaphore:
-        yield
-
-
-def open_request_transaction(
-    _slot: Annotated[None, Depends(acquire_pool_slot, scope="function")],
-) -> Iterator[database.DatabaseSession]:
-    with database.open_transaction() as db:
+    async with request.app.state.pool_semaphore, contextmanager_in_threadpool(database.open_transaction()) as db:
         yield db
 
 

@@ -2,6 +2,7 @@ import base64
 import hmac
 import logging
 from datetime import timedelta
+from functools import cache
 from typing import Any
 
 import jwt
@@ -37,6 +38,7 @@ def hash_secret(secret: str) -> str:
     return hmac.digest(derive_key("secret-hash"), secret.encode(), "sha256").hex()
 
 
+@cache
 def load_signing_key(purpose: str) -> jwt.Key:
     return jwt.Key.load(derive_key(purpose), "HS256")
 

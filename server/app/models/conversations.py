@@ -28,6 +28,7 @@ class Conversation(WorkspaceRecord, table=True):
         UniqueConstraint("connection_id", "external_thread_id"),
         Index(None, "workspace_id", "status", "last_message_at", "id"),
         Index(None, "workspace_id", "last_message_at", "id"),
+        Index(None, "workspace_id", "platform", "last_message_at", "id"),
         Index(None, "assignee_id", "status", "last_message_at", "id"),
         create_partial_inbox_index("needs_reply", "needs_reply"),
         create_partial_inbox_index("unread", "unread_count > 0"),

@@ -37,6 +37,9 @@ class MessageStatus(StrEnum):
     FAILED = "failed"
 
 
+FAILED_NOTICE_CONDITION = text("messages.status = 'failed' AND messages.sender_member_id IS NULL")
+
+
 class Message(WorkspaceRecord, table=True):
     """An entry of a thread, ordered by (created_at, sequence). An inbound created_at is the platform's timestamp."""
 
@@ -46,7 +49,7 @@ class Message(WorkspaceRecord, table=True):
         UniqueConstraint("conversation_id", "client_message_id"),
         Index(None, "conversation_id", "created_at", "sequence"),
         Index(None, "workspace_id", "updated_at"),
-        Index("ix_messages_failed", "workspace_id", postgresql_where=text("status = 'failed'")),
+        Index("ix_messages_failed_notices", "workspace_id", postgresql_where=FAILED_NOTICE_CONDITION),
         Index(None, "search_tokens", postgresql_using="gin"),
     )
 

@@ -1,6 +1,7 @@
 """Decides which user and member an auth session acts as."""
 
 from collections.abc import Collection
+from typing import NoReturn
 from uuid import UUID
 
 from sqlalchemy import bindparam
@@ -21,6 +22,7 @@ SELECT_ACTIVE_MEMBERS = (
 SELECT_CURRENT_MEMBER = SELECT_ACTIVE_MEMBERS.where(
     col(AuthSession.id) == bindparam("auth_session_id"), col(Workspace.id) == bindparam("workspace_id")
 )
+SELECT_CURRENT_MEMBER_ID = SELECT_CURRENT_MEMBER.with_only_columns(col(Member.id))
 
 
 class WorkspaceNotFoundError(NotFoundError):
@@ -34,13 +36,21 @@ def get_user(db: DatabaseSession, *, auth_session_id: UUID) -> User:
     return user
 
 
+def refuse_access(db: DatabaseSession, *, auth_session_id: UUID, workspace_id: UUID) -> NoReturn:
+    user = get_user(db, auth_session_id=auth_session_id)
+    raise WorkspaceNotFoundError(f"user {user.id} is not a member of workspace {workspace_id}")
+
+
 def get_member(db: DatabaseSession, *, auth_session_id: UUID, workspace_id: UUID) -> Member:
     params = {"auth_session_id": auth_session_id, "workspace_id": workspace_id}
     row = db.exec(SELECT_CURRENT_MEMBER, params=params).first()
-    if row is None:
-        user = get_user(db, auth_session_id=auth_session_id)
-        raise WorkspaceNotFoundError(f"user {user.id} is not a member of workspace {workspace_id}")
-    return row[1]
+    return row[1] if row else refuse_access(db, **params)
+
+
+def get_member_id(db: DatabaseSession, *, auth_session_id: UUID, workspace_id: UUID) -> UUID:
+    """Make the check of get_member without loading the entity."""
+    params = {"auth_session_id": auth_session_id, "workspace_id": workspace_id}
+    return db.connection().scalar(SELECT_CURRENT_MEMBER_ID, params) or refuse_access(db, **params)
 
 
 def list_grants(db: DatabaseSession, *, auth_session_ids: Collection[UUID]) -> set[tuple[UUID, UUID]]:

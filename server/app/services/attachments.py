@@ -1,13 +1,11 @@
 """Links attachments to messages and lists them."""
 
-from collections import defaultdict
 from collections.abc import Collection, Sequence
-from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select
-from sqlmodel import col, select, update
+from sqlalchemy import JSON, ColumnElement, Label, literal_column
+from sqlmodel import col, func, select, update
 
 from app.core.database import DatabaseSession
 from app.core.errors import ConflictError, InvalidFieldError
@@ -20,8 +18,8 @@ from app.schemas.attachments import AttachmentRead
 from app.services.file_rules import check_file_rules
 from app.services.file_urls import build_file_url
 from app.services.media.file_types import BINARY_MIME, sanitize_name
-from app.services.pagination import Row, fetch_rows
-from app.services.scoping import get_many_in_workspace, is_in_array
+from app.services.pagination import Row
+from app.services.scoping import get_many_in_workspace
 
 READ_COLUMNS: list[Any] = [
     *(getattr(Attachment, name) for name in AttachmentRead.model_fields if name in Attachment.model_fields),
@@ -49,21 +47,21 @@ def build_attachment_read(row: Row) -> AttachmentRead:
     )
 
 
-@cache
-def select_linked_attachments(link_name: str) -> Select[Any]:
-    link_column = getattr(Attachment, link_name)
-    statement: Select[Any] = Select(link_column, *READ_COLUMNS)
-    return statement.where(is_in_array(link_column, "message_ids")).order_by(col(Attachment.position))
+def select_attachments_json(is_linked: ColumnElement[bool]) -> Label[Any]:
+    """Return a column named "attachments" for a select of messages, so that reading them needs no second query."""
+    item = func.json_build_object(
+        *(part for column in READ_COLUMNS for part in (literal_column(f"'{column.key}'"), column))
+    )
+    return (
+        select(func.json_agg(item, type_=JSON).aggregate_order_by(col(Attachment.position)))
+        .where(is_linked)
+        .label("attachments")
+    )
 
 
-def list_attachment_reads(
-    db: DatabaseSession, message_ids: Collection[UUID], *, link_column: Any = Attachment.message_id
-) -> dict[UUID, list[AttachmentRead]]:
-    """Return the attachments of workspace-scoped message_ids in one query. A message without any maps to []."""
-    reads = defaultdict(list)
-    for row in fetch_rows(db, select_linked_attachments(link_column.key), message_ids=list(message_ids)):
-        reads[row[link_column.key]].append(build_attachment_read(row))
-    return reads
+def build_attachment_reads(row: Row) -> list[AttachmentRead]:
+    """row has the column of select_attachments_json, which is null for a message without attachments."""
+    return [build_attachment_read(item) for item in row["attachments"] or ()]
 
 
 def list_message_attachments(db: DatabaseSession, message_id: UUID) -> list[Attachment]:

@@ -1,10 +1,9 @@
 """Builds the API representation of conversations from one query."""
 
-from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select
+from sqlalchemy import Select, bindparam
 from sqlmodel import col
 
 from app.core.database import DatabaseSession
@@ -13,9 +12,9 @@ from app.core.phones import format_phone
 from app.models.conversations import Conversation
 from app.models.customers import Customer
 from app.schemas.conversations import ConversationRead
-from app.services.pagination import PageRequest, Row, fetch_page, fetch_rows
+from app.services.pagination import PageQuery, Row, fetch_rows
 from app.services.reply_windows import get_reply_window
-from app.services.scoping import select_columns_in_workspace
+from app.services.scoping import WORKSPACE_ID, WorkspaceKey, select_columns_in_workspace
 
 UNKNOWN_CUSTOMER_NAME = "Unknown customer"
 ERASED_IDENTITY = dict.fromkeys(["customer_id", "linked_name", "contact_name", "contact_phone", "contact_username"])
@@ -29,16 +28,16 @@ CONVERSATION_COLUMNS: list[Any] = [
 ]
 
 
-@lru_cache
-def select_conversations(workspace_id: UUID) -> Select[Any]:
+def select_conversations(workspace_id: WorkspaceKey) -> Select[Any]:
     statement = select_columns_in_workspace(Conversation, workspace_id, *CONVERSATION_COLUMNS)
     return statement.outerjoin(Customer, col(Customer.id) == Conversation.customer_id)
 
 
-def fetch_conversation_page(
-    db: DatabaseSession, statement: Select[Any], page: PageRequest
-) -> tuple[list[Row], str | None]:
-    return fetch_page(db, statement, page, sort_columns=INBOX_ORDER, descending=True)
+SELECT_CONVERSATION = select_conversations(WORKSPACE_ID).where(col(Conversation.id) == bindparam("conversation_id"))
+
+
+def create_inbox_query(statement: Select[Any]) -> PageQuery:
+    return PageQuery(statement, INBOX_ORDER, descending=True)
 
 
 def get_sort_key(row: Row) -> list[Any]:
@@ -69,7 +68,7 @@ def build_conversation_fields(row: Row) -> dict[str, Any]:
 
 
 def get_conversation_read(db: DatabaseSession, conversation_id: UUID, *, workspace_id: UUID) -> ConversationRead:
-    rows = fetch_rows(db, select_conversations(workspace_id).where(col(Conversation.id) == conversation_id))
+    rows = fetch_rows(db, SELECT_CONVERSATION, workspace_id=workspace_id, conversation_id=conversation_id)
     if not rows:
         raise NotFoundError(f"Conversation {conversation_id} does not exist in this workspace")
     return ConversationRead.model_validate(build_conversation_fields(rows[0]))

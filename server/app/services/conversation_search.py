@@ -14,7 +14,7 @@ from app.core.search import match_search_query, normalize_text, tokenize_text
 from app.models.conversations import Conversation
 from app.models.messages import Message
 from app.schemas.conversations import MessageMatch
-from app.services.conversation_reads import fetch_conversation_page, get_sort_key
+from app.services.conversation_reads import create_inbox_query, get_sort_key
 from app.services.message_reads import MAX_PREVIEW_LENGTH, THREAD_ORDER
 from app.services.pagination import PageRequest, Row, encode_cursor, fetch_rows
 from app.services.scoping import is_in_workspace, select_columns_in_workspace
@@ -94,8 +94,8 @@ def search_conversations(
         match_search_query(col(Message.search_tokens), query),
     )
     is_matching_contact = resolve_contact_condition(db, query, workspace_id=workspace_id)
-    contact_rows, contact_cursor = fetch_conversation_page(db, statement.where(is_matching_contact), page)
-    text_rows, text_cursor = fetch_conversation_page(db, statement.where(has_matching_message), page)
+    contact_rows, contact_cursor = create_inbox_query(statement.where(is_matching_contact)).fetch_page(db, page)
+    text_rows, text_cursor = create_inbox_query(statement.where(has_matching_message)).fetch_page(db, page)
     rows_by_id = {row["id"]: row for row in [*contact_rows, *text_rows]}
     rows = sorted(rows_by_id.values(), key=get_sort_key, reverse=True)[: page.limit]
 

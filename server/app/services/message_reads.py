@@ -1,7 +1,6 @@
 """Builds the API representation of messages, in a constant number of queries."""
 
 from collections.abc import Collection, Sequence
-from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -10,25 +9,29 @@ from sqlalchemy import Select
 from sqlmodel import col
 
 from app.core.database import DatabaseSession
+from app.models.attachments import Attachment
 from app.models.messages import Message
 from app.schemas.attachments import AttachmentKind
 from app.schemas.messages import MessagePreview, MessageRead
-from app.services.attachments import list_attachment_reads
+from app.services.attachments import build_attachment_reads, select_attachments_json
 from app.services.pagination import Row, fetch_rows
-from app.services.scoping import select_columns_in_workspace
+from app.services.scoping import WORKSPACE_ID, WorkspaceKey, is_in_array, select_columns_in_workspace
 
 MAX_PREVIEW_LENGTH = 160
 MESSAGE_COLUMNS = [
     *(getattr(Message, name) for name in MessageRead.model_fields if name in Message.model_fields),
     Message.reply_to_message_id,
+    select_attachments_json(col(Attachment.message_id) == Message.id),
 ]
 THREAD_ORDER = (col(Message.created_at), col(Message.sequence))
 MESSAGE_LIST_ADAPTER = TypeAdapter(list[MessageRead])
 
 
-@lru_cache
-def select_messages(workspace_id: UUID) -> Select[Any]:
+def select_messages(workspace_id: WorkspaceKey) -> Select[Any]:
     return select_columns_in_workspace(Message, workspace_id, *MESSAGE_COLUMNS)
+
+
+SELECT_MESSAGES_BY_ID = select_messages(WORKSPACE_ID).where(is_in_array(Message.id, "ids")).order_by(*THREAD_ORDER)
 
 
 def build_message_preview(message: MessageRead) -> MessagePreview:
@@ -54,10 +57,9 @@ def build_message_reads(db: DatabaseSession, rows: Sequence[Row], *, workspace_i
     quoted_ids = {row["reply_to_message_id"] for row in rows if row["reply_to_message_id"]}
     all_rows = list(rows)
     if missing_ids := quoted_ids - {row["id"] for row in rows}:
-        all_rows += fetch_rows(db, select_messages(workspace_id).where(col(Message.id).in_(missing_ids)))
-    attachments = list_attachment_reads(db, [row["id"] for row in all_rows])
+        all_rows += fetch_rows(db, SELECT_MESSAGES_BY_ID, workspace_id=workspace_id, ids=list(missing_ids))
     messages = MESSAGE_LIST_ADAPTER.validate_python(
-        [{**row, "attachments": attachments.get(row["id"], []), "reply_to": None} for row in all_rows]
+        [{**row, "attachments": build_attachment_reads(row), "reply_to": None} for row in all_rows]
     )
     previews = {message.id: build_message_preview(message) for message in messages if message.id in quoted_ids}
     for message, row in zip(messages, rows, strict=False):
@@ -68,8 +70,8 @@ def build_message_reads(db: DatabaseSession, rows: Sequence[Row], *, workspace_i
 
 def list_message_reads(db: DatabaseSession, message_ids: Collection[UUID], *, workspace_id: UUID) -> list[MessageRead]:
     """Return the messages in thread order."""
-    statement = select_messages(workspace_id).where(col(Message.id).in_(message_ids)).order_by(*THREAD_ORDER)
-    return build_message_reads(db, fetch_rows(db, statement), workspace_id=workspace_id)
+    rows = fetch_rows(db, SELECT_MESSAGES_BY_ID, workspace_id=workspace_id, ids=list(message_ids))
+    return build_message_reads(db, rows, workspace_id=workspace_id)
 
 
 def get_message_read(db: DatabaseSession, message: Message) -> MessageRead:

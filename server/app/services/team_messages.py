@@ -1,5 +1,7 @@
 from uuid import UUID
 
+from sqlmodel import col
+
 from app.core.database import DatabaseSession
 from app.core.errors import ConflictError
 from app.models.attachments import Attachment
@@ -8,10 +10,10 @@ from app.models.team_channels import TeamChannel, TeamMessage
 from app.models.workspaces import Member
 from app.schemas.base import Page
 from app.schemas.team_channels import ChannelMessageEvent, TeamMessageCreate, TeamMessageRead
-from app.services.attachments import link_attachments, list_attachment_reads
+from app.services.attachments import build_attachment_reads, link_attachments, select_attachments_json
 from app.services.events import publish_to_workspace
 from app.services.notifications import NotificationContent, notify_members
-from app.services.pagination import PageRequest, Row, fetch_page
+from app.services.pagination import PageRequest, Row, fetch_page, fetch_rows
 from app.services.scoping import (
     get_in_workspace,
     get_many_in_workspace,
@@ -19,16 +21,23 @@ from app.services.scoping import (
     select_in_workspace,
 )
 
-READ_COLUMNS = [getattr(TeamMessage, name) for name in TeamMessageRead.model_fields if name != "attachments"]
+READ_COLUMNS = [
+    *(getattr(TeamMessage, name) for name in TeamMessageRead.model_fields if name != "attachments"),
+    select_attachments_json(col(Attachment.team_message_id) == TeamMessage.id),
+]
 
 
 class ChannelArchivedError(ConflictError):
     code = "channel_archived"
 
 
-def build_message_reads(db: DatabaseSession, rows: list[Row]) -> list[TeamMessageRead]:
-    attachments = list_attachment_reads(db, [row["id"] for row in rows], link_column=Attachment.team_message_id)
-    return [TeamMessageRead(**row, attachments=attachments[row["id"]]) for row in rows]
+def build_message_read(row: Row) -> TeamMessageRead:
+    return TeamMessageRead.model_validate({**row, "attachments": build_attachment_reads(row)})
+
+
+def get_message_read(db: DatabaseSession, message: TeamMessage) -> TeamMessageRead:
+    statement = select_columns_in_workspace(TeamMessage, message.workspace_id, *READ_COLUMNS).filter_by(id=message.id)
+    return build_message_read(fetch_rows(db, statement)[0])
 
 
 def list_messages(
@@ -37,7 +46,7 @@ def list_messages(
     get_in_workspace(db, TeamChannel, channel_id, workspace_id=workspace_id)
     statement = select_columns_in_workspace(TeamMessage, workspace_id, *READ_COLUMNS).filter_by(channel_id=channel_id)
     rows, next_cursor = fetch_page(db, statement, page, sort_columns=[TeamMessage.sequence], descending=True)
-    return Page(items=build_message_reads(db, rows), next_cursor=next_cursor)
+    return Page(items=[build_message_read(row) for row in rows], next_cursor=next_cursor)
 
 
 def notify_mentioned_members(
@@ -83,11 +92,10 @@ def send_message(
         channel_id=channel.id, client_message_id=payload.client_message_id
     )
     if existing_message := db.exec(statement).first():
-        return build_message_reads(db, [existing_message.model_dump()])[0]
+        return get_message_read(db, existing_message)
     if channel.archived:
         raise ChannelArchivedError(f"TeamChannel {channel.id} is archived")
-    row = insert_message(db, member=member, channel=channel, payload=payload).model_dump()
-    message = build_message_reads(db, [row])[0]
+    message = get_message_read(db, insert_message(db, member=member, channel=channel, payload=payload))
     publish_to_workspace(db, channel.workspace_id, ChannelMessageEvent(message=message))
     if message.mentions:
         notify_mentioned_members(db, author=member, channel=channel, message=message)

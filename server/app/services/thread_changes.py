@@ -3,7 +3,7 @@
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, bindparam
 from sqlmodel import col
 
 from app.core.database import DatabaseSession
@@ -16,7 +16,7 @@ from app.services.conversation_reads import get_conversation_read
 from app.services.events import publish_to_workspace
 from app.services.message_reads import THREAD_ORDER, build_message_preview, list_message_reads
 from app.services.pagination import Row, fetch_rows
-from app.services.scoping import select_columns_in_workspace
+from app.services.scoping import WORKSPACE_ID, select_columns_in_workspace
 
 # Notes, booking events and messages that wait for their send time are not part of the exchange with the customer.
 IS_EXCHANGED_MESSAGE = (col(Message.direction) != Direction.INTERNAL) & col(Message.scheduled_at).is_(None)
@@ -24,15 +24,19 @@ IS_EXCHANGED_MESSAGE = (col(Message.direction) != Direction.INTERNAL) & col(Mess
 IS_AUTOMATIC_MESSAGE = col(Message.sender_member_id).is_(None) & col(Message.client_message_id).is_not(None)
 
 
+SELECT_LAST_MESSAGE = (
+    select_columns_in_workspace(Message, WORKSPACE_ID, Message.id, Message.direction)
+    .where(col(Message.conversation_id) == bindparam("conversation_id"), IS_EXCHANGED_MESSAGE)
+    .order_by(*(column.desc() for column in THREAD_ORDER))
+    .limit(1)
+)
+
+
 def find_last_message(db: DatabaseSession, conversation: Conversation, *conditions: ColumnElement[bool]) -> Row | None:
     """Return the id and direction of the last exchanged message that meets conditions."""
-    statement = (
-        select_columns_in_workspace(Message, conversation.workspace_id, Message.id, Message.direction)
-        .where(col(Message.conversation_id) == conversation.id, IS_EXCHANGED_MESSAGE, *conditions)
-        .order_by(*(column.desc() for column in THREAD_ORDER))
-        .limit(1)
-    )
-    return next(iter(fetch_rows(db, statement)), None)
+    statement = SELECT_LAST_MESSAGE.where(*conditions) if conditions else SELECT_LAST_MESSAGE
+    rows = fetch_rows(db, statement, workspace_id=conversation.workspace_id, conversation_id=conversation.id)
+    return rows[0] if rows else None
 
 
 def set_last_message(db: DatabaseSession, conversation: Conversation, message: MessageRead) -> None:

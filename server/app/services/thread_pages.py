@@ -1,9 +1,8 @@
 """Reads a thread in pages, from its end or around one message."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select
+from sqlalchemy import bindparam
 from sqlmodel import col
 
 from app.core.database import DatabaseSession
@@ -12,11 +11,17 @@ from app.models.conversations import Conversation
 from app.models.messages import Message
 from app.schemas.messages import MessagePage
 from app.services.message_reads import THREAD_ORDER, build_message_reads, select_messages
-from app.services.pagination import PageRequest, Row, encode_cursor, fetch_page, fetch_rows
-from app.services.scoping import get_in_workspace
+from app.services.pagination import PageQuery, PageRequest, Row, encode_cursor, fetch_rows
+from app.services.scoping import WORKSPACE_ID, get_in_workspace
 
 # The rows, newest first, with the cursors of the older and the newer page.
 ThreadRows = tuple[list[Row], str | None, str | None]
+# The workspace_id and conversation_id parameters of SELECT_THREAD.
+ThreadKey = dict[str, UUID]
+
+SELECT_THREAD = select_messages(WORKSPACE_ID).where(col(Message.conversation_id) == bindparam("conversation_id"))
+OLDER_MESSAGES = PageQuery(SELECT_THREAD, THREAD_ORDER, descending=True)
+NEWER_MESSAGES = PageQuery(SELECT_THREAD, THREAD_ORDER, descending=False)
 
 
 def get_thread_message(db: DatabaseSession, conversation: Conversation, message_id: UUID) -> Message:
@@ -30,24 +35,24 @@ def encode_row_cursor(row: Row) -> str:
     return encode_cursor([row["created_at"], row["sequence"]])
 
 
-def fetch_older_rows(db: DatabaseSession, statement: Select[Any], page: PageRequest) -> ThreadRows:
-    rows, older_cursor = fetch_page(db, statement, page, sort_columns=THREAD_ORDER, descending=True)
+def fetch_older_rows(db: DatabaseSession, thread: ThreadKey, page: PageRequest) -> ThreadRows:
+    rows, older_cursor = OLDER_MESSAGES.fetch_page(db, page, **thread)
     return rows, older_cursor, encode_row_cursor(rows[0]) if rows and page.cursor else None
 
 
-def fetch_newer_rows(db: DatabaseSession, statement: Select[Any], page: PageRequest) -> ThreadRows:
-    rows, newer_cursor = fetch_page(db, statement, page, sort_columns=THREAD_ORDER, descending=False)
+def fetch_newer_rows(db: DatabaseSession, thread: ThreadKey, page: PageRequest) -> ThreadRows:
+    rows, newer_cursor = NEWER_MESSAGES.fetch_page(db, page, **thread)
     return rows[::-1], encode_row_cursor(rows[0]) if rows else None, newer_cursor
 
 
-def fetch_rows_around(db: DatabaseSession, statement: Select[Any], message_id: UUID, limit: int) -> ThreadRows:
+def fetch_rows_around(db: DatabaseSession, thread: ThreadKey, message_id: UUID, limit: int) -> ThreadRows:
     """Fetch the message with half of limit on each side."""
-    center_rows = fetch_rows(db, statement.where(col(Message.id) == message_id))
+    center_rows = fetch_rows(db, SELECT_THREAD.where(col(Message.id) == message_id), **thread)
     if not center_rows:
         raise NotFoundError(f"Message {message_id} is not in this conversation")
     side_page = PageRequest(cursor=encode_row_cursor(center_rows[0]), limit=max(limit // 2, 1))
-    newer_rows, _, newer_cursor = fetch_newer_rows(db, statement, side_page)
-    older_rows, older_cursor, _ = fetch_older_rows(db, statement, side_page)
+    newer_rows, _, newer_cursor = fetch_newer_rows(db, thread, side_page)
+    older_rows, older_cursor, _ = fetch_older_rows(db, thread, side_page)
     return [*newer_rows, *center_rows, *older_rows], older_cursor, newer_cursor
 
 
@@ -62,13 +67,13 @@ def list_messages(
 ) -> MessagePage:
     if sum(value is not None for value in (page.cursor, around, after)) > 1:
         raise InvalidFieldError("cursor", "only one of cursor, around and after can be given")
-    statement = select_messages(workspace_id).where(col(Message.conversation_id) == conversation_id)
+    thread = {"workspace_id": workspace_id, "conversation_id": conversation_id}
     if around is not None:
-        rows, older_cursor, newer_cursor = fetch_rows_around(db, statement, around, page.limit)
+        rows, older_cursor, newer_cursor = fetch_rows_around(db, thread, around, page.limit)
     elif after is not None:
-        rows, older_cursor, newer_cursor = fetch_newer_rows(db, statement, PageRequest(after, page.limit))
+        rows, older_cursor, newer_cursor = fetch_newer_rows(db, thread, PageRequest(after, page.limit))
     else:
-        rows, older_cursor, newer_cursor = fetch_older_rows(db, statement, page)
+        rows, older_cursor, newer_cursor = fetch_older_rows(db, thread, page)
     if not rows:
         # Any row proves that the conversation is in the workspace, so only an empty page costs this query.
         get_in_workspace(db, Conversation, conversation_id, workspace_id=workspace_id)

@@ -3,6 +3,9 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import bindparam
+from sqlmodel import select
+
 from app.core.clock import get_current_time
 from app.core.database import DatabaseSession
 from app.core.phones import tokenize_phone
@@ -12,8 +15,12 @@ from app.models.conversations import Conversation, ConversationStatus
 from app.models.customers import Customer
 from app.models.messages import Direction, Message, MessageKind, MessageStatus
 from app.schemas.messages import MessageDetails
-from app.services.scoping import get_in_workspace, select_in_workspace
+from app.services.scoping import get_in_workspace
 from app.services.thread_changes import track_thread_changes
+
+SELECT_CLIENT_MESSAGE = select(Message).filter_by(
+    conversation_id=bindparam("conversation_id"), client_message_id=bindparam("client_message_id")
+)
 
 
 def lock_conversation(db: DatabaseSession, conversation_id: UUID, *, workspace_id: UUID) -> Conversation:
@@ -21,8 +28,8 @@ def lock_conversation(db: DatabaseSession, conversation_id: UUID, *, workspace_i
 
 
 def find_client_message(db: DatabaseSession, conversation: Conversation, client_message_id: UUID) -> Message | None:
-    statement = select_in_workspace(Message, conversation.workspace_id)
-    return db.exec(statement.filter_by(conversation_id=conversation.id, client_message_id=client_message_id)).first()
+    params = {"conversation_id": conversation.id, "client_message_id": client_message_id}
+    return db.exec(SELECT_CLIENT_MESSAGE, params=params).first()
 
 
 def get_entry_time(conversation: Conversation) -> datetime:

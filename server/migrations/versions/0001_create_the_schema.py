@@ -377,6 +377,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_conversations_workspace_id_platform_last_message_at_id"),
+        "conversations",
+        ["workspace_id", "platform", "last_message_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_conversations_workspace_id_status_last_message_at_id"),
         "conversations",
         ["workspace_id", "status", "last_message_at", "id"],
@@ -783,7 +789,11 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        "ix_messages_failed", "messages", ["workspace_id"], unique=False, postgresql_where=sa.text("status = 'failed'")
+        "ix_messages_failed_notices",
+        "messages",
+        ["workspace_id"],
+        unique=False,
+        postgresql_where=sa.text("messages.status = 'failed' AND messages.sender_member_id IS NULL"),
     )
     op.create_index(
         op.f("ix_messages_search_tokens"), "messages", ["search_tokens"], unique=False, postgresql_using="gin"
@@ -1110,7 +1120,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_messages_workspace_id"), table_name="messages")
     op.drop_index(op.f("ix_messages_sender_member_id"), table_name="messages")
     op.drop_index(op.f("ix_messages_search_tokens"), table_name="messages", postgresql_using="gin")
-    op.drop_index("ix_messages_failed", table_name="messages", postgresql_where=sa.text("status = 'failed'"))
+    op.drop_index(
+        "ix_messages_failed_notices",
+        table_name="messages",
+        postgresql_where=sa.text("messages.status = 'failed' AND messages.sender_member_id IS NULL"),
+    )
     op.drop_index(op.f("ix_messages_conversation_id_created_at_sequence"), table_name="messages")
     op.drop_table("messages")
     op.drop_index(op.f("ix_form_submissions_workspace_id"), table_name="form_submissions")
@@ -1173,6 +1187,7 @@ def downgrade() -> None:
     op.drop_table("customer_import_batches")
     op.drop_index(op.f("ix_conversations_workspace_id_updated_at"), table_name="conversations")
     op.drop_index(op.f("ix_conversations_workspace_id_status_last_message_at_id"), table_name="conversations")
+    op.drop_index(op.f("ix_conversations_workspace_id_platform_last_message_at_id"), table_name="conversations")
     op.drop_index(op.f("ix_conversations_workspace_id_last_message_at_id"), table_name="conversations")
     op.drop_index(op.f("ix_conversations_workspace_id"), table_name="conversations")
     op.drop_index("ix_conversations_unread", table_name="conversations", postgresql_where=sa.text("unread_count > 0"))

@@ -74,5 +74,5 @@ def test_reply_quotes_a_message_outside_its_page(get_page, conversation, message
     assert item["replyTo"]["body"] == "0"
 
 
-def test_page_runs_two_queries_after_authentication(get_page, messages, count_queries):
-    assert count_queries(get_page) == 3
+def test_page_runs_one_query_after_authentication(get_page, messages, count_queries):
+    assert count_queries(get_page) == 2

@@ -42,7 +42,9 @@ Filters = Annotated[ConversationFilters, Depends(get_conversation_filters)]
 async def list_conversations(filters: Filters, page: Pagination, runner: CurrentRunner) -> Page[ConversationListItem]:
     """Lists conversations by their last message, newest first. q searches names, phones and message text."""
     return await runner.run_service(
-        lambda db, member: inbox.list_conversations(db, member=member, filters=filters, page=page)
+        lambda db, member: inbox.list_conversations(
+            db, workspace_id=member.workspace_id, member_id=member.id, filters=filters, page=page
+        )
     )
 
 

@@ -10,7 +10,7 @@ from sqlmodel import col, exists, or_, union_all
 from app.core.clock import get_current_time
 from app.core.database import DatabaseSession
 from app.models.customers import Customer
-from app.models.messages import Message, MessageStatus
+from app.models.messages import FAILED_NOTICE_CONDITION, Message
 from app.models.notices import CustomerNotice, NoticeKind, NoticeStatus, UnreachableReason
 from app.models.sessions import Booking, Session
 from app.schemas.notices import UnreachedCustomerRead
@@ -22,7 +22,6 @@ UNREACHED_TAG = "unreached-customers"
 # Nobody needs to act when a customer who opted out gets no confirmation or reminder.
 KINDS_LISTED_AFTER_OPT_OUT = (NoticeKind.MOVE, NoticeKind.CANCELLATION)
 MAX_LISTED_COUNT = 500
-IS_FAILED_MESSAGE = col(Message.status) == MessageStatus.FAILED
 
 
 def list_unreached_customers(
@@ -35,7 +34,7 @@ def list_unreached_customers(
     )
     # Each branch has a partial index, which their disjunction could not use.
     notice_ids = select_columns_in_workspace(CustomerNotice, workspace_id, CustomerNotice.id)
-    failed_ids = notice_ids.join(Message).where(is_in_workspace(Message, workspace_id), IS_FAILED_MESSAGE)
+    failed_ids = notice_ids.join(Message).where(is_in_workspace(Message, workspace_id), FAILED_NOTICE_CONDITION)
     unreached_ids = union_all(notice_ids.where(is_unreachable).correlate(None), failed_ids.correlate(None))
     later_notice = aliased(CustomerNotice)
     is_superseded = exists().where(
