@@ -1,6 +1,7 @@
 """Links attachments to messages and lists them."""
 
 from collections.abc import Collection, Sequence
+from itertools import chain
 from typing import Any
 from uuid import UUID
 
@@ -49,14 +50,9 @@ def build_attachment_read(row: Row) -> AttachmentRead:
 
 def select_attachments_json(is_linked: ColumnElement[bool]) -> Label[Any]:
     """Return a column named "attachments" for a select of messages, so that reading them needs no second query."""
-    item = func.json_build_object(
-        *(part for column in READ_COLUMNS for part in (literal_column(f"'{column.key}'"), column))
-    )
-    return (
-        select(func.json_agg(item, type_=JSON).aggregate_order_by(col(Attachment.position)))
-        .where(is_linked)
-        .label("attachments")
-    )
+    fields: list[tuple[Any, Any]] = [(literal_column(f"'{column.key}'"), column) for column in READ_COLUMNS]
+    items = func.json_agg(func.json_build_object(*chain.from_iterable(fields)), type_=JSON)
+    return select(items.aggregate_order_by(col(Attachment.position))).where(is_linked).label("attachments")
 
 
 def build_attachment_reads(row: Row) -> list[AttachmentRead]:

@@ -1,5 +1,6 @@
 """Finds the messages and parts that a platform's ids refer to."""
 
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import bindparam, union_all
@@ -13,7 +14,7 @@ from app.models.delivery import MessagePart
 from app.models.messages import Message
 from app.services.contacts import lock_contact_conversation
 
-EXTERNAL_KEY = {"conversation_id": bindparam("conversation_id"), "external_id": bindparam("external_id")}
+EXTERNAL_KEY: dict[str, Any] = {name: bindparam(name) for name in ("conversation_id", "external_id")}
 LOCK_PART_CONVERSATION = (
     select(Conversation)
     .join(MessagePart)

@@ -6,10 +6,26 @@ from hypothesis import strategies as st
 
 from app.core.clock import get_current_time
 from app.core.search import tokenize_text
+from app.models.connections import Platform
 from app.models.conversations import ConversationStatus
+from app.services import message_search
 from app.services.conversation_search import build_excerpt
 
 WORDS = st.text(st.characters(categories=["Ll", "Lu"], max_codepoint=0x24F), min_size=1, max_size=8)
+
+
+@pytest.fixture(
+    params=[
+        {},
+        {"SAMPLE_MESSAGE_COUNT": 0},
+        {"MAX_SCANNED_CONVERSATION_COUNT": 0},
+        {"MAX_SCANNED_CONVERSATION_COUNT": 2},
+    ],
+    ids=["full_scan", "index", "scan_then_index", "partial_scan"],
+)
+def search_method(request, monkeypatch):
+    for name, value in request.param.items():
+        monkeypatch.setattr(message_search, name, value)
 
 
 def search_inbox(client, query, **params):
@@ -114,3 +130,17 @@ def test_excerpt_contains_the_match(words, data):
     excerpt = build_excerpt(" ".join(words), query)
 
     assert tokenize_text(query)[0] in " ".join(tokenize_text(excerpt))
+
+
+@pytest.mark.usefixtures("search_method")
+def test_every_method_pages_through_the_same_matches(staff_client, create_conversation, add_message):
+    conversations = [create_conversation(platform=Platform.MESSENGER) for _ in range(6)]
+    for index, conversation in enumerate(conversations):
+        add_message(conversation, "Goodbye" if index == 2 else "Reformer class")
+    expected_ids = [str(conversations[index].id) for index in (5, 4, 3, 1, 0)]
+
+    pages = [search_inbox(staff_client, "reform", limit=1)]
+    while pages[-1]["nextCursor"]:
+        pages.append(search_inbox(staff_client, "reform", limit=1, cursor=pages[-1]["nextCursor"]))
+
+    assert [item["id"] for page in pages for item in page["items"]] == expected_ids
