@@ -25,7 +25,7 @@ MIN_COMMON_MATCH_COUNT = 8
 MAX_SCANNED_CONVERSATION_COUNT = 2000
 
 
-def select_newest_match(query: str) -> Select[Any]:
+def select_newest_match(query: str) -> Select[UUID, str, datetime]:
     """Select a conversation's newest matching message by reading its thread. coalesce hides the GIN index."""
     is_match = func.coalesce(match_search_query(col(Message.search_tokens), query), false())
     return (
@@ -82,6 +82,6 @@ def fetch_newest_matches(
     if not conversation_ids:
         return []
     match = select_newest_match(query).lateral()
-    columns = (col(Conversation.id).label("conversation_id"), *match.c)
+    columns: tuple[Any, ...] = (col(Conversation.id).label("conversation_id"), *match.c)
     statement = select_columns_in_workspace(Conversation, workspace_id, *columns).join(match, true())
     return fetch_rows(db, statement.where(is_in_array(Conversation.id, "ids")), ids=conversation_ids)
