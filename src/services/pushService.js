@@ -10,7 +10,7 @@ const ANDROID_CHANNEL_ID = 'session-alerts';
  * @typedef {{ title: string, text: string, alertAt: string } & PushTarget} PushAlert
  *
  * @typedef {object} PushService
- * @property {() => Promise<boolean>} register Asks for permission if it was never asked; resolves to whether it is granted.
+ * @property {() => Promise<boolean>} register Asks for permission if the system still allows a prompt; resolves to whether it is granted.
  * @property {() => Promise<boolean>} isPermitted
  * @property {() => Promise<string>} getDeviceToken
  * @property {(listener: (target: PushTarget) => void) => () => void} onReceive Reports a notification that arrives while the app is open.
@@ -33,10 +33,9 @@ async function register() {
     name: 'Session alerts',
     importance: Notifications.AndroidImportance.HIGH,
   });
-  const permission = await Notifications.getPermissionsAsync();
-  return permission.status === 'undetermined'
-    ? (await Notifications.requestPermissionsAsync()).granted
-    : permission.granted;
+  // Android reports the status "denied" before the first prompt, so only canAskAgain identifies a refusal.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  return !granted && canAskAgain ? (await Notifications.requestPermissionsAsync()).granted : granted;
 }
 
 async function getDeviceToken() {

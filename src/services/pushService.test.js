@@ -33,15 +33,18 @@ function recordScheduledTitles() {
 
 beforeEach(() => jest.clearAllMocks());
 
-test('asks for permission the first time', async () => {
-  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'undetermined', granted: false });
+test.each([
+  ['iOS', 'undetermined'],
+  ['Android', 'denied'],
+])('asks for permission the first time, when %s reports the status "%s"', async (_platform, status) => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ status, granted: false, canAskAgain: true });
   Notifications.requestPermissionsAsync.mockResolvedValue({ granted: true });
 
   expect(await pushService.register()).toBe(true);
 });
 
 test('does not ask again after a denial', async () => {
-  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', granted: false });
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', granted: false, canAskAgain: false });
 
   await pushService.register();
 
