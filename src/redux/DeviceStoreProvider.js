@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { createContext, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { createDispatchHook, createSelectorHook, createStoreHook, Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import { useServices } from '../services/ServicesContext';
@@ -23,6 +24,12 @@ export function DeviceStoreProvider({ children }) {
     () => NetInfo.addEventListener(({ isConnected }) => store.dispatch(connectivityChanged(isConnected !== false))),
     [store],
   );
+
+  useEffect(() => {
+    // iOS reports no connectivity change that happens in the background.
+    const subscription = AppState.addEventListener('change', (appState) => appState === 'active' && NetInfo.refresh());
+    return () => subscription.remove();
+  }, []);
 
   return (
     <Provider context={DeviceStoreContext} store={store}>
