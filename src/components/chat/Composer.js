@@ -4,10 +4,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import Sticker from 'lucide-react-native/icons/sticker';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 import { queueDraft } from '../../outbox/outboxActions';
 import { useDraft } from '../../outbox/useDraft';
-import { isDraftSendable } from '../../redux/slices/drafts';
+import { isDraftSendable, selectDraftText } from '../../redux/slices/drafts';
 import { createStyles } from '../../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { formatCount } from '../../utils/text';
@@ -43,6 +43,7 @@ export function Composer({
 }) {
   const styles = useStyles();
   const dispatch = useDispatch();
+  const store = useStore();
   const { draft, changeDraft, addFiles, removeFile } = useDraft(threadId);
   const [openSheet, setOpenSheet] = useState(null);
   // Counted from the end, because typing and completing a mention leave the text after the cursor unchanged.
@@ -55,6 +56,12 @@ export function Composer({
   function handleChangeText(text) {
     changeDraft({ text });
     onType?.();
+  }
+
+  function handleSelectionChange({ nativeEvent }) {
+    // A keystroke's text and selection events can arrive before the next render, so `draft` may be stale.
+    const text = selectDraftText(store.getState(), threadId);
+    setTrailingLength(Math.max(0, text.length - nativeEvent.selection.end));
   }
 
   function handleSend() {
@@ -95,9 +102,7 @@ export function Composer({
             placeholder="Message"
             value={draft.text}
             onChangeText={handleChangeText}
-            onSelectionChange={({ nativeEvent }) =>
-              setTrailingLength(Math.max(0, draft.text.length - nativeEvent.selection.end))
-            }
+            onSelectionChange={handleSelectionChange}
             style={[styles.input, !hasStickers && styles.fullInput]}
             {...inputProps}
           />

@@ -9,6 +9,7 @@ import { IconButton } from '../IconButton';
 import { ListCell } from '../ListCell';
 import { ThreadRow } from './ThreadRow';
 import { buildThreadRows, getMessageKey } from './threadRows';
+import { useKeyboardScroll } from './useKeyboardScroll';
 
 const PRELOAD_ROW_COUNT = 8;
 const VIEWABILITY_CONFIG = { minimumViewTime: 0, itemVisiblePercentThreshold: 5 };
@@ -81,6 +82,7 @@ export function MessageList({
   useAutomaticLoad(newerPage, includesMessage(messages.slice(-PRELOAD_ROW_COUNT), view?.lastMessage));
 
   const scrollToEnd = () => listRef.current?.scrollToEnd({ animated: false });
+  useKeyboardScroll(Boolean(view?.isAtEnd), scrollToEnd);
   useImperativeHandle(ref, () => ({
     scrollToEnd,
     scrollToMessage: (messageId) => listRef.current.scrollToIndex({ index: findIndex(messageId), viewPosition: 0.3 }),
@@ -111,7 +113,11 @@ export function MessageList({
   }
 
   if (messages.length === 0) {
-    return <ScrollView contentContainerStyle={styles.empty}>{emptyState}</ScrollView>;
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
+        {emptyState}
+      </ScrollView>
+    );
   }
   return (
     <View style={styles.container}>

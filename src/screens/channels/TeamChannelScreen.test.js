@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useOutboxSender } from '../../outbox/useOutboxSender';
 import { useResourceChanges } from '../../realtime/useResourceChanges';
 import { createErrorResponse } from '../../testing/fakeApi';
@@ -81,6 +81,20 @@ test('sends the id of a completed mention', async () => {
 
   await waitFor(() => expect(api.listRequests(SEND_ROUTE)).toHaveLength(1));
   expect(api.listRequests(SEND_ROUTE)[0].body).toMatchObject({ body: '@Noor Aziz', mentions: [members.staff.id] });
+});
+
+test('completes a mention after a deletion whose text and selection events arrive in one batch', async () => {
+  const { user } = await renderChannel();
+  const input = screen.getByLabelText('Message');
+  await user.type(input, '@nox');
+  await act(async () => {
+    fireEvent.changeText(input, '@no');
+    fireEvent(input, 'selectionChange', { nativeEvent: { selection: { start: 3, end: 3 } } });
+  });
+
+  await user.press(screen.getByRole('button', { name: /Noor Aziz/ }));
+
+  expect(input).toHaveDisplayValue('@Noor Aziz ');
 });
 
 test('sends a message written offline after reconnecting', async () => {
