@@ -1,5 +1,4 @@
 import { TZDateMini } from '@date-fns/tz';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 
 export const MINUTE_MS = 60_000;
@@ -30,10 +29,15 @@ export function formatTimeRange(start, end, timeZone) {
   return `${formatDateTime(start, timeZone)} – ${formatTime(end, timeZone)}`;
 }
 
+/** Reads only the date's fields. differenceInCalendarDays repeats the zone lookup, which is slow on Hermes. */
+function getDayNumber(zonedDate) {
+  return Date.UTC(zonedDate.getFullYear(), zonedDate.getMonth(), zonedDate.getDate()) / DAY_MS;
+}
+
 function formatPastDay(instant, timeZone, currentTime, patterns) {
   const date = toZonedDate(instant, timeZone);
   const today = toZonedDate(currentTime, timeZone);
-  const dayCount = differenceInCalendarDays(today, date);
+  const dayCount = getDayNumber(today) - getDayNumber(date);
   if (dayCount <= 0) {
     return format(date, patterns.today);
   }
