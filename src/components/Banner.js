@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createStyles, useTheme } from '../theme/ThemeProvider';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -11,6 +12,7 @@ import { Text } from './Text';
 export function Banner({ message, tone = 'danger', icon: Icon = CircleAlert, action, isFullWidth = false, style }) {
   const styles = useStyles();
   const { background, foreground } = useTheme().tones[tone];
+  useAnnouncement(tone === 'danger' && message);
   if (!message) {
     return null;
   }
@@ -19,7 +21,6 @@ export function Banner({ message, tone = 'danger', icon: Icon = CircleAlert, act
       <Icon size={17} color={foreground} />
       <Text
         role={tone === 'danger' ? 'alert' : undefined}
-        aria-live="polite"
         variant="label"
         style={[styles.message, { color: foreground }]}
       >

@@ -1,4 +1,6 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+// On Android, a sheet's drag gesture cancels the scrolling of React Native's own ScrollView.
+import { ScrollView } from 'react-native-gesture-handler';
 import { createStyles, useTheme } from '../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE } from '../theme/tokens';
 import { Text } from './Text';

@@ -1,5 +1,5 @@
 import { createContext, use, useCallback, useState } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
 import { createStyles } from '../theme/ThemeProvider';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -13,7 +13,11 @@ export function useConfirm() {
 
 export function DialogProvider({ children }) {
   const [request, setRequest] = useState(null);
-  const confirm = useCallback((options) => new Promise((resolve) => setRequest({ ...options, resolve })), []);
+  const confirm = useCallback((options) => {
+    // While an input has focus, the dialog's ScrollView spends the first tap on dismissing the keyboard.
+    Keyboard.dismiss();
+    return new Promise((resolve) => setRequest({ ...options, resolve }));
+  }, []);
 
   function handleResult(isConfirmed) {
     setRequest(null);
@@ -39,7 +43,7 @@ function Dialog({ title, message, confirmLabel, cancelLabel = 'Cancel', isDestru
       onRequestClose={() => onResult(false)}
     >
       <ScrollView bounces={false} style={styles.backdrop} contentContainerStyle={styles.centered}>
-        <View role="alertdialog" aria-label={title} style={styles.dialog}>
+        <View role="alertdialog" aria-label={title} onAccessibilityEscape={() => onResult(false)} style={styles.dialog}>
           <Text role="heading" variant="title">
             {title}
           </Text>

@@ -1,15 +1,19 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createStyles } from '../theme/ThemeProvider';
 import { Button } from './Button';
 import { HeroIcon } from './HeroIcon';
 import { Text } from './Text';
 
+/** Above this scale the icon would push the action off a small screen. */
+const MAX_ICON_FONT_SCALE = 1.5;
+
 /** `action` holds Button props. `children` appear between the icon and the title. */
 export function EmptyState({ icon, tone, title, message, action, children }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.container}>
-      <HeroIcon icon={icon} tone={tone} />
+      {fontScale <= MAX_ICON_FONT_SCALE && <HeroIcon icon={icon} tone={tone} />}
       {children}
       <View style={styles.text}>
         <Text role="heading" variant="title" isCentered>

@@ -1,10 +1,12 @@
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createStyles } from '../theme/ThemeProvider';
 import { Text } from './Text';
 
 /** Lays out a label above a control, and its error or hint below. */
 export function Field({ label, error, hint, style, children }) {
   const styles = useStyles();
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       {label ? <Text variant="label">{label}</Text> : null}

@@ -10,7 +10,7 @@ export function PickerPanel({ title, onCancel, onDone, children }) {
   const insets = useSafeAreaInsets();
   return (
     <Modal transparent animationType="fade" onRequestClose={onCancel}>
-      <View style={styles.backdrop}>
+      <View onAccessibilityEscape={onCancel} style={styles.backdrop}>
         <Pressable aria-hidden onPress={onCancel} style={styles.dismissArea} />
         <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>

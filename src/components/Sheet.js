@@ -1,18 +1,42 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { createContext, useEffect, useEffectEvent, useRef } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useRef } from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/ThemeProvider';
 import { IconButton } from './IconButton';
+import { CoverableView, useIsSheetCovered } from './SheetProvider';
 import { Text } from './Text';
 
 const TALL_SNAP_POINTS = ['88%'];
 
 export const IsInSheetContext = createContext(false);
 
+// Screen readers would stop on the library's backdrop, background and handle, none of which they can operate.
+const UNLABELLED_PROPS = { accessible: false, accessibilityLabel: null, accessibilityRole: null };
+
 function renderBackdrop(props) {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+  return <BottomSheetBackdrop {...props} {...UNLABELLED_PROPS} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+function SheetBackground({ style }) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function SheetHandle() {
+  return <View style={useStyles().handle} />;
+}
+
+/** A sheet is drawn above the navigator, so it would cover a screen that a notification or a link opens. */
+function useScreenBlur(isEnabled, onBlur) {
+  // Undefined in a nested sheet, which unmounts with its parent.
+  const navigation = use(NavigationContext);
+  const handleBlur = useEffectEvent(onBlur);
+  useEffect(
+    () => (isEnabled ? navigation?.addListener('blur', () => handleBlur()) : undefined),
+    [isEnabled, navigation],
+  );
 }
 
 function useAndroidBackButton(isEnabled, onPress) {
@@ -38,7 +62,9 @@ export function Sheet({ isVisible, onClose, title, isTall = false, children }) {
   const insets = useSafeAreaInsets();
   const modalRef = useRef(null);
   const isPresentedRef = useRef(false);
+  const isCovered = useIsSheetCovered(isVisible);
   useAndroidBackButton(isVisible, onClose);
+  useScreenBlur(isVisible, onClose);
 
   useEffect(() => {
     if (isVisible) {
@@ -58,6 +84,13 @@ export function Sheet({ isVisible, onClose, title, isTall = false, children }) {
     }
   }
 
+  const dialogProps = {
+    role: 'dialog',
+    'aria-label': title,
+    'aria-modal': true,
+    isCovered,
+    onAccessibilityEscape: onClose,
+  };
   const header = (
     <View style={styles.header}>
       <Text role="heading" variant="title" style={styles.title}>
@@ -70,13 +103,11 @@ export function Sheet({ isVisible, onClose, title, isTall = false, children }) {
   return (
     <BottomSheetModal
       ref={modalRef}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
+      {...UNLABELLED_PROPS}
       backdropComponent={renderBackdrop}
-      backgroundStyle={styles.background}
+      backgroundComponent={SheetBackground}
       enableDynamicSizing={!isTall}
-      handleIndicatorStyle={styles.handle}
+      handleComponent={SheetHandle}
       keyboardBehavior={isTall ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
       onDismiss={handleDismiss}
@@ -86,16 +117,16 @@ export function Sheet({ isVisible, onClose, title, isTall = false, children }) {
     >
       <IsInSheetContext value>
         {isTall ? (
-          <View role="dialog" aria-label={title} aria-modal style={[styles.tall, { paddingBottom: insets.bottom }]}>
+          <CoverableView {...dialogProps} style={[styles.tall, { paddingBottom: insets.bottom }]}>
             {header}
             {children}
-          </View>
+          </CoverableView>
         ) : (
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View role="dialog" aria-label={title} aria-modal style={{ paddingBottom: insets.bottom }}>
+            <CoverableView {...dialogProps} style={{ paddingBottom: insets.bottom }}>
               {header}
               <View style={styles.content}>{children}</View>
-            </View>
+            </CoverableView>
           </BottomSheetScrollView>
         )}
       </IsInSheetContext>
@@ -112,8 +143,17 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
     borderBottomWidth: 0,
+    pointerEvents: 'none',
   },
-  handle: { backgroundColor: colors.textSecondary, opacity: 0.5, width: 36 },
+  handle: {
+    alignSelf: 'center',
+    backgroundColor: colors.textSecondary,
+    borderRadius: radii.pill,
+    height: 4,
+    marginVertical: 10,
+    opacity: 0.5,
+    width: 36,
+  },
   header: {
     alignItems: 'center',
     flexDirection: 'row',

@@ -1,11 +1,16 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 /** `label` names the quantity for screen readers: "Increase guests". */
 export function Stepper({ label, value, onChange, min = 0, max = Infinity }) {
+  function changeValue(nextValue) {
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(String(nextValue));
+  }
+
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -14,9 +19,9 @@ export function Stepper({ label, value, onChange, min = 0, max = Infinity }) {
         variant="outlined"
         size={18}
         disabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
-      <Text variant="headline" isCentered aria-live="polite" style={styles.value}>
+      <Text variant="headline" isCentered style={styles.value}>
         {value}
       </Text>
       <IconButton
@@ -25,7 +30,7 @@ export function Stepper({ label, value, onChange, min = 0, max = Infinity }) {
         variant="outlined"
         size={18}
         disabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </View>
   );

@@ -17,6 +17,8 @@ export function TextInput({ style, ...props }) {
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors.textSecondary}
       selectionColor={colors.accent}
+      // The default closes the keyboard before the next field opens it again.
+      submitBehavior={props.enterKeyHint === 'next' ? 'submit' : undefined}
       style={[styles.input, style]}
       {...props}
     />

@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
+import { SheetProvider } from '../components/SheetProvider';
 import { BackgroundSync } from '../realtime/BackgroundSync';
 import { RealtimeProvider } from '../realtime/RealtimeProvider';
 import { useDeviceSelector } from '../redux/DeviceStoreProvider';
@@ -37,17 +37,17 @@ export function RootNavigator() {
       {isInWorkspace ? (
         <WorkspaceGate>
           <RealtimeProvider>
-            <BottomSheetModalProvider>
+            <SheetProvider>
               <ScreenStack screens={workspaceScreens} />
-            </BottomSheetModalProvider>
+            </SheetProvider>
             {/* After the stack, so that its effects can navigate. */}
             <BackgroundSync />
           </RealtimeProvider>
         </WorkspaceGate>
       ) : (
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <ScreenStack screens={selectEntryScreens(auth)} />
-        </BottomSheetModalProvider>
+        </SheetProvider>
       )}
     </NavigationContainer>
   );

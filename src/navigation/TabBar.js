@@ -1,8 +1,11 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { CountBadge } from '../components/CountBadge';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { createStyles, useTheme } from '../theme/ThemeProvider';
+
+/** iOS gives the roles tablist and tab no trait. */
+const ROLES = Platform.OS === 'ios' ? { bar: 'tabbar', tab: 'button' } : { bar: 'tablist', tab: 'tab' };
 
 export function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
@@ -16,7 +19,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
+    <View accessibilityRole={ROLES.bar} style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
       {state.routes.map((route, index) => {
         const { tabBarIcon: Icon, tabBarBadge: unreadCount } = descriptors[route.key].options;
         const isSelected = index === state.index;
@@ -24,9 +27,12 @@ export function TabBar({ state, descriptors, navigation, insets }) {
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={ROLES.tab}
             aria-label={unreadCount ? `${route.name}, ${unreadCount} unread` : route.name}
             aria-selected={isSelected}
+            // The label does not scale; with large text, iOS enlarges it on a long press.
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={route.name}
             onPress={() => selectTab(route)}
             style={styles.tab}
           >

@@ -33,7 +33,7 @@ export function AttachmentImage({ attachment, urlField = 'url', contentFit = 'co
   // A change of connectivity retries the image.
   if (failure?.isOnline === isOnline) {
     return (
-      <View role="img" aria-label="Image unavailable" style={[StyleSheet.absoluteFill, styles.centered]}>
+      <View accessible role="img" aria-label="Image unavailable" style={[StyleSheet.absoluteFill, styles.centered]}>
         <ImageOff size={22} color={colors.textSecondary} />
       </View>
     );

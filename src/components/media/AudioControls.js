@@ -47,7 +47,8 @@ export function AudioControls({
         </View>
       </Touchable>
       <Pressable
-        role="slider"
+        // iOS gives role="slider" no trait, so VoiceOver could not adjust it.
+        accessibilityRole="adjustable"
         aria-label="Playback position"
         aria-valuemin={0}
         aria-valuemax={100}

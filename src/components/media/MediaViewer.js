@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Share from 'lucide-react-native/icons/share';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { Modal, StatusBar, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Modal, StatusBar, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palettes, spacing } from '../../theme/tokens';
@@ -24,17 +24,23 @@ export function MediaViewer({ items, initialIndex, onClose }) {
   const [errorMessage, setErrorMessage] = useState(null);
   const { shareAttachment, isSharing } = useShareAttachment(setErrorMessage);
   const item = items[index];
+  const formatPosition = (itemIndex) => `${itemIndex + 1} of ${items.length}`;
 
   function moveBy(offset) {
     setErrorMessage(null);
-    setIndex(Math.min(Math.max(index + offset, 0), items.length - 1));
+    const nextIndex = Math.min(Math.max(index + offset, 0), items.length - 1);
+    setIndex(nextIndex);
+    AccessibilityInfo.announceForAccessibility(formatPosition(nextIndex));
   }
 
   return (
     <Modal statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
       <StatusBar barStyle="light-content" />
       {/* On Android, a modal is outside the app's gesture root. */}
-      <GestureHandlerRootView style={[styles.viewer, { paddingBottom: insets.bottom, paddingTop: insets.top }]}>
+      <GestureHandlerRootView
+        onAccessibilityEscape={onClose}
+        style={[styles.viewer, { paddingBottom: insets.bottom, paddingTop: insets.top }]}
+      >
         <View style={styles.bar}>
           <IconButton icon={X} label="Close viewer" color="onBrand" onPress={onClose} />
           <Text role="heading" weight={600} color="onBrand" numberOfLines={1} isCentered style={styles.fill}>
@@ -70,7 +76,9 @@ export function MediaViewer({ items, initialIndex, onClose }) {
               disabled={index === 0}
               onPress={() => moveBy(-1)}
             />
-            <Text variant="label" color="onBrand" aria-live="polite">{`${index + 1} of ${items.length}`}</Text>
+            <Text variant="label" color="onBrand">
+              {formatPosition(index)}
+            </Text>
             <IconButton
               icon={ChevronRight}
               label="Next"

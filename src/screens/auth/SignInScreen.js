@@ -68,7 +68,6 @@ export function SignInScreen({ navigation }) {
           autoCorrect={false}
           enterKeyHint="next"
           inputMode="email"
-          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('password')}
         />
         <PasswordField

@@ -7,6 +7,7 @@ import { Bubble, getBubbleTone } from '../../../components/chat/Bubble';
 import { MessageBody } from '../../../components/chat/MessageBody';
 import { MessageCaption } from '../../../components/chat/MessageCaption';
 import { OutboxCaption } from '../../../components/chat/OutboxCaption';
+import { hasLink } from '../../../components/chat/textSegments';
 import { useCurrentMember, useMember, useMembers, useWorkspace } from '../../../hooks/useWorkspace';
 import { formatTime } from '../../../utils/time';
 
@@ -53,7 +54,7 @@ export function TeamMessage({ message, isGroupStart, isGroupEnd }) {
           <Bubble
             tone={tone}
             isOutbound={isOwn}
-            hasControls={message.attachments.length > 0}
+            hasControls={message.attachments.length > 0 || hasLink(message.body)}
             onLongPress={handleLongPress}
           >
             <MessageBody message={message} tone={tone} members={members} onLongPress={handleLongPress} />

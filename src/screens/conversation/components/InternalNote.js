@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { Bubble } from '../../../components/chat/Bubble';
 import { MessageText } from '../../../components/chat/MessageText';
+import { hasLink } from '../../../components/chat/textSegments';
 import { useCurrentMember, useMember, useMembers } from '../../../hooks/useWorkspace';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { getFirstName } from '../../../utils/text';
@@ -16,7 +17,7 @@ export function InternalNote({ message }) {
   const currentMember = useCurrentMember();
   const author = useMember(message.outboxEntry ? currentMember.id : message.senderMemberId);
   return (
-    <Bubble tone="note" isOutbound onLongPress={() => showActions(message)}>
+    <Bubble tone="note" isOutbound hasControls={hasLink(message.body)} onLongPress={() => showActions(message)}>
       <View style={styles.note}>
         <View style={styles.heading}>
           <Lock size={13} color={colors.warning} />

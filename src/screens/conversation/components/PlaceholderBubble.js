@@ -15,7 +15,7 @@ export function PlaceholderBubble({ message }) {
   const { platform } = use(ThreadContext);
   const Icon = message.deletedAt ? Ban : CircleQuestionMark;
   return (
-    <Bubble tone="placeholder" isOutbound={message.direction === 'out'}>
+    <Bubble tone="placeholder" isOutbound={message.direction === 'out'} hasControls={message.attachments.length > 0}>
       <View style={styles.row}>
         <View>
           <Icon size={16} color={colors.textSecondary} />

@@ -28,11 +28,13 @@ export function WeekdayField({ control, name, label, hint, isWeekdayDisabled = (
               aria-checked={isSelected}
               disabled={isWeekdayDisabled(weekday)}
               onPress={() => field.onChange(isMultiple ? toggleItem(field.value, weekday) : weekday)}
-              style={[styles.day, isSelected && styles.selected]}
+              style={styles.target}
             >
-              <Text variant="label" color={isSelected ? 'onAccent' : 'textSecondary'} maxFontSizeMultiplier={1.2}>
-                {weekdayName.slice(0, 3)}
-              </Text>
+              <View style={[styles.day, isSelected && styles.selected]}>
+                <Text variant="label" color={isSelected ? 'onAccent' : 'textSecondary'} maxFontSizeMultiplier={1.2}>
+                  {weekdayName.slice(0, 3)}
+                </Text>
+              </View>
             </Touchable>
           );
         })}
@@ -42,14 +44,15 @@ export function WeekdayField({ control, name, label, hint, isWeekdayDisabled = (
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  row: { flexDirection: 'row', gap: spacing.xs },
+  // On a narrow screen the row extends into the side margins, so that each day keeps a full-size target.
+  row: { alignSelf: 'center', flexDirection: 'row', minWidth: WEEKDAY_NAMES.length * MIN_TOUCH_SIZE, width: '100%' },
+  target: { flex: 1, paddingHorizontal: spacing.xs / 2 },
   day: {
     alignItems: 'center',
     backgroundColor: colors.surface,
     borderColor: colors.border,
     borderRadius: radii.input,
     borderWidth: 1,
-    flex: 1,
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
   },
