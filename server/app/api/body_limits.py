@@ -3,8 +3,8 @@ from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Receive, Scope, Send
 
 from app.api.error_handlers import create_too_large_response
+from app.schemas.attachments import MEGABYTE
 
-MEGABYTE = 1024 * 1024
 DEFAULT_MAX_BODY_BYTES = MEGABYTE
 # Upload limits include room for the multipart envelope.
 MAX_BODY_BYTES_BY_PATH = {

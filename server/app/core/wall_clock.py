@@ -35,7 +35,13 @@ def shift_by_days(interval: Interval, day_count: int, zone: ZoneInfo) -> Interva
     return Interval(start, start + interval.duration)
 
 
+def format_time_of_day(instant: datetime, zone: ZoneInfo) -> str:
+    """Return a time such as "9:30"."""
+    local = instant.astimezone(zone)
+    return f"{local.hour}:{local:%M}"
+
+
 def format_local_time(instant: datetime, zone: ZoneInfo) -> str:
     """Return a time such as "Fri 15 Jan, 9:30"."""
     local = instant.astimezone(zone)
-    return f"{local:%a} {local.day} {local:%b}, {local.hour}:{local:%M}"
+    return f"{local:%a} {local.day} {local:%b}, {format_time_of_day(instant, zone)}"

@@ -5,6 +5,7 @@ from email.utils import formatdate, make_msgid, parseaddr
 import aiosmtplib
 
 from app.core.settings import get_settings
+from app.core.text import collapse_whitespace
 
 SMTP_TIMEOUT_SECONDS = 20
 
@@ -16,7 +17,7 @@ def send_mail(*, recipient: str, subject: str, body: str) -> None:
     message["From"] = settings.mail_from
     message["To"] = recipient
     # A subject can contain user text, and a header must not contain a line break.
-    message["Subject"] = " ".join(subject.split())
+    message["Subject"] = collapse_whitespace(subject)
     message["Date"] = formatdate()
     message["Message-ID"] = make_msgid(domain=parseaddr(settings.mail_from)[1].rpartition("@")[2])
     message.set_content(body)

@@ -6,13 +6,9 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, StringConstraints, model_validator
 
 from app.core.phones import format_phone
+from app.core.text import collapse_whitespace
 from app.schemas.base import Name, Schema
 from app.schemas.bookings import GuestCount
-
-
-def collapse_whitespace(text: str) -> str:
-    return " ".join(text.split())
-
 
 # A browser rewrites line breaks in a submitted value, which would then match no option.
 Option = Annotated[

@@ -3,14 +3,10 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, StringConstraints
 
+from app.core.text import collapse_whitespace
 from app.schemas.base import Schema
 
 MAX_PARAMETER_COUNT = 50
-
-
-def collapse_whitespace(text: str) -> str:
-    """WhatsApp refuses a parameter with a line break, a tab or five consecutive spaces."""
-    return " ".join(text.split())
 
 
 class TemplateParameterRead(Schema):
@@ -33,6 +29,7 @@ class TemplateRead(Schema):
 
 class TemplateValue(Schema):
     key: str = Field(max_length=100)
+    # WhatsApp refuses a parameter with a line break, a tab or five consecutive spaces.
     text: Annotated[str, StringConstraints(max_length=500), AfterValidator(collapse_whitespace)]
 
 

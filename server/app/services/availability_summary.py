@@ -10,12 +10,12 @@ from sqlmodel import col, func
 from app.core.clock import get_current_time
 from app.core.database import DatabaseSession
 from app.core.intervals import Interval
+from app.core.text import format_count
 from app.core.wall_clock import format_local_time, get_local_date
 from app.models.sessions import Session
 from app.schemas.open_slots import OpenSlot
 from app.services.open_slots import build_free_times, list_bookable_sessions, list_free_intervals
 from app.services.pagination import fetch_rows
-from app.services.schedule_announcements import format_count
 from app.services.scoping import select_columns_in_workspace
 from app.services.service_catalog import list_public_services
 from app.services.session_queries import overlaps_period
@@ -31,7 +31,7 @@ CLASS_SEARCH_DISTANCE = timedelta(days=28)
 
 
 def list_class_service_ids(db: DatabaseSession, *, workspace_id: UUID) -> set[UUID]:
-    """Return the services that are taught as classes. Free staff time is not a place in a class."""
+    """Return the services that are taught as classes. Free staff time is not a seat in a class."""
     current_time = get_current_time()
     period = Interval(current_time - CLASS_SEARCH_DISTANCE, current_time + CLASS_SEARCH_DISTANCE)
     statement = select_columns_in_workspace(Session, workspace_id, func.unnest(Session.service_ids).label("id"))

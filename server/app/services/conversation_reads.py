@@ -10,13 +10,12 @@ from app.core.database import DatabaseSession
 from app.core.errors import NotFoundError
 from app.core.phones import format_phone
 from app.models.conversations import Conversation
-from app.models.customers import Customer
+from app.models.customers import UNKNOWN_CUSTOMER_NAME, Customer
 from app.schemas.conversations import ConversationRead
 from app.services.pagination import PageQuery, Row, fetch_rows
 from app.services.reply_windows import get_reply_window
 from app.services.scoping import WORKSPACE_ID, WorkspaceKey, select_columns_in_workspace
 
-UNKNOWN_CUSTOMER_NAME = "Unknown customer"
 ERASED_IDENTITY = dict.fromkeys(["customer_id", "linked_name", "contact_name", "contact_phone", "contact_username"])
 INBOX_ORDER = (col(Conversation.last_message_at), col(Conversation.id))
 CONVERSATION_COLUMNS: list[Any] = [

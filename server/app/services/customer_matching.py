@@ -9,6 +9,7 @@ from sqlmodel import col, or_
 from app.core.database import DatabaseSession
 from app.core.phones import list_equivalent_phones
 from app.core.search import normalize_text
+from app.core.text import collapse_whitespace
 from app.models.connections import ChannelConnection, Platform
 from app.models.conversations import Conversation
 from app.models.customers import Customer
@@ -19,7 +20,7 @@ from app.services.scoping import select_columns_in_workspace
 
 def normalize_name(name: str) -> str:
     """Phone keyboards replace a straight apostrophe with a typographic one."""
-    return " ".join(normalize_text(name).replace("’", "'").split())
+    return collapse_whitespace(normalize_text(name).replace("’", "'"))
 
 
 def select_customer_columns(workspace_id: UUID, *columns: Any) -> Select[Any]:

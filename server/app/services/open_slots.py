@@ -113,6 +113,8 @@ def list_open_slots(db: DatabaseSession, *, workspace_id: UUID, query: OpenSlotQ
     current_time = get_current_time()
     start = query.start or current_time
     period = Interval(max(start, current_time), start + timedelta(days=query.day_count))
+    if period.end <= period.start:
+        return []
     conditions = [col(Session.start) >= period.start, col(Session.start) < period.end]
     if query.staff_id is not None:
         conditions.append(has_staff_member(query.staff_id))

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlmodel import col
 
 from app.core.database import DatabaseSession
+from app.core.text import format_count
 from app.core.wall_clock import format_local_time
 from app.models.conversations import Conversation
 from app.models.customers import Customer
@@ -52,10 +53,6 @@ THREAD_LABELS = {
     ScheduleChange.SESSION_MOVED: "Session moved",
     ScheduleChange.SESSION_CANCELLED: "Session cancelled",
 }
-
-
-def format_count(count: int, noun: str) -> str:
-    return f"{count} {noun}" if count == 1 else f"{count} {noun}s"
 
 
 def describe_sessions(db: DatabaseSession, sessions: Sequence[Session], *, guest_count: int = 0) -> str:

@@ -10,6 +10,8 @@ from sqlmodel import col, exists, func, or_, select
 
 from app.core.clock import get_current_time
 from app.core.database import DatabaseSession, open_transaction
+from app.core.text import format_count
+from app.core.wall_clock import format_time_of_day
 from app.models.notifications import Notification, NotificationKind, SessionAlert, TargetType
 from app.models.sessions import Session
 from app.models.workspaces import Member, Workspace
@@ -27,12 +29,11 @@ MAX_UPCOMING_ALERT_COUNT = 50
 
 def build_alert(session: Session, *, alert_at: datetime, time_zone: ZoneInfo) -> SessionAlertRead:
     minute_count = math.ceil((session.start - alert_at) / timedelta(minutes=1))
-    local_start = session.start.astimezone(time_zone)
     return SessionAlertRead(
         session_id=session.id,
         alert_at=alert_at,
-        title=f"{session.title} starts in {minute_count} {'minute' if minute_count == 1 else 'minutes'}",
-        text=" · ".join(filter(None, [f"{local_start.hour}:{local_start:%M}", session.location])),
+        title=f"{session.title} starts in {format_count(minute_count, 'minute')}",
+        text=" · ".join(filter(None, [format_time_of_day(session.start, time_zone), session.location])),
     )
 
 

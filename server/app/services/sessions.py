@@ -3,8 +3,9 @@
 from itertools import groupby
 from uuid import UUID
 
-from sqlmodel import col, func, select
+from sqlmodel import col, select
 
+from app.core.advisory_locks import acquire_advisory_lock, create_lock_key
 from app.core.clock import get_current_time
 from app.core.database import DatabaseSession
 from app.core.errors import InvalidFieldError
@@ -38,8 +39,7 @@ SHARED_FIELD_NAMES = set(SessionFields.model_fields) - {"start", "end"}
 
 def find_created_session(db: DatabaseSession, client_session_id: UUID, *, workspace_id: UUID) -> Session | None:
     """Return the session of an earlier request with client_session_id, waiting for one that is still in progress."""
-    lock_key = int.from_bytes(client_session_id.bytes[8:], signed=True)
-    db.exec(select(func.pg_advisory_xact_lock(lock_key)))
+    acquire_advisory_lock(db, create_lock_key("client-session", client_session_id))
     statement = select_in_workspace(Session, workspace_id).where(Session.client_session_id == client_session_id)
     return db.exec(statement).first()
 

@@ -21,7 +21,7 @@ from app.services.message_reads import get_message_read
 from app.services.pagination import PageRequest
 from app.services.scoping import get_in_workspace
 from app.services.sending import send_message
-from app.services.threads import save_conversation_change
+from app.services.threads import lock_conversation, save_conversation_change
 
 MAX_COMPONENT_LENGTHS = {"header": 60, "body": 1024}
 
@@ -70,7 +70,7 @@ def fetch_sendable_template(connection: ChannelConnection, *, name: str, languag
     return template
 
 
-def render_template(connection: ChannelConnection, payload: TemplateMessageCreate) -> RenderedTemplate:
+def prepare_template(connection: ChannelConnection, payload: TemplateMessageCreate) -> RenderedTemplate:
     template = fetch_sendable_template(connection, name=payload.name, language=payload.language)
     values = {value.key: value.text for value in payload.values}
     expected_keys = {parameter.key for parameter in template.parameters}
@@ -97,9 +97,9 @@ def send_template(*, member: Member, conversation_id: UUID, payload: TemplateMes
     with open_transaction() as db:
         conversation = get_in_workspace(db, Conversation, conversation_id, workspace_id=workspace_id)
         connection = get_whatsapp_connection(db, conversation.connection_id, workspace_id=workspace_id)
-    rendered = render_template(connection, payload)
+    rendered = prepare_template(connection, payload)
     with open_transaction() as db:
-        conversation = get_in_workspace(db, Conversation, conversation_id, workspace_id=workspace_id, lock=True)
+        conversation = lock_conversation(db, conversation_id, workspace_id=workspace_id)
         return queue_template(db, rendered, conversation=conversation, member=member)
 
 
@@ -120,7 +120,7 @@ def start_conversation(*, member: Member, customer_id: UUID, payload: FirstMessa
         if payload.phone not in get_customer(db, customer_id, workspace_id=workspace_id).phones:
             raise InvalidFieldError("phone", f"must be a phone of customer {customer_id}")
         connection = get_whatsapp_connection(db, payload.connection_id, workspace_id=workspace_id)
-    rendered = render_template(connection, payload)
+    rendered = prepare_template(connection, payload)
     with open_transaction() as db:
         customer = get_customer(db, customer_id, workspace_id=workspace_id, lock=True)
         conversation = open_customer_conversation(db, connection=connection, customer=customer, phone=payload.phone)

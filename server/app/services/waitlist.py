@@ -7,13 +7,14 @@ from sqlmodel import col, select
 from app.core.clock import get_current_time
 from app.core.database import DatabaseSession
 from app.core.errors import ConflictError
+from app.core.text import format_count
 from app.models.notifications import NotificationKind
 from app.models.sessions import Booking, Session, SessionStatus, WaitlistEntry
 from app.models.workspaces import Member
 from app.schemas.bookings import BookingCreate
 from app.services.bookings import check_not_booked, create_booking
 from app.services.capacity import count_available_seats
-from app.services.schedule_announcements import describe_sessions, format_count, notify_session_staff
+from app.services.schedule_announcements import describe_sessions, notify_session_staff
 from app.services.schedule_locks import SessionClosedError, lock_attendees
 from app.services.scoping import get_in_workspace
 from app.services.session_details import list_waitlist
@@ -65,8 +66,8 @@ def book_waitlist_entry(db: DatabaseSession, *, member: Member, entry_id: UUID) 
 @contextmanager
 def announce_freed_seats(db: DatabaseSession, sessions: Sequence[Session]) -> Iterator[None]:
     """If the block frees seats in the locked sessions, notify their staff, in one notification, of who fits."""
-    waitlisted = select(WaitlistEntry.session_id).where(col(WaitlistEntry.session_id).in_([s.id for s in sessions]))
-    waitlisted_ids = set(db.exec(waitlisted))
+    is_in_sessions = col(WaitlistEntry.session_id).in_([session.id for session in sessions])
+    waitlisted_ids = set(db.exec(select(WaitlistEntry.session_id).where(is_in_sessions)))
     sessions = [session for session in sessions if session.id in waitlisted_ids and is_waitlist_open(session)]
     previous_counts = count_available_seats(db, sessions)
     yield

@@ -9,8 +9,9 @@ from sqlmodel import col
 
 from app.core.database import DatabaseSession
 from app.core.phones import InvalidPhoneError, format_phone, parse_phone
+from app.core.text import collapse_whitespace
 from app.models.sessions import Session
-from app.schemas.forms import Answer, FieldType, FormField, collapse_whitespace
+from app.schemas.forms import Answer, FieldType, FormField
 from app.services.forms.public_forms import PublicForm, list_offered_sessions
 from app.services.session_queries import USED_SEAT_COUNT, list_session_reads
 

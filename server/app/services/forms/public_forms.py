@@ -10,6 +10,7 @@ from sqlmodel import col, select
 
 from app.core.database import DatabaseSession
 from app.core.errors import NotFoundError
+from app.core.wall_clock import format_local_time, format_time_of_day
 from app.models.forms import Form
 from app.models.workspaces import Workspace
 from app.schemas.forms import FieldType, FormField
@@ -43,8 +44,8 @@ class PublicForm:
 
     def format_time_range(self, start: datetime, end: datetime) -> str:
         """Return "Fri 15 Jan, 9:30 – 10:30" in the workspace's time zone."""  # noqa: RUF002
-        start, end = (instant.astimezone(ZoneInfo(self.time_zone)) for instant in (start, end))
-        return f"{start:%a} {start.day} {start:%b}, {start.hour}:{start:%M} – {end.hour}:{end:%M}"
+        zone = ZoneInfo(self.time_zone)
+        return f"{format_local_time(start, zone)} – {format_time_of_day(end, zone)}"
 
 
 def get_public_form(db: DatabaseSession, slug: str) -> PublicForm:

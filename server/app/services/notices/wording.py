@@ -5,11 +5,11 @@ from itertools import groupby
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from app.core.text import collapse_whitespace
 from app.core.wall_clock import format_local_time
 from app.integrations.meta.templates import Template
 from app.models.notices import NoticeKind
 from app.models.sessions import Session
-from app.schemas.templates import collapse_whitespace
 
 TEMPLATE_PREFIX = "foyer_"
 MAX_LISTED_SESSION_COUNT = 4
