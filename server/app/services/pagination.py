@@ -2,9 +2,10 @@ import base64
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from functools import cache, cached_property
-from typing import Any
+from datetime import UTC, datetime
+from typing import Annotated, Any
 
-from pydantic import TypeAdapter
+from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import Integer, Select, bindparam, tuple_
 
@@ -15,6 +16,10 @@ DEFAULT_PAGE_SIZE = 30
 MAX_PAGE_SIZE = 100
 
 Row = Mapping[str, Any]
+# The database driver converts it to UTC, which overflows outside these bounds.
+CursorInstant = Annotated[
+    AwareDatetime, Field(ge=datetime.min.replace(tzinfo=UTC), le=datetime.max.replace(tzinfo=UTC))
+]
 
 
 @dataclass(frozen=True)
@@ -37,7 +42,8 @@ def encode_cursor(values: Sequence[Any]) -> str:
 
 @cache
 def get_cursor_adapter(value_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, ...]]:
-    return TypeAdapter(tuple[value_types])  # type: ignore[valid-type]
+    item_types = tuple(CursorInstant if value_type is datetime else value_type for value_type in value_types)
+    return TypeAdapter(tuple[item_types])  # type: ignore[valid-type]
 
 
 def decode_cursor(cursor: str, sort_columns: Sequence[Any]) -> tuple[Any, ...]:

@@ -1,8 +1,10 @@
+from uuid import uuid4
+
 import pytest
 
 from app.core.errors import InvalidFieldError
 from app.models.workspaces import Member
-from app.services.pagination import PageRequest, fetch_page
+from app.services.pagination import PageRequest, encode_cursor, fetch_page
 from app.services.scoping import select_columns_in_workspace
 
 SORT_COLUMNS = (Member.name, Member.created_at, Member.id)
@@ -31,3 +33,9 @@ def test_pages_cover_every_row_once_in_order(fetch_member_page, create_member, d
 def test_malformed_cursor_is_a_field_error(fetch_member_page, cursor):
     with pytest.raises(InvalidFieldError, match="cursor"):
         fetch_member_page(PageRequest(cursor=cursor))
+
+
+@pytest.mark.parametrize("instant", ["0001-01-01T00:00:00+14:00", "9999-12-31T23:59:59-12:00", "2027-01-15T09:00:00"])
+def test_cursor_with_an_instant_that_has_no_utc_form_is_a_field_error(fetch_member_page, instant):
+    with pytest.raises(InvalidFieldError, match="cursor"):
+        fetch_member_page(PageRequest(cursor=encode_cursor(["Al", instant, uuid4()])))

@@ -117,3 +117,9 @@ def test_summary_offers_free_times_only_for_services_without_classes(
         "Mon 18 Jan, 9:00: Physio, appointment available",
         "Mon 18 Jan, 9:30: Physio, appointment available",
     ]
+
+
+def test_period_that_has_ended_has_no_slots(staff_client, service, therapist):
+    params = {"serviceId": service.id, "start": get_monday_time("00:00", week_offset=-4), "dayCount": 1}
+
+    assert get_json(staff_client, "/open-slots", **params)["items"] == []
