@@ -8,6 +8,7 @@ from dev.seed.connections import seed_connections
 from dev.seed.conversations import seed_conversations
 from dev.seed.customers import seed_customers
 from dev.seed.forms import seed_forms
+from dev.seed.notifications import seed_notifications
 from dev.seed.schedule import seed_schedule
 from dev.seed.team import seed_team
 from dev.seed.team_channels import seed_team_channels
@@ -25,3 +26,4 @@ def seed_database() -> None:
         services = seed_schedule(db, team, customers)
         seed_forms(db, team, services)
         seed_team_channels(db, team)
+        seed_notifications(db, team, customers)
