@@ -1,9 +1,10 @@
+import { restrictToAdmins } from '../../navigation/restrictToAdmins';
 import { CustomerNoticesScreen } from '../notices/CustomerNoticesScreen';
 import { ConnectChannelScreen } from './ConnectChannelScreen';
 import { ConnectionsScreen } from './ConnectionsScreen';
 
 export const connectionScreens = {
   Connections: { component: ConnectionsScreen, path: 'settings/channels' },
-  ConnectChannel: { component: ConnectChannelScreen },
-  CustomerNotices: { component: CustomerNoticesScreen, path: 'settings/automatic-messages' },
+  ConnectChannel: { component: restrictToAdmins(ConnectChannelScreen) },
+  CustomerNotices: { component: restrictToAdmins(CustomerNoticesScreen), path: 'settings/automatic-messages' },
 };

@@ -1,3 +1,4 @@
+import { restrictToAdmins } from '../../navigation/restrictToAdmins';
 import { CustomerEditorScreen } from './CustomerEditorScreen';
 import { CustomerImportScreen } from './CustomerImportScreen';
 import { CustomerScreen } from './CustomerScreen';
@@ -6,6 +7,6 @@ import { CustomerSessionsScreen } from './CustomerSessionsScreen';
 export const customerScreens = {
   Customer: { component: CustomerScreen, path: 'customers/:customerId', getId: ({ params }) => params.customerId },
   CustomerEditor: { component: CustomerEditorScreen, path: 'customers/edit' },
-  CustomerImport: { component: CustomerImportScreen, path: 'customers/import' },
+  CustomerImport: { component: restrictToAdmins(CustomerImportScreen), path: 'customers/import' },
   CustomerSessions: { component: CustomerSessionsScreen, path: 'customers/:customerId/sessions' },
 };

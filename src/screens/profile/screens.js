@@ -1,3 +1,4 @@
+import { restrictToAdmins } from '../../navigation/restrictToAdmins';
 import { TeamScreen } from '../team/TeamScreen';
 import { WorkspaceSettingsScreen } from '../workspace/WorkspaceSettingsScreen';
 import { AccountScreen } from './AccountScreen';
@@ -9,5 +10,5 @@ export const profileScreens = {
   Password: { component: PasswordScreen, path: 'account/password' },
   Preferences: { component: PreferencesScreen, path: 'preferences' },
   Team: { component: TeamScreen, path: 'team' },
-  WorkspaceSettings: { component: WorkspaceSettingsScreen, path: 'workspace' },
+  WorkspaceSettings: { component: restrictToAdmins(WorkspaceSettingsScreen), path: 'workspace' },
 };

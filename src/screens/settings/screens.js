@@ -1,3 +1,4 @@
+import { restrictToAdmins } from '../../navigation/restrictToAdmins';
 import { RosterScreen } from '../roster/RosterScreen';
 import { ServiceEditorScreen } from '../services/ServiceEditorScreen';
 import { ServicesScreen } from '../services/ServicesScreen';
@@ -7,9 +8,9 @@ import { CannedResponsesScreen } from './CannedResponsesScreen';
 
 export const settingsScreens = {
   Services: { component: ServicesScreen, path: 'settings/services' },
-  ServiceEditor: { component: ServiceEditorScreen },
+  ServiceEditor: { component: restrictToAdmins(ServiceEditorScreen) },
   Roster: { component: RosterScreen, path: 'roster' },
-  AiVoice: { component: AiVoiceScreen, path: 'settings/ai-voice' },
+  AiVoice: { component: restrictToAdmins(AiVoiceScreen), path: 'settings/ai-voice' },
   CannedResponses: { component: CannedResponsesScreen, path: 'settings/saved-replies' },
   CannedResponseEditor: { component: CannedResponseEditorScreen },
 };
