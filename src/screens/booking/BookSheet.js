@@ -73,4 +73,6 @@ export function BookSheet({ isVisible, onClose, conversation, customerId }) {
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: spacing.md, paddingHorizontal: spacing.lg } });
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.xs, paddingHorizontal: spacing.lg },
+});

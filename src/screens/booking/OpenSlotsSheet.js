@@ -1,9 +1,8 @@
-import Clock from 'lucide-react-native/icons/clock';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryContent } from '../../components/QueryContent';
 import { Sheet } from '../../components/Sheet';
@@ -16,6 +15,7 @@ import { formatOffer } from './bookingText';
 import { ConfirmBookingSheet } from './components/ConfirmBookingSheet';
 import { DayChips } from './components/DayChips';
 import { DayList } from './components/DayList';
+import { NoSlotsState } from './components/NoSlotsState';
 import { ServiceChips } from './components/ServiceChips';
 import { SlotRow } from './components/SlotRow';
 import { useAttendeeChoice } from './hooks/useAttendeeChoice';
@@ -23,21 +23,12 @@ import { useDayRange } from './hooks/useDayRange';
 import { useSlotConfirmation } from './hooks/useSlotConfirmation';
 import { getSlotKey } from './slots';
 
-function getEmptyMessage(publicServices, serviceId) {
-  if (publicServices?.length === 0) {
-    return 'Only public services are offered here. An admin can make one public under Services.';
-  }
-  return serviceId
-    ? 'No session has places and nobody is free on these days. Try other days.'
-    : "No session has places on these days. Choose a service to see your team's free times.";
-}
-
 function toggleSlot(slots, slot) {
   const otherSlots = slots.filter((other) => getSlotKey(other) !== getSlotKey(slot));
   return otherSlots.length < slots.length ? otherSlots : [...slots, slot];
 }
 
-function OpenSlots({ conversation, onDone }) {
+function OpenSlots({ conversation, onDone, onOpenServices }) {
   const dispatch = useDispatch();
   const { timeZone } = useWorkspace();
   const range = useDayRange();
@@ -76,14 +67,18 @@ function OpenSlots({ conversation, onDone }) {
             getKey={getSlotKey}
             renderRow={renderSlot}
             emptyState={
-              <EmptyState icon={Clock} title="No open slots" message={getEmptyMessage(publicServices, serviceId)} />
+              <NoSlotsState
+                hasPublicService={publicServices?.length !== 0}
+                serviceId={serviceId}
+                onOpenServices={onOpenServices}
+              />
             }
           />
         )}
       </QueryContent>
       {offeredSlots.length > 0 && (
         <Button
-          label={`Insert ${formatCount(offeredSlots.length, 'time')}`}
+          label={`Insert ${formatCount(offeredSlots.length, 'slot')}`}
           onPress={insertOffer}
           style={styles.insert}
         />
@@ -95,9 +90,16 @@ function OpenSlots({ conversation, onDone }) {
 
 /** Lists the times that can be offered in `conversation`, to insert into its composer or to book. */
 export function OpenSlotsSheet({ isVisible, onClose, conversation }) {
+  const navigation = useNavigation();
+
+  function openServices() {
+    onClose();
+    navigation.navigate('Services');
+  }
+
   return (
     <Sheet isTall isVisible={isVisible} onClose={onClose} title="Open slots">
-      <OpenSlots conversation={conversation} onDone={onClose} />
+      <OpenSlots conversation={conversation} onDone={onClose} onOpenServices={openServices} />
     </Sheet>
   );
 }

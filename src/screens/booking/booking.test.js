@@ -62,7 +62,7 @@ test('inserts the ticked times into the composer', async () => {
   await pressControl(user, 'Open slots');
   await pressControl(user, /^Offer Reformer/, 'checkbox');
 
-  await pressControl(user, 'Insert 1 time');
+  await pressControl(user, 'Insert 1 slot');
 
   await expectDraft(/Fri 15 Jan: 9:30 \(6 places left\)/);
 });

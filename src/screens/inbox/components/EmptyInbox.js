@@ -11,6 +11,7 @@ import { ListSkeleton } from '../../../components/Skeleton';
 import { useIsAdmin } from '../../../hooks/useWorkspace';
 import { PLATFORMS } from '../../../utils/platforms';
 import { countSheetFilters } from '../filters';
+import { SetupLinks } from './SetupLinks';
 
 const CHANNELS_MESSAGE = 'Messages from WhatsApp, Instagram and Messenger arrive here for the whole team.';
 
@@ -30,6 +31,20 @@ function ConnectChannelState() {
         ))}
       </View>
     </EmptyState>
+  );
+}
+
+function FirstMessageState() {
+  const isAdmin = useIsAdmin();
+  return (
+    <>
+      <EmptyState
+        icon={MessagesSquare}
+        title="Waiting for your first message"
+        message="You're connected. Send your business a message from your own phone to try it."
+      />
+      {isAdmin && <SetupLinks />}
+    </>
   );
 }
 
@@ -66,13 +81,7 @@ export function EmptyInbox({ summaryQuery: { data: summary, isLoading }, params,
   if (!summary.hasConnection) {
     return <ConnectChannelState />;
   }
-  return (
-    <EmptyState
-      icon={MessagesSquare}
-      title="Waiting for your first message"
-      message="You're connected. Send your business a message from your own phone to try it."
-    />
-  );
+  return <FirstMessageState />;
 }
 
 const styles = StyleSheet.create({ platforms: { flexDirection: 'row', gap: 8 } });

@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
+import { useIsAdmin } from '../../../hooks/useWorkspace';
 import { formatCount } from '../../../utils/text';
 import { ConflictList } from './ConflictList';
 import { isUnavailability } from './conflictText';
@@ -36,6 +38,8 @@ export function isScheduleConflict(error) {
  * `onRetry` receives the options to add to that save: overrides, or `skippedDates`.
  */
 export function ConflictSheet({ isVisible, onClose, error, dateCount, onRetry }) {
+  const navigation = useNavigation();
+  const isAdmin = useIsAdmin();
   const state = STATES_BY_CODE[error.code];
   const canOverride = state.canOverride(error.details);
   const { conflicts: allConflicts } = error.details;
@@ -43,6 +47,11 @@ export function ConflictSheet({ isVisible, onClose, error, dateCount, onRetry })
   const skippedDates = [...new Set(conflicts.map((conflict) => conflict.date))];
   const hasKind = (kind) => conflicts.some((conflict) => conflict.kind === kind);
   const overrides = { overrideOverlap: hasKind('staffOverlap'), overrideRoomConflict: hasKind('roomOverlap') };
+
+  function openRoster() {
+    onClose();
+    navigation.navigate('Roster', { memberId: conflicts[0].memberId });
+  }
 
   return (
     <Sheet isVisible={isVisible} onClose={onClose} title={state.title}>
@@ -55,6 +64,9 @@ export function ConflictSheet({ isVisible, onClose, error, dateCount, onRetry })
         />
       )}
       {canOverride && <Button variant="danger" label="Save anyway" onPress={() => onRetry(overrides)} />}
+      {isAdmin && error.code === 'staff_unavailable' && (
+        <Button variant="secondary" label="Open roster" onPress={openRoster} />
+      )}
       <Button variant="secondary" label="Keep editing" onPress={onClose} />
     </Sheet>
   );

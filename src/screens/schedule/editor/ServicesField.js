@@ -16,7 +16,7 @@ function NoServicesBanner() {
     <Banner
       tone="warning"
       message={isAdmin ? 'A session needs a service.' : 'A session needs a service. Ask an admin to add one.'}
-      action={isAdmin && { label: 'Add a service', onPress: () => navigation.navigate('Services') }}
+      action={isAdmin && { label: 'Add a service', onPress: () => navigation.navigate('ServiceEditor') }}
     />
   );
 }
