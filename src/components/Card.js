@@ -21,6 +21,12 @@ export function Divider() {
   return <View style={useStyles().divider} />;
 }
 
+/** Separates the rows of a list that spans the screen or a sheet. */
+export function InsetDivider() {
+  const styles = useStyles();
+  return <View style={[styles.divider, styles.inset]} />;
+}
+
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   card: {
     backgroundColor: colors.surface,
@@ -31,4 +37,5 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   },
   padded: { gap: spacing.md, padding: spacing.lg },
   divider: { backgroundColor: colors.border, height: 1 },
+  inset: { marginHorizontal: spacing.lg },
 }));

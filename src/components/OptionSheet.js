@@ -4,7 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { createStyles, useTheme } from '../theme/ThemeProvider';
 import { matchesQuery } from '../utils/text';
-import { Card, Divider } from './Card';
+import { Card, InsetDivider } from './Card';
 import { EmptyState } from './EmptyState';
 import { ListRow } from './ListRow';
 import { SearchField } from './SearchField';
@@ -59,9 +59,14 @@ function SearchableOptions({ options, placeholder, renderOption }) {
         data={matches}
         keyExtractor={(option) => option.value}
         renderItem={({ item }) => renderOption(item)}
-        ItemSeparatorComponent={Divider}
+        ItemSeparatorComponent={InsetDivider}
         ListEmptyComponent={
-          <EmptyState icon={SearchX} title="No results" message="Check the spelling or try another word." />
+          <EmptyState
+            icon={SearchX}
+            tone="neutral"
+            title="No results"
+            message="Check the spelling or try another word."
+          />
         }
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

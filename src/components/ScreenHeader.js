@@ -20,11 +20,11 @@ export function BackButton() {
 export function ScreenHeader({ title, action, trailing, offlineMessage }) {
   const styles = useStyles();
   // The start is as wide as the end, which centers the title, unless the title needs the room.
-  const [endWidth, setEndWidth] = useState(0);
+  const [endWidth, setEndWidth] = useState(MIN_TOUCH_SIZE);
   return (
     <>
       <View style={styles.header}>
-        <View style={[styles.start, { width: endWidth }]}>
+        <View style={[styles.start, { maxWidth: endWidth }]}>
           <BackButton />
         </View>
         <View style={styles.center}>
@@ -53,7 +53,7 @@ export function ScreenHeader({ title, action, trailing, offlineMessage }) {
 
 const useStyles = createStyles(({ spacing }) => ({
   header: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm, minHeight: 56, paddingHorizontal: spacing.xs },
-  start: { flexShrink: 1000, minWidth: MIN_TOUCH_SIZE },
+  start: { flexGrow: 1000, width: MIN_TOUCH_SIZE },
   center: { alignItems: 'center', flexGrow: 1, flexShrink: 1 },
   end: { alignItems: 'center', flexDirection: 'row', justifyContent: 'flex-end', minWidth: MIN_TOUCH_SIZE },
   title: { fontSize: 17, maxWidth: '100%' },

@@ -40,8 +40,30 @@ export function ListSkeleton({ rowCount = 7 }) {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+/** In the shape of a Card of ListRows. */
+export function CardSkeleton() {
+  const styles = useStyles();
+  return (
+    <Skeleton style={styles.card}>
+      {['45%', '60%', '35%'].map((width) => (
+        <View key={width} style={styles.row}>
+          <SkeletonBlock width={36} height={36} radius={10} />
+          <SkeletonBlock width={width} height={14} />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
   block: { backgroundColor: colors.surfaceRaised },
+  card: {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    margin: spacing.lg,
+  },
   list: { flexShrink: 1, overflow: 'hidden' },
   row: {
     alignItems: 'center',

@@ -9,6 +9,8 @@ import { Button } from './Button';
 import { Text } from './Text';
 
 const TOAST_DURATION_MS = 5000;
+/** For a success without an action, which would otherwise cover the next screen. */
+const CONFIRMATION_DURATION_MS = 2500;
 /** Clears the tab bar and the composer. */
 const BOTTOM_OFFSET = 124;
 
@@ -27,7 +29,8 @@ export function ToastProvider({ children }) {
       return undefined;
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    const isConfirmation = !toast.action && toast.tone !== 'danger';
+    const timer = setTimeout(() => setToast(null), isConfirmation ? CONFIRMATION_DURATION_MS : TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 

@@ -10,7 +10,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
-import { ListSkeleton } from '../../components/Skeleton';
+import { CardSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useIsAdmin } from '../../hooks/useWorkspace';
@@ -73,7 +73,7 @@ export function ConnectionsScreen({ navigation }) {
   return (
     <Screen>
       <ScreenHeader title="Channels" />
-      <QueryContent query={query} subject="your channels" skeleton={<ListSkeleton rowCount={3} />}>
+      <QueryContent query={query} subject="your channels" skeleton={<CardSkeleton />}>
         {renderConnections}
       </QueryContent>
       <ActionSheet

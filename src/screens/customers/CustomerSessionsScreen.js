@@ -1,7 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Divider } from '../../components/Card';
+import { InsetDivider } from '../../components/Card';
 import { Chip, ChipRow } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
@@ -37,7 +37,7 @@ export function CustomerSessionsScreen({ route }) {
         subject="their sessions"
         emptyState={<EmptyState icon={CalendarDays} title={emptyTitle} message={emptyMessage} />}
         renderItem={({ item }) => <BookingRow booking={item} />}
-        ItemSeparatorComponent={Divider}
+        ItemSeparatorComponent={InsetDivider}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       />
     </Screen>

@@ -6,6 +6,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useCallback, useState } from 'react';
 import { ActionSheet } from '../../components/ActionSheet';
 import { Banner } from '../../components/Banner';
+import { InsetDivider } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../components/FloatingButton';
 import { IconButton } from '../../components/IconButton';
@@ -33,7 +34,7 @@ export function CustomersScreen({ navigation }) {
   const openCustomer = useCallback(({ id }) => navigation.navigate('Customer', { customerId: id }), [navigation]);
 
   const emptyState = searchTerm ? (
-    <EmptyState icon={SearchX} title="No results" message="Try another name, phone number or tag." />
+    <EmptyState icon={SearchX} tone="neutral" title="No results" message="Try another name, phone number or tag." />
   ) : (
     <EmptyState
       icon={UsersRound}
@@ -62,6 +63,7 @@ export function CustomersScreen({ navigation }) {
         subject="customers"
         emptyState={emptyState}
         renderItem={({ item }) => <CustomerRow customer={item} onPress={openCustomer} style={styles.row} />}
+        ItemSeparatorComponent={InsetDivider}
         contentContainerStyle={styles.list}
       />
       <FloatingButton label="Add customer" onPress={() => navigation.navigate('CustomerEditor')} />

@@ -5,6 +5,7 @@ import { PagedList } from '../../components/PagedList';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { CardSkeleton } from '../../components/Skeleton';
 import { useSubmissionPagesInfiniteQuery } from '../../redux/api/formsApi';
 import { useGetFormQuery } from '../../redux/api/generated/endpoints';
 import { FormLink } from './components/FormLink';
@@ -20,11 +21,12 @@ export function FormScreen({ navigation, route }) {
   return (
     <Screen>
       <ScreenHeader title={formQuery.currentData?.title} action={formQuery.currentData && editAction} />
-      <QueryContent query={formQuery} subject="this form">
+      <QueryContent query={formQuery} subject="this form" skeleton={<CardSkeleton />}>
         {(form) => (
           <PagedList
             query={submissionsQuery}
             subject="the submissions"
+            skeleton={<CardSkeleton />}
             emptyState={
               <>
                 <FormLink form={form} />

@@ -6,6 +6,7 @@ import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
+import { CardSkeleton } from '../../components/Skeleton';
 import { Tag } from '../../components/Tag';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useListFormsQuery } from '../../redux/api/generated/endpoints';
@@ -19,8 +20,8 @@ export function FormsScreen({ navigation }) {
 
   return (
     <Screen>
-      <ScreenHeader title="Forms" action={{ label: 'New', 'aria-label': 'New form', onPress: openEditor }} />
-      <QueryContent query={query} subject="your forms">
+      <ScreenHeader title="Forms" action={{ label: 'Add', 'aria-label': 'Add form', onPress: openEditor }} />
+      <QueryContent query={query} subject="your forms" skeleton={<CardSkeleton />}>
         {({ items }) => (
           <ScrollContent refreshControl={refreshControl}>
             {items.length === 0 ? (

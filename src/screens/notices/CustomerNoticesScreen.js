@@ -2,6 +2,7 @@ import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
+import { CardSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import {
@@ -41,9 +42,9 @@ export function CustomerNoticesScreen({ navigation }) {
   return (
     <Screen>
       <ScreenHeader title="Automatic messages" offlineMessage="You're offline. Changes can't be saved." />
-      <QueryContent query={settingsQuery} subject="these settings">
+      <QueryContent query={settingsQuery} subject="these settings" skeleton={<CardSkeleton />}>
         {(settings) => (
-          <QueryContent query={connectionsQuery} subject="your channels">
+          <QueryContent query={connectionsQuery} subject="your channels" skeleton={<CardSkeleton />}>
             {({ items }) => renderSettings(settings, filterWhatsAppConnections(items))}
           </QueryContent>
         )}

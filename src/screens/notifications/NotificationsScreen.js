@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { CardSkeleton } from '../../components/Skeleton';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useResultToast } from '../../hooks/useResultToast';
 import { useUnreadNotificationCount } from '../../hooks/useUnreadNotificationCount';
@@ -67,6 +68,7 @@ export function NotificationsScreen({ navigation }) {
       <PagedList
         query={query}
         subject="your notifications"
+        skeleton={<CardSkeleton />}
         renderItem={renderNotification}
         extraData={days}
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}

@@ -76,7 +76,7 @@ export function ScheduleScreen() {
       {!calendar.isLoaded && calendar.error && calendar.error.code !== 'offline' && (
         <Banner
           isFullWidth
-          message="Couldn't load the sessions of these days."
+          message="Couldn't load these days."
           action={{ label: 'Retry', onPress: calendar.refetch }}
         />
       )}

@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
+import { CardSkeleton } from '../../components/Skeleton';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useIsAdmin } from '../../hooks/useWorkspace';
 import { useListServicesQuery } from '../../redux/api/generated/endpoints';
@@ -40,7 +41,7 @@ export function ServicesScreen() {
   return (
     <Screen>
       <ScreenHeader title="Services" action={isAdmin && { label: 'Add', onPress: () => openEditor() }} />
-      <QueryContent query={query} subject="your services">
+      <QueryContent query={query} subject="your services" skeleton={<CardSkeleton />}>
         {({ items }) => (
           <ScrollContent refreshControl={refreshControl}>
             {items.length === 0 && (

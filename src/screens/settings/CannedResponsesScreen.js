@@ -7,6 +7,7 @@ import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
+import { CardSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useListCannedResponsesQuery } from '../../redux/api/generated/endpoints';
@@ -20,7 +21,7 @@ export function CannedResponsesScreen() {
   return (
     <Screen>
       <ScreenHeader title="Saved replies" action={{ label: 'Add', onPress: () => openEditor() }} />
-      <QueryContent query={query} subject="your saved replies">
+      <QueryContent query={query} subject="your saved replies" skeleton={<CardSkeleton />}>
         {({ items }) =>
           items.length === 0 ? (
             <EmptyState

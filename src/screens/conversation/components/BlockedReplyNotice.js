@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Timer from 'lucide-react-native/icons/timer';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { StyleSheet, View } from 'react-native';
@@ -66,7 +66,7 @@ export function BlockedReplyNotice({ onAddNote, ...props }) {
         <View style={styles.row}>
           <Button {...action} style={styles.action} />
           <IconButton
-            icon={Lock}
+            icon={NotebookPen}
             label="Add team note"
             variant="outlined"
             color="warning"
@@ -76,7 +76,7 @@ export function BlockedReplyNotice({ onAddNote, ...props }) {
           />
         </View>
       ) : (
-        <Button variant="secondary" icon={Lock} label="Add team note" onPress={onAddNote} />
+        <Button variant="secondary" icon={NotebookPen} label="Add team note" onPress={onAddNote} />
       )}
     </Card>
   );

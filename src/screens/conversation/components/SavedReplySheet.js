@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../../components/Button';
-import { Divider } from '../../../components/Card';
+import { InsetDivider } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
 import { QueryContent } from '../../../components/QueryContent';
@@ -49,8 +49,10 @@ function SavedReplyList({ customerName, onSelect, onManage }) {
               data={items.filter(({ title, body }) => matchesQuery(`${title} ${body}`, searchText))}
               keyExtractor={(item) => item.id}
               renderItem={renderRow}
-              ItemSeparatorComponent={Divider}
-              ListEmptyComponent={<EmptyState icon={SearchX} title="No results" message="Try another word." />}
+              ItemSeparatorComponent={InsetDivider}
+              ListEmptyComponent={
+                <EmptyState icon={SearchX} tone="neutral" title="No results" message="Try another word." />
+              }
               ListFooterComponent={<Button variant="link" label="Manage saved replies" onPress={onManage} />}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.list}

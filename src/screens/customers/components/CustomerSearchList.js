@@ -1,7 +1,7 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { skipToken } from '@reduxjs/toolkit/query';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { Divider } from '../../../components/Card';
+import { InsetDivider } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryContent } from '../../../components/QueryContent';
 import { SearchField } from '../../../components/SearchField';
@@ -45,9 +45,11 @@ export function CustomerSearchList({ suggestedPhone, excludedIds = [], onSelect,
                 onPress={onSelect}
               />
             )}
-            ItemSeparatorComponent={Divider}
+            ItemSeparatorComponent={InsetDivider}
             ListEmptyComponent={
-              searchTerm ? <EmptyState icon={SearchX} title="No results" message="Try another name or phone." /> : null
+              searchTerm ? (
+                <EmptyState icon={SearchX} tone="neutral" title="No results" message="Try another name or phone." />
+              ) : null
             }
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"

@@ -23,8 +23,12 @@ export function ImportCounts({ fileName, preview }) {
       />
       <View style={styles.counts}>
         <Count label="New" count={newRowCount} color="accentText" />
-        <Count label="Duplicates" count={duplicateRowCount} color="text" />
-        <Count label="Problems" count={invalidRowCount} color={invalidRowCount > 0 ? 'danger' : 'text'} />
+        <Count label={duplicateRowCount === 1 ? 'Duplicate' : 'Duplicates'} count={duplicateRowCount} color="text" />
+        <Count
+          label={invalidRowCount === 1 ? 'Problem' : 'Problems'}
+          count={invalidRowCount}
+          color={invalidRowCount > 0 ? 'danger' : 'text'}
+        />
       </View>
     </Card>
   );

@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Merge from 'lucide-react-native/icons/merge';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../components/Dialog';
@@ -59,18 +57,11 @@ export function RecordActions({ customer }) {
         <Button
           label="Merge a duplicate"
           variant="secondary"
-          icon={Merge}
           isBusy={merge.isLoading}
           onPress={() => setIsChoosingDuplicate(true)}
         />
       )}
-      <Button
-        label="Delete customer"
-        variant="danger"
-        icon={Trash}
-        isBusy={deletion.isLoading}
-        onPress={confirmDeletion}
-      />
+      <Button label="Delete customer" variant="danger" isBusy={deletion.isLoading} onPress={confirmDeletion} />
       <Sheet
         isVisible={isChoosingDuplicate}
         onClose={() => setIsChoosingDuplicate(false)}

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -90,13 +89,7 @@ export function FormBuilder({ savedForm }) {
           />
         </Card>
         {savedForm && (
-          <Button
-            label="Delete form"
-            variant="danger"
-            icon={Trash}
-            isBusy={deletion.isLoading}
-            onPress={confirmDeletion}
-          />
+          <Button label="Delete form" variant="danger" isBusy={deletion.isLoading} onPress={confirmDeletion} />
         )}
       </ScrollContent>
     </>

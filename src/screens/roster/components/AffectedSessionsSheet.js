@@ -1,7 +1,7 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import { Divider } from '../../../components/Card';
+import { InsetDivider } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { Tag } from '../../../components/Tag';
@@ -35,7 +35,7 @@ export function AffectedSessionsSheet({ isVisible, onClose, sessions, name }) {
         data={sessions}
         keyExtractor={(session) => session.id}
         renderItem={renderSession}
-        ItemSeparatorComponent={Divider}
+        ItemSeparatorComponent={InsetDivider}
         ListHeaderComponent={
           <Text color="textSecondary" style={styles.message}>
             {name} is still assigned to these sessions, but isn’t available then. Open one to change its staff, move it

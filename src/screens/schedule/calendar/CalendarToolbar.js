@@ -49,7 +49,7 @@ export function CalendarToolbar({ view, onPage, onShowToday }) {
       <OptionSheet
         isVisible={openSheet === 'staff'}
         onClose={closeSheet}
-        title="Show sessions of"
+        title="Filter by staff"
         options={[ALL_STAFF, ...staffOptions]}
         selectedValue={staff?.id ?? null}
         onSelect={view.selectStaff}

@@ -1,6 +1,6 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { Divider } from '../../../components/Card';
+import { InsetDivider } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { Sheet } from '../../../components/Sheet';
 import { useWorkspace } from '../../../hooks/useWorkspace';
@@ -15,7 +15,7 @@ function DaySessionList({ date, sessions, onOpenSession, onCreateSession }) {
       data={listDaySegments(sessions, date, timeZone).map((segment) => segment.session)}
       keyExtractor={(session) => session.id}
       renderItem={({ item }) => <SessionRow session={item} onSelect={onOpenSession} />}
-      ItemSeparatorComponent={Divider}
+      ItemSeparatorComponent={InsetDivider}
       ListEmptyComponent={
         <EmptyState
           icon={CalendarDays}

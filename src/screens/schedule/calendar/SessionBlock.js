@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
   block: { borderRadius: 7, overflow: 'hidden', paddingTop: 3, position: 'absolute' },
   session: { borderLeftWidth: 3, paddingLeft: 2 },
   count: { alignItems: 'center' },
-  wideLabel: { paddingHorizontal: 4 },
+  wideLabel: { paddingLeft: 4, paddingRight: 6 },
   wideText: { lineHeight: LINE_HEIGHT },
   narrowText: { fontSize: 10, letterSpacing: -0.2, lineHeight: LINE_HEIGHT },
 });
