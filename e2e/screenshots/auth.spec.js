@@ -1,7 +1,6 @@
 import { getButton, getField, signIn } from '../support/actions';
 import { createAccount } from '../support/api';
-import { test } from '../support/fixtures';
-import { captureNarrowScreen, captureScreen, logInToSeed } from './capture';
+import { captureNarrowScreen, captureScreen, logInToSeed, test } from './capture';
 
 test('sign-in', async ({ openApp }) => {
   const page = await openApp(null);

@@ -1,9 +1,8 @@
 import { getButton, getField } from '../support/actions';
 import { receiveConversation } from '../support/conversations';
-import { test } from '../support/fixtures';
 import { connectChannel, createMetaAccount, injectFault, reviewTemplates, shareAccounts } from '../support/meta';
 import { bookAndSendNotices } from '../support/notices';
-import { captureNarrowScreen, captureScreen } from './capture';
+import { captureNarrowScreen, captureScreen, test } from './capture';
 
 test('channels', async ({ openApp, owner }) => {
   const page = await openApp(owner, '/settings/channels');

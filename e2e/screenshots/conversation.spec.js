@@ -1,9 +1,9 @@
 import { getButton, getField, getVisibleText, setOffline } from '../support/actions';
 import { createColleague } from '../support/api';
 import { attachPhotos, receiveConversation, sendText } from '../support/conversations';
-import { expect, test } from '../support/fixtures';
+import { expect } from '../support/fixtures';
 import { injectFault } from '../support/meta';
-import { captureNarrowScreen, captureScreen, logInToSeed } from './capture';
+import { captureNarrowScreen, captureScreen, logInToSeed, test } from './capture';
 
 const RARE_MESSAGES = [
   { body: 'Is this still on? www.oak.example/trial', details: { referral: { title: 'Free trial class' } } },

@@ -1,7 +1,6 @@
 import { getButton, getField, getVisibleText } from '../support/actions';
 import { buildCustomerCsv, chooseCsvFile } from '../support/customers';
-import { test } from '../support/fixtures';
-import { captureNarrowScreen, captureScreen, logInToSeed } from './capture';
+import { captureNarrowScreen, captureScreen, logInToSeed, test } from './capture';
 
 test('customer list and record', async ({ openApp }) => {
   const page = await openApp(await logInToSeed(), '/customers');

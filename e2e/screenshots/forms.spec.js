@@ -1,8 +1,7 @@
 import { getButton, getVisibleText } from '../support/actions';
 import { fillVisitorDetails } from '../support/customers';
 import { API_URL } from '../support/environment';
-import { test } from '../support/fixtures';
-import { captureNarrowScreen, captureScreen, logInToSeed } from './capture';
+import { captureNarrowScreen, captureScreen, logInToSeed, test } from './capture';
 
 test('forms and builder', async ({ openApp }) => {
   const page = await openApp(await logInToSeed(), '/forms');

@@ -1,8 +1,7 @@
 import { getButton, getField, setOffline } from '../support/actions';
-import { test } from '../support/fixtures';
 import { getConversationRow, startSwipe } from '../support/inbox';
 import { connectChannel } from '../support/meta';
-import { captureNarrowScreen, captureScreen, logInToSeed } from './capture';
+import { captureNarrowScreen, captureScreen, logInToSeed, test } from './capture';
 
 test('inbox', async ({ openApp }) => {
   const page = await openApp(await logInToSeed());

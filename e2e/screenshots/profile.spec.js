@@ -1,7 +1,6 @@
 import { getButton, getVisibleText, signIn } from '../support/actions';
 import { createAccount } from '../support/api';
-import { test } from '../support/fixtures';
-import { captureNarrowScreen, captureScreen, logInToSeed } from './capture';
+import { captureNarrowScreen, captureScreen, logInToSeed, test } from './capture';
 
 const SCREENS = [
   { name: 'profile', path: '/profile', text: 'Preferences' },

@@ -1,6 +1,5 @@
 import { getButton, getField } from '../support/actions';
-import { test } from '../support/fixtures';
-import { captureNarrowScreen, captureScreen, logInToSeed } from './capture';
+import { captureNarrowScreen, captureScreen, logInToSeed, test } from './capture';
 
 async function closeSheet(page) {
   await getButton(page, 'Close').click();

@@ -2,9 +2,8 @@ import { getButton, getField, setOffline } from '../support/actions';
 import { createColleague } from '../support/api';
 import { receiveConversation } from '../support/conversations';
 import { pickValue } from '../support/datePicker';
-import { test } from '../support/fixtures';
 import { addMondayBlock, chooseStaff, createMondaySession } from '../support/schedule';
-import { captureNarrowScreen, captureScreen, logInToSeed } from './capture';
+import { captureNarrowScreen, captureScreen, logInToSeed, setTimeOfDay, test } from './capture';
 
 const HALF_HOUR_MS = 30 * 60 * 1000;
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
@@ -16,16 +15,6 @@ async function closeSheet(page) {
     .getByRole('dialog')
     .nth(sheetCount - 1)
     .waitFor({ state: 'detached' });
-}
-
-/** Shifts only Date.now, because Playwright's clock replaces Date with a class that TZDate cannot extend. */
-function setTimeOfDay(page, time) {
-  const today = new Date().toLocaleDateString('sv', { timeZone: 'Asia/Singapore' });
-  const shiftClock = (offsetMs) => {
-    const getRealTime = Date.now;
-    Date.now = () => getRealTime() + offsetMs;
-  };
-  return page.addInitScript(shiftClock, Date.parse(`${today}T${time}+08:00`) - Date.now());
 }
 
 async function listSeededSessions(member) {
@@ -136,7 +125,7 @@ test('booking from a conversation', async ({ openApp }) => {
     .click();
   await captureScreen(page, 'open-slots-confirm');
   await closeSheet(page);
-  await getButton(page, 'Insert 1 time').click();
+  await getButton(page, 'Insert 1 slot').click();
   await captureScreen(page, 'open-slots-inserted');
 });
 

@@ -1,7 +1,6 @@
 import { getButton, getField, setOffline } from '../support/actions';
 import { chooseFiles, createPhoto, PDF_FILE } from '../support/files';
-import { test } from '../support/fixtures';
-import { captureNarrowScreen, captureScreen, logInToSeed } from './capture';
+import { captureNarrowScreen, captureScreen, logInToSeed, test } from './capture';
 
 test('team channels', async ({ openApp }) => {
   const page = await openApp(await logInToSeed(), '/channels');

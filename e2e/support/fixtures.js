@@ -20,17 +20,21 @@ export const test = baseTest.extend({
   /** The owner of a new, empty workspace. */
   owner: async ({}, use) => use(await createOwner()),
 
-  /** `openApp(member, path)` opens the app on a new device, signed in unless `member` is null, and returns its page. */
+  /**
+   * `openApp(member, path, { routes })` opens the app on a new device, signed in unless `member` is null, and returns
+   * its page. `routes` holds `[url, handler]` pairs that intercept requests from the start.
+   */
   openApp: async ({ browser }, use) => {
     const contexts = [];
     const uncaughtErrors = [];
-    await use(async (member, path = '/') => {
+    await use(async (member, path = '/', { routes = [] } = {}) => {
       const origins = member ? [{ origin: PREVIEW_URL, localStorage: buildSignedInStorage(member) }] : [];
       const context = await browser.newContext({ storageState: { cookies: [], origins } });
       contexts.push(context);
       await context.addInitScript((apiUrl) => {
         globalThis.foyerApiUrl = apiUrl;
       }, API_URL);
+      await Promise.all(routes.map(([url, handler]) => context.route(url, handler)));
       const page = await context.newPage();
       page.on('pageerror', (error) => uncaughtErrors.push(error.stack));
       await page.goto(path);
