@@ -1,8 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Button } from '../../components/Button';
+import { useDeviceDispatch } from '../../redux/DeviceStoreProvider';
+import { workspaceSelected } from '../../redux/slices/auth';
 import { createFakePush } from '../../testing/fakeServices';
 import { emitSocketEvent } from '../../testing/fakeSocket';
 import { renderScreen } from '../../testing/renderScreen';
-import { createPage } from '../../testing/team';
+import { createPage, createTeamResponses } from '../../testing/team';
 import { NotificationsScreen } from './NotificationsScreen';
 import { useNotificationSync } from './hooks/useNotificationSync';
 import { usePushNotifications } from './hooks/usePushNotifications';
@@ -27,11 +30,13 @@ const ALERT = {
 function Background() {
   useNotificationSync();
   usePushNotifications();
-  return null;
+  const dispatch = useDeviceDispatch();
+  return <Button label="Close workspace" onPress={() => dispatch(workspaceSelected(null))} />;
 }
 
-function renderFeed({ notification = NOTIFICATION, services } = {}) {
+function renderFeed({ notification = NOTIFICATION, services, memberFields } = {}) {
   const responses = {
+    'GET /me': { ...createTeamResponses('owner')['GET /me'], ...memberFields },
     'GET /notifications': createPage([notification]),
     'GET /notifications/unread-count': { count: 1 },
     'GET /session-alerts': createPage([ALERT]),
@@ -78,10 +83,28 @@ test('schedules the session alerts on the device', async () => {
 });
 
 test('cancels the scheduled alerts when the workspace closes', async () => {
+  const { services, user } = await renderFeed();
+  await waitFor(() => expect(services.push.scheduleAlerts).toHaveBeenCalled());
+  services.push.scheduleAlerts.mockClear();
+
+  await user.press(screen.getByRole('button', { name: 'Close workspace' }));
+
+  expect(services.push.scheduleAlerts).toHaveBeenNthCalledWith(1, []);
+});
+
+test('cancels the scheduled alerts of a member who has muted them', async () => {
+  const { services } = await renderFeed({ memberFields: { mutedNotificationKinds: ['sessionAlert'] } });
+
+  await screen.findByText('Maya Tan');
+
+  expect(services.push.scheduleAlerts.mock.calls).toEqual([[[]]]);
+});
+
+test('keeps the scheduled alerts when Android unmounts the closed app', async () => {
   const { services } = await renderFeed();
   await waitFor(() => expect(services.push.scheduleAlerts).toHaveBeenCalled());
 
   screen.unmount();
 
-  expect(services.push.scheduleAlerts).toHaveBeenLastCalledWith([]);
+  expect(services.push.scheduleAlerts).not.toHaveBeenCalledWith([]);
 });

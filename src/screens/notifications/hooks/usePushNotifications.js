@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { useCurrentMember } from '../../../hooks/useWorkspace';
+import { useCurrentMember, useWorkspace } from '../../../hooks/useWorkspace';
 import { useResync, useSocketEvent } from '../../../realtime/RealtimeProvider';
+import { useDeviceStore } from '../../../redux/DeviceStoreProvider';
 import {
   generatedApi,
   useAddPushTokenMutation,
@@ -11,6 +12,37 @@ import {
 import { useServices } from '../../../services/ServicesContext';
 import { openTarget } from '../targets';
 
+function useSessionAlerts(isPermitted) {
+  const { push } = useServices();
+  const dispatch = useDispatch();
+  const deviceStore = useDeviceStore();
+  const workspaceId = useWorkspace().id;
+  const isMuted = useCurrentMember().mutedNotificationKinds.includes('sessionAlert');
+  const alerts = useListSessionAlertsQuery(undefined, { skip: isMuted || !isPermitted }).currentData?.items;
+
+  useSocketEvent('session:update', () => dispatch(generatedApi.util.invalidateTags(['sessionAlerts'])));
+
+  useEffect(() => {
+    if (isMuted) {
+      push.scheduleAlerts([]);
+    } else if (alerts) {
+      push.scheduleAlerts(
+        alerts.map(({ sessionId, ...alert }) => ({ ...alert, targetType: 'session', targetId: sessionId })),
+      );
+    }
+  }, [alerts, isMuted, push]);
+
+  useEffect(
+    () => () => {
+      // Android also unmounts the app when it destroys the activity, and the alerts must outlive that.
+      if (deviceStore.getState().auth.workspaceId !== workspaceId) {
+        push.scheduleAlerts([]);
+      }
+    },
+    [deviceStore, push, workspaceId],
+  );
+}
+
 /** Asks for permission, registers the device, and keeps its session alerts equal to the server's. */
 export function usePushNotifications() {
   const { push } = useServices();
@@ -18,8 +50,7 @@ export function usePushNotifications() {
   const navigation = useNavigation();
   const [addPushToken] = useAddPushTokenMutation();
   const [isPermitted, setIsPermitted] = useState(false);
-  const isEnabled = !useCurrentMember().mutedNotificationKinds.includes('sessionAlert') && isPermitted;
-  const alerts = useListSessionAlertsQuery(undefined, { skip: !isEnabled }).currentData?.items;
+  useSessionAlerts(isPermitted);
 
   useEffect(() => {
     push.register().then(async (isGranted) => {
@@ -32,20 +63,6 @@ export function usePushNotifications() {
 
   // The permission can change in the system settings while the app is in the background.
   useResync(async () => setIsPermitted(await push.isPermitted()));
-  useSocketEvent('session:update', () => dispatch(generatedApi.util.invalidateTags(['sessionAlerts'])));
-
-  useEffect(() => {
-    if (!alerts) {
-      return undefined;
-    }
-    push.scheduleAlerts(
-      alerts.map(({ sessionId, ...alert }) => ({ ...alert, targetType: 'session', targetId: sessionId })),
-    );
-    // Also runs on muting, sign-out and a workspace switch.
-    return () => {
-      push.scheduleAlerts([]);
-    };
-  }, [alerts, push]);
 
   useEffect(
     () => push.onReceive(() => dispatch(generatedApi.util.invalidateTags(['notifications']))),
