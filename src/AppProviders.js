@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogProvider } from './components/Dialog';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { ToastProvider } from './components/Toast';
+import { InitialUrlProvider } from './navigation/InitialUrlProvider';
 import { DeviceStoreProvider } from './redux/DeviceStoreProvider';
 import { WorkspaceStoreProvider } from './redux/WorkspaceStoreProvider';
 import { ServicesContext } from './services/ServicesContext';
@@ -18,13 +19,15 @@ export function AppProviders({ services, children }) {
           <KeyboardProvider>
             <DeviceStoreProvider>
               <ThemeProvider>
-                <ErrorBoundary>
-                  <ToastProvider>
-                    <DialogProvider>
-                      <WorkspaceStoreProvider>{children}</WorkspaceStoreProvider>
-                    </DialogProvider>
-                  </ToastProvider>
-                </ErrorBoundary>
+                <InitialUrlProvider>
+                  <ErrorBoundary>
+                    <ToastProvider>
+                      <DialogProvider>
+                        <WorkspaceStoreProvider>{children}</WorkspaceStoreProvider>
+                      </DialogProvider>
+                    </ToastProvider>
+                  </ErrorBoundary>
+                </InitialUrlProvider>
               </ThemeProvider>
             </DeviceStoreProvider>
           </KeyboardProvider>

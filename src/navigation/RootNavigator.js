@@ -7,6 +7,7 @@ import { RealtimeProvider } from '../realtime/RealtimeProvider';
 import { useDeviceSelector } from '../redux/DeviceStoreProvider';
 import { passwordResetScreens, signInScreens, workspaceSetupScreens } from '../screens/auth/screens';
 import { useTheme } from '../theme/ThemeProvider';
+import { useInitialUrlReader } from './InitialUrlProvider';
 import { ScreenStack } from './ScreenStack';
 import { WorkspaceGate } from './WorkspaceGate';
 import { linking, workspaceScreens } from './workspaceScreens';
@@ -26,6 +27,7 @@ function selectEntryScreens({ user, isPasswordReset }) {
 export function RootNavigator() {
   const theme = useTheme();
   const auth = useDeviceSelector((state) => state.auth);
+  const getInitialURL = useInitialUrlReader();
   const isInWorkspace = auth.workspaceId !== null && !auth.isPasswordReset;
 
   useEffect(() => {
@@ -33,7 +35,10 @@ export function RootNavigator() {
   }, []);
 
   return (
-    <NavigationContainer theme={getNavigationTheme(theme)} linking={isInWorkspace ? linking : undefined}>
+    <NavigationContainer
+      theme={getNavigationTheme(theme)}
+      linking={isInWorkspace ? { ...linking, getInitialURL } : undefined}
+    >
       {isInWorkspace ? (
         <WorkspaceGate>
           <RealtimeProvider>

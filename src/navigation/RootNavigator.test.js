@@ -1,10 +1,11 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { useEffect } from 'react';
+import { Linking } from 'react-native';
 import { useDeviceDispatch } from '../redux/DeviceStoreProvider';
 import { signedIn } from '../redux/slices/auth';
 import { passwordResetScreens, signInScreens } from '../screens/auth/screens';
 import { renderInProviders } from '../testing/renderScreen';
-import { members, workspace } from '../testing/team';
+import { createPage, members, workspace } from '../testing/team';
 import { createWorkspaceResponses } from '../testing/workspaceResponses';
 import { RootNavigator } from './RootNavigator';
 import { tabs } from './TabNavigator';
@@ -99,6 +100,8 @@ function listUnnamedControls(root) {
     .map(({ props }) => props);
 }
 
+afterEach(() => Linking.getInitialURL.mockResolvedValue(null));
+
 test('every registered route has a case', () => {
   expect(Object.keys(CASES).sort()).toEqual(Object.keys(SCREENS).sort());
 });
@@ -112,4 +115,15 @@ test.each(Object.keys(CASES))('%s renders validly for a device and a screen read
   await within(root).findByText(loadedText);
   expect(listStringsOutsideText(root)).toEqual([]);
   expect(listUnnamedControls(root)).toEqual([]);
+});
+
+test('opens the launch URL, but not again after a workspace switch', async () => {
+  Linking.getInitialURL.mockResolvedValue('foyer://workspaces');
+  const otherWorkspace = { id: 'workspace-2', name: 'Elm Studio', role: 'owner' };
+  const responses = { ...createWorkspaceResponses(), 'GET /workspaces': createPage([otherWorkspace]) };
+  const { user } = await renderInProviders(<RootNavigator />, { responses });
+
+  await user.press(await screen.findByRole('button', { name: /Elm Studio/ }));
+
+  expect(await screen.findByRole('button', { name: /^Maya Tan, WhatsApp/ })).toBeVisible();
 });

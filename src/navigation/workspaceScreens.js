@@ -1,4 +1,3 @@
-import { Linking } from 'react-native';
 import { workspaceSetupScreens } from '../screens/auth/screens';
 import { channelScreens } from '../screens/channels/screens';
 import { connectionScreens } from '../screens/connections/screens';
@@ -31,19 +30,7 @@ function getPaths(screens) {
   return Object.fromEntries(Object.entries(screens).flatMap(([name, { path }]) => (path ? [[name, path]] : [])));
 }
 
-let isInitialUrlConsumed = false;
-
-/** The navigator remounts on a workspace switch and after a crash, and must not open the launch URL again. */
-async function consumeInitialUrl() {
-  if (isInitialUrlConsumed) {
-    return null;
-  }
-  isInitialUrlConsumed = true;
-  return Linking.getInitialURL();
-}
-
 export const linking = {
   prefixes: ['foyer://'],
-  getInitialURL: consumeInitialUrl,
   config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: getPaths(tabs) }, ...getPaths(detailScreens) } },
 };
