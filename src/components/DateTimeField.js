@@ -1,12 +1,16 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { useServices } from '../services/ServicesContext';
 import { spacing } from '../theme/tokens';
 import { formatWallDate, formatWallTime, toInstant, toWallDate, toWallTime } from '../utils/wallClock';
 import { Field } from './Field';
 import { PickerField } from './PickerField';
+
+/** At the default text size. The fields stack when they do not fit side by side. */
+const DATE_WIDTH = 184;
+const TIME_WIDTH = 112;
 
 function WallClockField({ mode, label, value, onChange, minimumDate, ...fieldProps }) {
   const { DatePicker } = useServices();
@@ -50,6 +54,7 @@ export function TimeField({ value, ...props }) {
  */
 export function DateTimeField({ label, value, onChange, minimumDate, error, hint }) {
   const { timeZone } = useWorkspace();
+  const { fontScale } = useWindowDimensions();
   const date = toWallDate(value, timeZone);
   const time = toWallTime(value, timeZone);
   return (
@@ -61,13 +66,13 @@ export function DateTimeField({ label, value, onChange, minimumDate, error, hint
           value={date}
           minimumDate={minimumDate}
           onChange={(selectedDate) => onChange(toInstant(selectedDate, time, timeZone))}
-          style={styles.date}
+          style={[styles.date, { flexBasis: DATE_WIDTH * fontScale }]}
         />
         <TimeField
           label={`${label} time`}
           value={time}
           onChange={(selectedTime) => onChange(toInstant(date, selectedTime, timeZone))}
-          style={styles.time}
+          style={[styles.time, { flexBasis: TIME_WIDTH * fontScale }]}
         />
       </View>
     </Field>
@@ -76,6 +81,6 @@ export function DateTimeField({ label, value, onChange, minimumDate, error, hint
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  date: { flexBasis: 184, flexGrow: 3 },
-  time: { flexBasis: 112, flexGrow: 1 },
+  date: { flexGrow: 3, flexShrink: 1 },
+  time: { flexGrow: 1 },
 });

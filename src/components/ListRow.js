@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createStyles, useTheme } from '../theme/ThemeProvider';
 import { hues } from '../theme/tokens';
 import { IconTile } from './IconTile';
@@ -23,16 +23,18 @@ export function ListRow({
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  // Large text needs more lines for the same words.
+  const lineFactor = Math.max(1, Math.round(useWindowDimensions().fontScale));
   const Container = onPress ? Touchable : View;
   return (
     <Container onPress={onPress} style={[styles.row, style]} {...props}>
       {icon ? <IconTile icon={icon} hue={isDestructive ? hues.coral : hue} /> : leading}
       <View style={styles.text}>
-        <Text weight={600} color={isDestructive ? 'danger' : 'text'} numberOfLines={2}>
+        <Text weight={600} color={isDestructive ? 'danger' : 'text'} numberOfLines={2 * lineFactor}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="footnote" color="textSecondary" numberOfLines={subtitleLineCount}>
+          <Text variant="footnote" color="textSecondary" numberOfLines={subtitleLineCount * lineFactor}>
             {subtitle}
           </Text>
         ) : null}

@@ -5,6 +5,10 @@ import { Sheet } from './Sheet';
 import { SheetProvider } from './SheetProvider';
 import { Text } from './Text';
 
+const PRESET_OS = Platform.OS;
+
+afterEach(() => jest.replaceProperty(Platform, 'OS', PRESET_OS));
+
 async function renderOpenSheet() {
   const onClose = jest.fn();
   const SheetScreen = () => <Sheet isVisible onClose={onClose} title="Filters" />;
@@ -29,13 +33,14 @@ test('closes on the escape gesture of VoiceOver', async () => {
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
-test('only Android handles the back button, which closes the sheet', async () => {
+test('closes on the Android back button', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   const { onClose } = await renderOpenSheet();
 
   const isHandled = addEventListener.mock.calls.toReversed().some(([, listener]) => listener());
 
-  expect([isHandled, onClose.mock.calls.length]).toEqual(Platform.OS === 'android' ? [true, 1] : [false, 0]);
+  expect([isHandled, onClose.mock.calls.length]).toEqual([true, 1]);
 });
 
 test('hides the screen below it from screen readers', async () => {

@@ -17,7 +17,12 @@ export function ChatListRow({ leading, title, titleIcon, time, unreadCount, chil
             {title}
           </Text>
           {titleIcon}
-          <Text variant="caption" weight={isUnread ? 600 : 500} color={isUnread ? 'accentText' : 'textSecondary'}>
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={1.4}
+            weight={isUnread ? 600 : 500}
+            color={isUnread ? 'accentText' : 'textSecondary'}
+          >
             {time}
           </Text>
         </View>
