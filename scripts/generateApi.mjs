@@ -48,9 +48,19 @@ function extractLimits(property) {
   return { ...limits, ...(schema.items && mapNonEmpty({ items: schema.items }, extractLimits)) };
 }
 
+function getQuerySchemas(document) {
+  const operations = Object.values(document.paths).flatMap(Object.values);
+  const entries = operations.map(({ operationId, parameters = [] }) => {
+    const queryParameters = parameters.filter((parameter) => parameter.in === 'query');
+    return [operationId, { properties: Object.fromEntries(queryParameters.map(({ name, schema }) => [name, schema])) }];
+  });
+  return Object.fromEntries(entries);
+}
+
 function buildLimits(document) {
-  const limits = mapNonEmpty(document.components.schemas, (schema) => mapNonEmpty(schema.properties, extractLimits));
-  return `/** Field constraints by schema name and field name. */\nexport const limits = ${JSON.stringify(limits)};`;
+  const schemas = { ...document.components.schemas, ...getQuerySchemas(document) };
+  const limits = mapNonEmpty(schemas, (schema) => mapNonEmpty(schema.properties, extractLimits));
+  return `/** Field constraints by schema name and field name, or by operation id and query parameter. */\nexport const limits = ${JSON.stringify(limits)};`;
 }
 
 const json = execFileSync(getPythonPath(), ['-m', 'app.cli', 'export-openapi'], {

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useCustomerPagesInfiniteQuery } from '../../../redux/api/customersApi';
+import { limits } from '../../../redux/api/generated/limits';
 
-const MAX_SEARCH_LENGTH = 200;
+const MAX_SEARCH_LENGTH = limits.list_customers.q.maxLength;
 
 /** Returns the props of a SearchField, the debounced `searchTerm`, and the paged `query` of its results. */
 export function useCustomerSearch() {

@@ -6,11 +6,12 @@ import { CountBadge } from '../../../components/CountBadge';
 import { IconButton } from '../../../components/IconButton';
 import { SearchField } from '../../../components/SearchField';
 import { useCurrentMember } from '../../../hooks/useWorkspace';
+import { limits } from '../../../redux/api/generated/limits';
 import { createStyles } from '../../../theme/ThemeProvider';
 import { countSheetFilters } from '../filters';
 import { FilterSheet } from './FilterSheet';
 
-const MAX_SEARCH_LENGTH = 200;
+const MAX_SEARCH_LENGTH = limits.list_conversations.q.maxLength;
 
 export function InboxToolbar({ filters, onChangeFilters, searchText, onChangeSearchText }) {
   const styles = useStyles();
