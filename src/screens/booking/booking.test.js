@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { Text } from '../../components/Text';
 import { selectDraftText } from '../../redux/slices/drafts';
 import { createConversation } from '../../testing/conversations';
-import { createErrorResponse } from '../../testing/fakeApi';
+import { createErrorResponse, TIMEOUT_FAILURE } from '../../testing/fakeApi';
 import { renderScreen } from '../../testing/renderScreen';
 import { createBooking, createSession, pressControl, reformer, respondWithSessions } from '../../testing/sessions';
 import { createPage, members } from '../../testing/team';
@@ -104,6 +104,28 @@ test('creates an unknown sender once, also when the first booking fails', async 
 
   await expectBodies(BOOK_ROUTE, [{ customerId: maya.id }, { customerId: maya.id }]);
   await expectBodies('POST /customers', [{ name: 'Maya Tan', phones: [PHONE], conversationId: 'conversation-1' }]);
+});
+
+test('offers the confirmation when a booking was stored but its response was lost', async () => {
+  const { api, user } = await renderChips({ responses: { [BOOK_ROUTE]: TIMEOUT_FAILURE } });
+  await openSession(user);
+  await pressControl(user, 'Confirm booking');
+  await screen.findByText(/took too long/);
+  api.responses[BOOK_ROUTE] = createErrorResponse(409, 'already_booked');
+  api.responses['GET /sessions/session-1'] = createSession({ bookings: [createBooking({ guestCount: 1 })] });
+  await pressControl(user, 'Confirm booking');
+
+  await pressControl(user, 'Write a confirmation');
+
+  await expectDraft(/^Maya is booked for Reformer on Fri 15 Jan at 9:30, with 1 guest/);
+});
+
+test('does not preselect an unknown sender when the customers with their phone failed to load', async () => {
+  const { user } = await renderChips({ customerId: null, responses: { 'GET /customers': TIMEOUT_FAILURE } });
+
+  await openSession(user);
+
+  expect(await screen.findByRole('button', { name: 'Confirm booking' })).toBeDisabled();
 });
 
 test("prefers the customer with an unlinked sender's name and phone", async () => {

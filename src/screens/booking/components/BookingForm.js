@@ -37,27 +37,41 @@ export function BookingForm({ slot, attendee, saveAttendee, conversationId, onDo
   const [guestCount, setGuestCount] = useState(0);
   const [staffId, setStaffId] = useState(slot.staffIds[0]);
   const { currentData: session } = useGetSessionQuery(slot.sessionId ? { sessionId: slot.sessionId } : skipToken);
+  const [submittedKind, setSubmittedKind] = useState(null);
   const request = useScheduleRequest();
   const bookingRequests = useBookingRequests(slot, staffId);
 
   const { availableSeatCount } = session ?? slot;
-  const isBooked = Boolean(session?.bookings.some((booking) => booking.customerId === attendee?.id));
+  const booking = session?.bookings.find(({ customerId }) => customerId === attendee?.id);
+  const isBooked = Boolean(booking);
+  // A booking that exists despite an error was stored by a request whose response was lost.
+  const error = isBooked && submittedKind === 'single' ? undefined : request.error;
   const isFull = !isBooked && availableSeatCount !== null && availableSeatCount <= guestCount;
 
   async function startRequest(kind) {
-    const { data: customer, error } = saveAttendee ? await saveAttendee() : { data: attendee };
-    return error ? { error } : bookingRequests[kind]({ customerId: customer.id, guestCount, conversationId });
+    const saved = saveAttendee ? await saveAttendee() : { data: attendee };
+    return saved.error ? saved : bookingRequests[kind]({ customerId: saved.data.id, guestCount, conversationId });
+  }
+
+  function insertConfirmation(outcome) {
+    const text = formatConfirmation({ slot, name: attendee.name, ...outcome }, timeZone);
+    dispatch(draftTextInserted({ threadId: conversationId, text }));
+  }
+
+  function confirmExistingBooking() {
+    insertConfirmation({ guestCount: booking.guestCount });
+    onDone();
   }
 
   async function submitBooking(kind) {
+    setSubmittedKind(kind);
     const { data } = await request.send(() => startRequest(kind), kind);
     if (!data) {
       return;
     }
     if (conversationId) {
       const series = kind === 'series' && { ...data, dateCount: data.bookedCount + data.alreadyBookedCount };
-      const outcome = { slot, name: attendee.name, guestCount, isWaitlisted: kind === 'waitlist', ...series };
-      dispatch(draftTextInserted({ threadId: conversationId, text: formatConfirmation(outcome, timeZone) }));
+      insertConfirmation({ guestCount, isWaitlisted: kind === 'waitlist', ...series });
     }
     showToast({ message: formatToast(kind, attendee.name, data, timeZone) });
     onDone();
@@ -83,12 +97,13 @@ export function BookingForm({ slot, attendee, saveAttendee, conversationId, onDo
       </Card>
       {children}
       {!slot.sessionId && <FreeStaffChips staffIds={slot.staffIds} selectedId={staffId} onSelect={setStaffId} />}
-      {request.error ? (
-        <Banner message={getScheduleErrorMessage(request.error)} />
+      {error ? (
+        <Banner message={getScheduleErrorMessage(error)} />
       ) : (
         <Banner tone="warning" message={isFull && formatSessionFull(availableSeatCount)} />
       )}
       {isBooked && <Banner tone="success" message={`${attendee.name} is booked on this session.`} />}
+      {isBooked && conversationId ? <Button label="Write a confirmation" onPress={confirmExistingBooking} /> : null}
       {isFull && <Button label="Add to waitlist" {...getButtonProps('waitlist')} />}
       {!isFull && !isBooked && <Button label="Confirm booking" {...getButtonProps('single')} />}
       {session?.followingCount > 0 && (

@@ -41,7 +41,7 @@ export function useAttendeeChoice({ conversation, customerId }) {
 
   const candidates = listCandidates({ conversation, customer, phoneMatches: phoneQuery.currentData?.items ?? [] });
   // Without the matches, an unknown sender could be created a second time.
-  const isKnown = Boolean(linkedId) || !phoneQuery.isLoading;
+  const isKnown = Boolean(linkedId || !phone || phoneQuery.currentData);
   const attendee = selectedCustomer ?? (isKnown ? candidates[0] : undefined);
 
   async function saveAttendee() {
