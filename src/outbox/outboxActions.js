@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { draftTextInserted, hasDraftContent, selectDraft } from '../redux/slices/drafts';
+import { draftRestored, hasDraftContent, selectDraft } from '../redux/slices/drafts';
 import { entryRemoved, messageQueued } from '../redux/slices/outbox';
 
 /** Moves the draft of `threadId` to the outbox. Does nothing for an empty draft, so a double tap sends once. */
@@ -26,7 +26,7 @@ export const queueDraft =
     );
   };
 
-/** Removes an entry and its files. A running request for it is aborted. */
+/** Removes an entry and its files. A running upload is aborted, but a posted message still arrives. */
 export const removeEntry =
   (entry) =>
   (dispatch, getState, { services }) => {
@@ -34,10 +34,8 @@ export const removeEntry =
     entry.files.forEach((file) => services.files.deleteFile(file.uri));
   };
 
-/** Removes an entry and returns its text to the composer. */
+/** Moves an entry back to the composer. */
 export const cancelEntry = (entry) => (dispatch) => {
-  dispatch(removeEntry(entry));
-  if (entry.body) {
-    dispatch(draftTextInserted({ threadId: entry.threadId, text: entry.body }));
-  }
+  dispatch(entryRemoved({ id: entry.id }));
+  dispatch(draftRestored(entry));
 };

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useDispatch, useStore } from 'react-redux';
 import { queueDraft } from '../../outbox/outboxActions';
 import { useDraft } from '../../outbox/useDraft';
-import { isDraftSendable, selectDraftText } from '../../redux/slices/drafts';
+import { countExcessFiles, isDraftSendable, selectDraftText } from '../../redux/slices/drafts';
 import { createStyles } from '../../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { formatCount } from '../../utils/text';
@@ -19,6 +19,15 @@ import { AttachmentTray } from '../media/AttachmentTray';
 import { StickerSheet } from '../media/StickerSheet';
 import { MentionSuggestions } from './MentionSuggestions';
 import { completeMention, listMentionedMemberIds, listMentionSuggestions } from './mentions';
+
+function describeExcess(draft, maxLength) {
+  const excessLength = draft.text.trim().length - maxLength;
+  if (excessLength > 0) {
+    return `Too long to send. Remove ${formatCount(excessLength, 'character')}.`;
+  }
+  const excessFileCount = countExcessFiles(draft);
+  return excessFileCount > 0 ? `Too many files to send. Remove ${formatCount(excessFileCount, 'file')}.` : null;
+}
 
 /**
  * Edits the draft of `threadId` and queues it for `destination` (see OutboxEntry).
@@ -50,7 +59,7 @@ export function Composer({
   const [trailingLength, setTrailingLength] = useState(0);
   const cursorIndex = Math.max(0, draft.text.length - trailingLength);
   const suggestions = listMentionSuggestions(draft.text, cursorIndex, mentionableMembers);
-  const excessLength = draft.text.trim().length - maxLength;
+  const excessMessage = describeExcess(draft, maxLength);
   const closeSheet = () => setOpenSheet(null);
 
   function handleChangeText(text) {
@@ -86,9 +95,9 @@ export function Composer({
         onRemove={removeFile}
         onRemoveSticker={() => changeDraft({ gifUrl: null })}
       />
-      {excessLength > 0 && (
+      {excessMessage !== null && (
         <Text role="alert" variant="caption" color="danger" style={styles.error}>
-          Too long to send. Remove {formatCount(excessLength, 'character')}.
+          {excessMessage}
         </Text>
       )}
       <View style={styles.row}>

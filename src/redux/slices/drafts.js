@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { limits } from '../api/generated/limits';
 import { messageQueued } from './outbox';
 
 const EMPTY_DRAFT = { text: '', files: [], gifUrl: null, replyTo: null };
@@ -7,8 +8,17 @@ export function hasDraftContent({ text, files, gifUrl }) {
   return text.trim() !== '' || files.length > 0 || gifUrl !== null;
 }
 
+/** The pickers respect the limit, but the files of a cancelled message can exceed it. */
+export function countExcessFiles({ files }) {
+  return Math.max(0, files.length - limits.MessageCreate.attachmentIds.maxItems);
+}
+
 export function isDraftSendable(draft, maxLength) {
-  return hasDraftContent(draft) && draft.text.trim().length <= maxLength;
+  return hasDraftContent(draft) && draft.text.trim().length <= maxLength && countExcessFiles(draft) === 0;
+}
+
+function appendParagraph(existingText, text) {
+  return [existingText.trimEnd(), text].filter(Boolean).join('\n\n');
 }
 
 function getDraft(state, threadId) {
@@ -35,8 +45,17 @@ export const draftsSlice = createSlice({
     },
     /** Adds `text` as a paragraph after the existing text. */
     draftTextInserted(state, { payload: { threadId, text } }) {
-      const existingText = getDraft(state, threadId).text.trimEnd();
-      updateDraft(state, threadId, { text: existingText ? `${existingText}\n\n${text}` : text });
+      updateDraft(state, threadId, { text: appendParagraph(getDraft(state, threadId).text, text) });
+    },
+    /** Adds the content of a cancelled message. A sticker or quote that the draft already has stays. */
+    draftRestored(state, { payload: { threadId, body, files, gifUrl, replyTo } }) {
+      const draft = getDraft(state, threadId);
+      updateDraft(state, threadId, {
+        text: appendParagraph(draft.text, body),
+        files: [...draft.files, ...files],
+        gifUrl: draft.gifUrl ?? gifUrl,
+        replyTo: draft.replyTo ?? replyTo,
+      });
     },
     draftFilesAdded(state, { payload: { threadId, files } }) {
       updateDraft(state, threadId, { files: [...getDraft(state, threadId).files, ...files] });
@@ -51,9 +70,11 @@ export const draftsSlice = createSlice({
     }),
   selectors: {
     selectDraft: getDraft,
+    selectDraftFiles: (state) => Object.values(state.byThreadId).flatMap((draft) => draft.files),
     selectDraftText: (state, threadId) => getDraft(state, threadId).text,
   },
 });
 
-export const { draftChanged, draftFileRemoved, draftFilesAdded, draftTextInserted } = draftsSlice.actions;
-export const { selectDraft, selectDraftText } = draftsSlice.selectors;
+export const { draftChanged, draftFileRemoved, draftFilesAdded, draftRestored, draftTextInserted } =
+  draftsSlice.actions;
+export const { selectDraft, selectDraftFiles, selectDraftText } = draftsSlice.selectors;

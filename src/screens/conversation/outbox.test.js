@@ -156,20 +156,38 @@ test('deletes the copy of a file once its message is sent', async () => {
   expect(context.services.files.deleteFile).toHaveBeenCalledWith('outbox:a.jpg');
 });
 
-test('cancels an upload and returns the text to the composer', async () => {
-  let finishUpload;
-  const upload = new Promise((resolve) => {
-    finishUpload = () => resolve(createAttachment());
+describe('cancelling an upload', () => {
+  async function cancelUpload() {
+    let finishUpload;
+    const upload = new Promise((resolve) => {
+      finishUpload = () => resolve(createAttachment());
+    });
+    const context = await renderConversation({ responses: { [UPLOAD_ROUTE]: () => upload } });
+    await attachPhotos(context, 'a.jpg');
+    await sendText(context.user, 'Our room');
+    await screen.findByText('Uploading 1 of 1 · 0%');
+    await pressButton(context.user, 'Cancel');
+    finishUpload();
+    await advanceTime(ALL_RETRIES_MS);
+    return context;
+  }
+
+  test('sends nothing', async () => {
+    const { api } = await cancelUpload();
+
+    expect(listSentBodies(api)).toEqual([]);
   });
-  const context = await renderConversation({ responses: { [UPLOAD_ROUTE]: () => upload } });
-  await attachPhotos(context, 'a.jpg');
-  await sendText(context.user, 'Our room');
-  await screen.findByText('Uploading 1 of 1 · 0%');
 
-  await pressButton(context.user, 'Cancel');
-  finishUpload();
-  await advanceTime(ALL_RETRIES_MS);
+  test('returns the text to the composer', async () => {
+    await cancelUpload();
 
-  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Our room');
-  expect(listSentBodies(context.api)).toEqual([]);
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Our room');
+  });
+
+  test('returns the file to the composer', async () => {
+    const { services } = await cancelUpload();
+
+    expect(screen.getByRole('button', { name: 'Remove a.jpg' })).toBeOnTheScreen();
+    expect(services.files.deleteFile).not.toHaveBeenCalled();
+  });
 });

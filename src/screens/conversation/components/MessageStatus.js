@@ -4,18 +4,17 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import { use } from 'react';
-import { useDispatch } from 'react-redux';
 import { MessageCaption } from '../../../components/chat/MessageCaption';
 import { OutboxCaption } from '../../../components/chat/OutboxCaption';
 import { useResultToast } from '../../../hooks/useResultToast';
 import { useMember, useWorkspace } from '../../../hooks/useWorkspace';
-import { useCancelScheduledMessageMutation, useRetryMessageMutation } from '../../../redux/api/messagesApi';
-import { draftTextInserted } from '../../../redux/slices/drafts';
+import { useRetryMessageMutation } from '../../../redux/api/messagesApi';
 import { PLATFORM_NAMES } from '../../../utils/platforms';
 import { getFirstName } from '../../../utils/text';
 import { formatDateTime, formatTime } from '../../../utils/time';
 import { ThreadContext } from '../ThreadContext';
 import { getFailureReasons } from '../failureReasons';
+import { useCancelScheduledMessage } from '../hooks/useCancelScheduledMessage';
 
 const STATUS_ICONS = {
   queued: { icon: Clock, label: 'Sending' },
@@ -23,11 +22,6 @@ const STATUS_ICONS = {
   delivered: { icon: CheckCheck, label: 'Delivered' },
   // The caption says "Read", so that color is not the only difference from delivered.
   read: { icon: CheckCheck, color: 'accentText' },
-};
-
-const CANCEL_MESSAGES = {
-  successMessage: "Cancelled. It won't be sent.",
-  messagesByCode: { message_not_scheduled: 'Too late to cancel. It has been sent.' },
 };
 
 function FailureCaption({ message, reasonsByCode }) {
@@ -51,25 +45,14 @@ function FailureCaption({ message, reasonsByCode }) {
 }
 
 function ScheduledCaption({ message }) {
-  const dispatch = useDispatch();
-  const showResult = useResultToast();
   const { timeZone } = useWorkspace();
-  const [cancelMessage, { isLoading }] = useCancelScheduledMessageMutation();
-  const { id: messageId, conversationId, body } = message;
-
-  async function handleCancel() {
-    const isCancelled = await showResult(cancelMessage({ conversationId, messageId }), CANCEL_MESSAGES);
-    if (isCancelled && body) {
-      dispatch(draftTextInserted({ threadId: conversationId, text: body }));
-    }
-  }
-
+  const { cancelMessage, isCancelling } = useCancelScheduledMessage(message);
   return (
     <MessageCaption
       isOutbound
       parts={[`Sends ${formatDateTime(message.scheduledAt, timeZone)}`]}
       status={{ icon: CalendarClock }}
-      actions={[{ label: 'Cancel', onPress: handleCancel, disabled: isLoading }]}
+      actions={[{ label: 'Cancel', onPress: cancelMessage, disabled: isCancelling }]}
     />
   );
 }
