@@ -47,6 +47,12 @@ const writeConversation = (conversation) => (dispatch, getState, extra) => {
       }),
     ),
   );
+  dispatch(
+    updateCachedQueries('listConversations', (page, { customerId }) => {
+      const isIncluded = (merged) => merged.customerId === customerId;
+      return mergeIntoPages({ pages: [page] }, conversation, { getKey: getSortKey, isIncluded }).pages[0];
+    }),
+  );
 };
 
 /** Writes a ConversationRead to every cached query. Applying it twice or out of order is harmless. */
@@ -82,6 +88,11 @@ export const conversationsApi = generatedApi
       getConversation: liveQueryOptions,
       getInboxSummary: { providesTags: [SUMMARY_TAG, 'connections'] },
       getReadCursor: { providesTags: [] },
+      // The conversations on a customer's record. It keeps its tag, so deleting the customer removes it from the cache.
+      listConversations: {
+        onQueryStarted: liveQueryOptions.onQueryStarted,
+        transformResponse: (page) => addPageRange(page, getSortKey),
+      },
       markConversationRead: createLiveMutationOptions(applyConversation),
       markConversationUnread: createLiveMutationOptions(applyConversation),
       reportTyping: { invalidatesTags: [] },

@@ -62,9 +62,18 @@ export const outboxSlice = createSlice({
       Object.assign(entry, INITIAL_PROGRESS);
     }),
   },
-  selectors: { selectOutboxEntries: (state) => state.entries },
+  selectors: {
+    selectOutboxEntries: (state) => state.entries,
+    /** The entry that a list row shows: one that has failed, or else the last one that is not a note. */
+    selectPreviewEntry(state, destinationId) {
+      const entries = state.entries.filter(({ destination }) => destination.id === destinationId);
+      return (
+        entries.find(({ error }) => error) ?? entries.filter(({ destination }) => destination.type !== 'note').at(-1)
+      );
+    },
+  },
 });
 
 export const { attemptFailed, entryRemoved, entryRetried, fileUploaded, messageQueued, uploadProgressed } =
   outboxSlice.actions;
-export const { selectOutboxEntries } = outboxSlice.selectors;
+export const { selectOutboxEntries, selectPreviewEntry } = outboxSlice.selectors;

@@ -3,6 +3,8 @@ import { Linking } from 'react-native';
 import { createConversation } from '../../testing/conversations';
 import { createCustomer } from '../../testing/customers';
 import { createErrorResponse, NETWORK_FAILURE } from '../../testing/fakeApi';
+import { emitSocketEvent } from '../../testing/fakeSocket';
+import { InboxSync } from '../../testing/renderInbox';
 import { renderScreen } from '../../testing/renderScreen';
 import { createPage } from '../../testing/team';
 import { CustomerScreen } from './CustomerScreen';
@@ -26,6 +28,7 @@ const booking = {
 async function renderCustomer({ component = CustomerScreen, role, responses } = {}) {
   const result = await renderScreen(component, {
     role,
+    background: <InboxSync />,
     params: { customerId: 'customer-1' },
     responses: {
       [`GET ${CUSTOMER_PATH}`]: createCustomer(),
@@ -110,4 +113,12 @@ test('hides merging from staff', async () => {
   await renderCustomer({ role: 'staff' });
 
   expect(screen.queryByRole('button', { name: 'Merge a duplicate' })).toBeNull();
+});
+
+test('lists a conversation that starts while the record is open', async () => {
+  await renderCustomer({ responses: { 'GET /conversations': createPage([]) } });
+
+  await emitSocketEvent('conversation:update', { conversation: createConversation({ customerId: 'customer-1' }) });
+
+  expect(await screen.findByText(/Hi, any slots Friday/)).toBeVisible();
 });

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useDispatch } from 'react-redux';
 import { draftChanged } from '../../redux/slices/drafts';
+import { attemptFailed, messageQueued } from '../../redux/slices/outbox';
 import { NETWORK_FAILURE } from '../../testing/fakeApi';
 import { createNamedConversation, findRow, listRowNames, renderInbox } from '../../testing/renderInbox';
 import { createPage, members } from '../../testing/team';
@@ -152,4 +153,20 @@ test('marks a conversation unread from its menu', async () => {
   await user.press(getButton('Mark unread'));
 
   expect(await screen.findByRole('button', { name: /^Maya, WhatsApp, 3 unread/ })).toBeOnTheScreen();
+});
+
+test('shows a team note that failed to send in the row of its conversation', async () => {
+  function FailedNote() {
+    const dispatch = useDispatch();
+    useEffect(() => {
+      const destination = { type: 'note', id: 'Maya' };
+      dispatch(messageQueued({ id: 'a', threadId: 'Maya.note', destination, body: 'Call her back' }));
+      dispatch(attemptFailed({ id: 'a', error: { code: 'forbidden' }, isPermanent: true }));
+    }, [dispatch]);
+    return null;
+  }
+
+  await renderInbox({ conversations: [createNamedConversation('Maya', 2)], background: <FailedNote /> });
+
+  expect(await findRow('Maya')).toHaveAccessibleName(/Not sent, Call her back/);
 });

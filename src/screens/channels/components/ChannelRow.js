@@ -7,7 +7,7 @@ import { buildSnippet } from '../../../components/chat/snippets';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useCurrentMember, useMember, useWorkspace } from '../../../hooks/useWorkspace';
 import { selectDraftText } from '../../../redux/slices/drafts';
-import { selectOutboxEntries } from '../../../redux/slices/outbox';
+import { selectPreviewEntry } from '../../../redux/slices/outbox';
 import { describePreview } from '../../../utils/messagePreviews';
 import { getFirstName } from '../../../utils/text';
 import { formatListTime } from '../../../utils/time';
@@ -17,7 +17,7 @@ function useSnippet({ id, lastMessage, unreadCount }) {
   const currentMember = useCurrentMember();
   const author = useMember(lastMessage?.memberId);
   const draftText = useSelector((state) => selectDraftText(state, id));
-  const outboxEntry = useSelector((state) => selectOutboxEntries(state).find(({ threadId }) => threadId === id));
+  const outboxEntry = useSelector((state) => selectPreviewEntry(state, id));
   const authorName = author?.id === currentMember.id ? 'You' : getFirstName(author?.name ?? 'Colleague');
   const preview = lastMessage && { body: `${authorName}: ${describePreview(lastMessage).text}` };
   return buildSnippet({ lastMessage: preview, unreadCount }, { draftText, outboxEntry });

@@ -8,20 +8,12 @@ import { buildSnippet } from '../../../components/chat/snippets';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useMember, useWorkspace } from '../../../hooks/useWorkspace';
 import { selectDraftText } from '../../../redux/slices/drafts';
-import { selectOutboxEntries } from '../../../redux/slices/outbox';
+import { selectPreviewEntry } from '../../../redux/slices/outbox';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { PLATFORM_NAMES } from '../../../utils/platforms';
 import { formatListTime } from '../../../utils/time';
 import { getArchiveAction, getUnreadAction } from './ConversationMenu';
 import { SwipeAction } from './SwipeAction';
-
-/** Returns an entry that has failed, or else the last queued reply. */
-function selectUnsentEntry(state, conversationId) {
-  const entries = selectOutboxEntries(state).filter(
-    (entry) => entry.threadId === conversationId && (entry.error || entry.destination.type === 'reply'),
-  );
-  return entries.find((entry) => entry.error) ?? entries.at(-1);
-}
 
 function buildAccessibilityLabel(conversation, { snippet, time, assignee }) {
   const parts = [
@@ -41,7 +33,7 @@ export const ConversationRow = memo(function ConversationRow({ conversation, sea
   const { colors } = useTheme();
   const assignee = useMember(conversation.assigneeId);
   const draftText = useSelector((state) => selectDraftText(state, conversation.id));
-  const outboxEntry = useSelector((state) => selectUnsentEntry(state, conversation.id));
+  const outboxEntry = useSelector((state) => selectPreviewEntry(state, conversation.id));
   const shownInstant = conversation.matchedMessage?.createdAt ?? conversation.lastMessageAt;
   const time = formatListTime(shownInstant, useWorkspace().timeZone, useCurrentTime());
   const snippet = buildSnippet(conversation, { draftText, outboxEntry });
