@@ -3,15 +3,26 @@ import { persistStore } from 'redux-persist';
 import { baseApi } from './api/baseApi';
 import { cachePersistConfig } from './api/cachePersistence';
 import { createHttpClient } from './api/httpClient';
+import './api/mutationTags';
 import { createPersistedReducer, MIDDLEWARE_OPTIONS } from './persistence';
 import { calendarViewSlice } from './slices/calendarView';
-import { draftsSlice } from './slices/drafts';
-import { outboxSlice } from './slices/outbox';
+import { draftsSlice, selectDraftFiles } from './slices/drafts';
+import { outboxSlice, selectOutboxEntries } from './slices/outbox';
 import { syncSlice } from './slices/sync';
 import { createWorkspaceStorage } from './workspaceStorage';
 
 /** Each is persisted under its own key, apart from the bounded API cache. */
 const PERSISTED_SLICES = [calendarViewSlice, draftsSlice, outboxSlice, syncSlice];
+
+/** Erases what the device stores for the workspace, and returns the number of unsent messages in it. */
+function eraseWorkspaceData(_dispatch, getState, { services, storage }) {
+  const entries = selectOutboxEntries(getState());
+  const files = [...entries.flatMap((entry) => entry.files), ...selectDraftFiles(getState())];
+  storage.eraseWorkspace();
+  files.forEach((file) => services.files.deleteFile(file.uri));
+  services.files.clearCache();
+  return entries.length;
+}
 
 /**
  * Creates the store for one user in one workspace; either id is null before it is known.
@@ -25,7 +36,7 @@ export function createWorkspaceStore({ deviceStore, services, userId, workspaceI
     deviceStore,
     userId,
     workspaceId,
-    onAccessLost: storage.eraseWorkspace,
+    onAccessLost: () => store.dispatch(eraseWorkspaceData),
   });
   const sliceReducers = PERSISTED_SLICES.map((slice) => [
     slice.name,

@@ -3,6 +3,7 @@ const COMMON_MESSAGES = {
   forbidden: "Your role doesn't allow this. Ask an admin.",
   not_found: 'This no longer exists.',
   offline: "You're offline. Check your connection and try again.",
+  owner_required: 'A workspace needs an owner. Make someone else the owner first.',
   rate_limited: 'Too many tries. Wait a few minutes and try again.',
   timeout: 'That took too long. Try again.',
   unavailable: "Foyer isn't responding. Try again in a moment.",

@@ -1,9 +1,5 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
-import { extractPersistedCache } from './cachePersistence';
-
-const CACHE_LIFETIME_SECONDS = 7 * 24 * 60 * 60;
-/** RTK Query copies a new subscription into the state after a 500 ms timer. */
-const SUBSCRIPTION_DELAY_MS = 1000;
+import { CACHE_LIFETIME_MS, extractPersistedCache } from './cachePersistence';
 
 /** An endpoint's `extraOptions` are axios options, such as `timeout`. */
 function sendAxiosQuery({ body, ...config }, { extra, signal }, extraOptions) {
@@ -15,7 +11,7 @@ export const baseApi = createApi({
   endpoints: () => ({}),
   extractRehydrationInfo: extractPersistedCache,
   // Cached data shows at once and stays available offline; mounting a screen refreshes it.
-  keepUnusedDataFor: CACHE_LIFETIME_SECONDS,
+  keepUnusedDataFor: CACHE_LIFETIME_MS / 1000,
   refetchOnMountOrArgChange: true,
 });
 
@@ -23,11 +19,12 @@ export const baseApi = createApi({
  * Refetches the queries on screen that provide one of `tags`.
  * Unlike invalidateTags, it keeps the cached data of other screens for offline use.
  */
-export const refetchSubscribedQueries = (tags) => (dispatch, getState) => {
-  const { queries, subscriptions } = getState()[baseApi.reducerPath];
+export const refetchSubscribedQueries = (tags) => async (dispatch, getState) => {
+  // A running query is not restarted, has no tags before its first response, and may predate the change.
+  await Promise.all(dispatch(baseApi.util.getRunningQueriesThunk()));
+  const { getSubscriptionCount } = dispatch(baseApi.util.getMiddlewareState());
   for (const { endpointName, originalArgs, queryCacheKey } of baseApi.util.selectInvalidatedBy(getState(), tags)) {
-    const isJustMounted = Date.now() - queries[queryCacheKey].startedTimeStamp < SUBSCRIPTION_DELAY_MS;
-    if (isJustMounted || Object.keys(subscriptions[queryCacheKey] ?? {}).length > 0) {
+    if (getSubscriptionCount(queryCacheKey) > 0) {
       dispatch(baseApi.endpoints[endpointName].initiate(originalArgs, { subscribe: false, forceRefetch: true }));
     }
   }

@@ -1,5 +1,7 @@
 import { createTransform, REHYDRATE } from 'redux-persist';
+import { DAY_MS } from '../../utils/time';
 
+export const CACHE_LIFETIME_MS = 7 * DAY_MS;
 const STORAGE_KEY = 'api';
 const WRITE_INTERVAL_MS = 1000;
 const MAX_PERSISTED_PAGE_COUNT = 2;
@@ -18,22 +20,37 @@ function truncatePages(data) {
   };
 }
 
-function getPriority(entry) {
-  return REQUIRED_ENDPOINT_NAMES.includes(entry.endpointName) ? Number.MAX_SAFE_INTEGER : entry.startedTimeStamp;
+function isRequired(entry) {
+  return REQUIRED_ENDPOINT_NAMES.includes(entry.endpointName);
 }
 
-/** Returns the most recently requested queries that fit the size bound. Search results are not stored. */
-export function selectPersistedQueries(queries) {
+function getPriority(entry) {
+  return isRequired(entry) ? Number.MAX_SAFE_INTEGER : entry.startedTimeStamp;
+}
+
+/** Excludes search results, deleted records and expired data. RTK Query's own expiry timer restarts with the app. */
+function isPersistable(entry) {
+  const isExpired = !isRequired(entry) && Date.now() - entry.fulfilledTimeStamp > CACHE_LIFETIME_MS;
+  return entry.data !== undefined && !entry.originalArgs?.q && entry.error?.code !== 'not_found' && !isExpired;
+}
+
+/** Returns the most recently requested queries that fit the size bound, each with its `tags`. */
+export function selectPersistedQueries(queries, tagsByCacheKey = {}) {
   const candidates = Object.entries(queries)
-    .filter(([, entry]) => entry.data !== undefined && !entry.originalArgs?.q)
+    .filter(([, entry]) => isPersistable(entry))
     .sort(([, first], [, second]) => getPriority(second) - getPriority(first));
 
   const selected = {};
   let characterCount = 0;
   for (const [cacheKey, entry] of candidates) {
+    const tags = tagsByCacheKey[cacheKey] ?? [];
     // RTK Query restores only settled entries, and a pending or failed refresh still has data.
-    const stored = { ...entry, status: 'fulfilled', error: undefined, data: truncatePages(entry.data) };
-    characterCount += JSON.stringify([cacheKey, stored]).length;
+    const stored = { ...entry, status: 'fulfilled', error: undefined, data: truncatePages(entry.data), tags };
+    const entryLength = JSON.stringify([cacheKey, stored]).length;
+    if (entryLength > MAX_CACHE_CHARACTER_COUNT) {
+      continue;
+    }
+    characterCount += entryLength;
     if (characterCount > MAX_CACHE_CHARACTER_COUNT) {
       break;
     }
@@ -42,19 +59,23 @@ export function selectPersistedQueries(queries) {
   return selected;
 }
 
+const transformQueries = (queries, _key, { provided }) => selectPersistedQueries(queries, provided.keys);
+
 export const cachePersistConfig = {
   key: STORAGE_KEY,
   whitelist: ['queries'],
-  transforms: [createTransform(selectPersistedQueries, null, { whitelist: ['queries'] })],
+  transforms: [createTransform(transformQueries, null, { whitelist: ['queries'] })],
   throttle: WRITE_INTERVAL_MS,
   // The API reducer merges the stored queries itself, through extractPersistedCache.
   stateReconciler: false,
 };
 
-/** Tags are not stored: a restored query provides them again when it is mounted and refetched. */
+/** Restores the tags too, so that an invalidation also removes a query that has not been mounted since the start. */
 export function extractPersistedCache(action) {
-  if (action.type === REHYDRATE && action.key === STORAGE_KEY && action.payload?.queries) {
-    return { queries: action.payload.queries, mutations: {}, provided: { tags: {}, keys: {} } };
+  if (action.type !== REHYDRATE || action.key !== STORAGE_KEY || !action.payload?.queries) {
+    return undefined;
   }
-  return undefined;
+  const { queries } = action.payload;
+  const keys = Object.fromEntries(Object.entries(queries).map(([cacheKey, { tags = [] }]) => [cacheKey, tags]));
+  return { queries, mutations: {}, provided: { tags: {}, keys } };
 }

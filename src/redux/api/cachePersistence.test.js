@@ -36,3 +36,12 @@ test('stores the data of a query whose refresh is pending', () => {
 test('does not store search results', () => {
   expect(selectPersistedQueries({ search: createEntry({ originalArgs: { q: 'maya' } }) })).toEqual({});
 });
+
+test('keeps older queries when a newer one exceeds the bound alone', () => {
+  const queries = {
+    older: createEntry({ startedTimeStamp: 1 }),
+    oversized: createEntry({ data: HALF_OF_BOUND.repeat(2), startedTimeStamp: 2 }),
+  };
+
+  expect(Object.keys(selectPersistedQueries(queries))).toEqual(['older']);
+});

@@ -1,5 +1,5 @@
 import axios from 'axios';
-import { signedOut, workspaceSelected } from '../slices/auth';
+import { signedOut, workspaceAccessLost } from '../slices/auth';
 import { accessTokenRefreshed } from '../slices/tokens';
 
 const REQUEST_TIMEOUT_MS = 20_000;
@@ -23,7 +23,10 @@ function convertError(error, isOnline) {
   return { code: error.code === axios.AxiosError.ETIMEDOUT ? 'timeout' : 'unreachable', message };
 }
 
-/** Creates a client that sends requests as `userId` in `workspaceId`, and refreshes the access token on demand. */
+/**
+ * Creates a client that sends requests as `userId` in `workspaceId`, and refreshes the access token on demand.
+ * `onAccessLost` erases the workspace's data and returns the number of unsent messages that it deleted.
+ */
 export function createHttpClient({ apiUrl, deviceStore, userId, workspaceId, onAccessLost }) {
   const instance = axios.create({
     baseURL: apiUrl,
@@ -72,10 +75,10 @@ export function createHttpClient({ apiUrl, deviceStore, userId, workspaceId, onA
   }
 
   function leaveWorkspace() {
-    onAccessLost();
+    const deletedMessageCount = onAccessLost();
     const { auth } = deviceStore.getState();
     if (auth.user?.id === userId && auth.workspaceId === workspaceId) {
-      deviceStore.dispatch(workspaceSelected(null));
+      deviceStore.dispatch(workspaceAccessLost(deletedMessageCount));
     }
   }
 

@@ -1,4 +1,3 @@
-import { baseApi, refetchSubscribedQueries } from './baseApi';
 import { generatedApi } from './generated/endpoints';
 
 async function fetchAllSessions({ start, end }, _api, _extraOptions, sendQuery) {
@@ -46,9 +45,3 @@ export const { useUpdateAttendanceMutation, useUpdateBookingMutation } = generat
 });
 
 export const { useSeriesOccurrencesQuery, useSessionsInRangeQuery } = sessionsApi;
-
-/** Waits for running queries first: RTK Query does not restart one, and its response may predate the change. */
-export const refetchSessionQueries = () => async (dispatch) => {
-  await Promise.all(dispatch(baseApi.util.getRunningQueriesThunk()));
-  dispatch(refetchSubscribedQueries(['sessions']));
-};

@@ -1,4 +1,5 @@
 import { Avatar } from '../../components/Avatar';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DoorMark } from '../../components/DoorMark';
@@ -14,14 +15,20 @@ import { useDeviceDispatch, useDeviceSelector } from '../../redux/DeviceStorePro
 import { useListReceivedInvitationsQuery, useListWorkspacesQuery } from '../../redux/api/generated/endpoints';
 import { workspaceSelected } from '../../redux/slices/auth';
 import { ROLE_NAMES } from '../../utils/roles';
+import { formatCount } from '../../utils/text';
 import { AuthHeading } from './components/AuthHeading';
 import { CreateWorkspaceForm } from './components/CreateWorkspaceForm';
 import { ReceivedInvitations } from './components/ReceivedInvitations';
 
+function describeAccessLoss({ deletedMessageCount }) {
+  const deletion = ` ${formatCount(deletedMessageCount, 'unsent message was', 'unsent messages were')} deleted from this phone.`;
+  return `You no longer have access to the workspace you were in.${deletedMessageCount > 0 ? deletion : ''}`;
+}
+
 /** Chooses, switches or joins a workspace. A user with none and no invitation creates one here. */
 export function WorkspacesScreen({ navigation }) {
   const dispatch = useDeviceDispatch();
-  const { user, workspaceId } = useDeviceSelector((state) => state.auth);
+  const { user, workspaceId, accessLoss } = useDeviceSelector((state) => state.auth);
   const signOut = useSignOut();
   const query = useListWorkspacesQuery();
   const invitationsQuery = useListReceivedInvitationsQuery();
@@ -48,6 +55,7 @@ export function WorkspacesScreen({ navigation }) {
         action={workspaceId ? undefined : { label: 'Sign out', onPress: signOut }}
         offlineMessage="You're offline"
       />
+      <Banner isFullWidth tone="warning" message={accessLoss && describeAccessLoss(accessLoss)} />
       <QueryContent query={invitationsQuery.isLoading ? invitationsQuery : query} subject="your workspaces">
         {({ items }) => (
           <ScrollContent refreshControl={refreshControl}>

@@ -1,9 +1,9 @@
 import { useDispatch } from 'react-redux';
 import { useSocketEvent } from '../../../realtime/RealtimeProvider';
-import { refetchSessionQueries } from '../../../redux/api/sessionsApi';
+import { refetchSubscribedQueries } from '../../../redux/api/baseApi';
 
 /** Keeps the sessions, bookings and open slots on screen up to date. */
 export function useSessionUpdates() {
   const dispatch = useDispatch();
-  useSocketEvent('session:update', () => dispatch(refetchSessionQueries()));
+  useSocketEvent('session:update', () => dispatch(refetchSubscribedQueries(['sessions'])));
 }
