@@ -4,10 +4,11 @@ Rows are locked in the order that schedule_locks.py sets: customers, then sessio
 """
 
 from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
 from pydantic import ValidationError
-from sqlalchemy import union
+from sqlalchemy import CompoundSelect, union
 from sqlmodel import col, delete, or_, select, update
 
 from app.core.clock import get_current_time
@@ -39,7 +40,7 @@ class MergeLimitError(ConflictError):
 def lock_involved_conversations(db: DatabaseSession, customers: Sequence[Customer]) -> list[Conversation]:
     """Lock the conversations that are linked to customers, and those in which their bookings were made."""
     customer_ids = [customer.id for customer in customers]
-    statement = union(
+    statement: CompoundSelect[Any] = union(
         select(Conversation.id).where(col(Conversation.customer_id).in_(customer_ids)),
         select(Booking.conversation_id).where(col(Booking.customer_id).in_(customer_ids)),
     )

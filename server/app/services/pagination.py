@@ -1,8 +1,8 @@
 import base64
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
-from functools import cache, cached_property
 from datetime import UTC, datetime
+from functools import cache, cached_property
 from typing import Annotated, Any
 
 from pydantic import AwareDatetime, Field, TypeAdapter

@@ -135,6 +135,7 @@ def announce_booking_change(
 def announce_session_change(
     db: DatabaseSession, change: ScheduleChange, sessions: Sequence[Session], *, actor_id: UUID
 ) -> None:
+    """The caller has called lock_booking_conversations."""
     statement = (
         select_in_workspace(Booking, sessions[0].workspace_id)
         .join(Session)
@@ -144,8 +145,7 @@ def announce_session_change(
     bookings_by_customer = defaultdict(list)
     for booking in db.exec(statement):
         bookings_by_customer[booking.customer_id].append(booking)
-    # Conversations are locked in id order.
-    for bookings in sorted(bookings_by_customer.values(), key=lambda group: str(group[0].conversation_id)):
+    for bookings in bookings_by_customer.values():
         announce_to_conversation(db, change, bookings, actor_id=actor_id)
     kind, title = SESSION_NOTIFICATIONS[change]
     notify_session_staff(db, sessions, kind=kind, title=title, text=describe_sessions(db, sessions), actor_id=actor_id)

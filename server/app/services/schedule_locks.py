@@ -7,17 +7,17 @@ from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import col, or_
+from sqlmodel import col, or_, select
 
 from app.core.database import DatabaseSession
 from app.core.errors import ConflictError, NotFoundError
 from app.models.conversations import Conversation
-from app.models.sessions import Session, SessionStatus
+from app.models.sessions import Booking, Session, SessionStatus
 from app.models.workspaces import Member
 from app.schemas.bookings import BookingCreate, SeriesScope
 from app.services.customers import get_customers
 from app.services.scoping import get_in_workspace, get_many_in_workspace, select_in_workspace
-from app.services.session_queries import is_later_in_series
+from app.services.session_queries import IS_ACTIVE_BOOKING, is_later_in_series
 
 
 class SessionClosedError(ConflictError):
@@ -67,3 +67,13 @@ def lock_sessions_in_scope(
     is_in_scope = or_(col(Session.id) == session_id, is_later_in_series(session))
     sessions = lock_sessions(db, is_in_scope, workspace_id=workspace_id)
     return [session, *(other for other in sessions if other.id != session_id)]
+
+
+def lock_booking_conversations(
+    db: DatabaseSession, sessions: Sequence[Session], payloads: Sequence[BookingCreate] = ()
+) -> None:
+    """Lock the conversations of payloads and of the bookings of sessions, which can all get a booking event."""
+    is_in_sessions = col(Booking.session_id).in_([session.id for session in sessions])
+    booked_ids = db.exec(select(Booking.conversation_id).where(is_in_sessions, IS_ACTIVE_BOOKING))
+    if conversation_ids := [*filter(None, [*booked_ids, *(payload.conversation_id for payload in payloads)])]:
+        get_many_in_workspace(db, Conversation, conversation_ids, workspace_id=sessions[0].workspace_id, lock=True)

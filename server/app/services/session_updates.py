@@ -25,6 +25,7 @@ from app.services.schedule_locks import (
     check_members_active,
     check_not_cancelled,
     lock_attendees,
+    lock_booking_conversations,
     lock_members,
     lock_sessions_in_scope,
 )
@@ -120,6 +121,7 @@ def update_session(db: DatabaseSession, *, member: Member, session_id: UUID, pay
     edits = plan_edits(sessions, payload, get_time_zone(db, workspace_id))
     reservations = [edit.build_reservation() for edit in edits]
     moved_sessions = [edit.session for edit in edits if edit.period.start != edit.session.start]
+    lock_booking_conversations(db, sessions, payload.booking_changes.add)
     with announce_freed_seats(db, sessions):
         for edit in edits:
             edit.apply_to_session()

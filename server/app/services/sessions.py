@@ -22,6 +22,7 @@ from app.services.schedule_locks import (
     SessionClosedError,
     check_members_active,
     lock_attendees,
+    lock_booking_conversations,
     lock_members,
     lock_sessions,
     lock_sessions_in_scope,
@@ -77,6 +78,7 @@ def create_session(db: DatabaseSession, *, member: Member, payload: SessionCreat
     sessions[0].client_session_id = payload.client_session_id
     db.add_all(sessions)
     db.flush()
+    lock_booking_conversations(db, sessions, payload.bookings)
     for booking in payload.bookings:
         add_bookings(db, sessions, booking, member_id=member.id)
     publish_session_updates(db, sessions)
@@ -94,6 +96,7 @@ def cancel_session(db: DatabaseSession, *, member: Member, session_id: UUID, sco
     for session in sessions:
         session.status = SessionStatus.CANCELLED
         session.version += 1
+    lock_booking_conversations(db, sessions)
     announce_session_change(db, ScheduleChange.SESSION_CANCELLED, sessions, actor_id=member.id)
     publish_session_updates(db, sessions)
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlmodel import col, delete, update
+from sqlmodel import col, delete, select, update
 
 from app.core.clock import get_current_time
 from app.core.database import DatabaseSession
@@ -54,9 +54,11 @@ def transfer_ownership(db: DatabaseSession, *, actor: Member, member_id: UUID) -
 def unassign_conversations(db: DatabaseSession, member: Member) -> None:
     """Publish the most recent conversations as events; clients receive the others from GET /sync."""
     is_assigned = col(Conversation.assignee_id) == member.id
+    # Locked in id order first, as schedule_locks.py requires.
+    db.exec(select(Conversation.id).where(is_assigned).order_by(col(Conversation.id)).with_for_update(key_share=True))
     statement = select_in_workspace(Conversation, member.workspace_id).where(is_assigned)
     statement = statement.order_by(col(Conversation.last_message_at).desc()).limit(MAX_PUBLISHED_CONVERSATION_COUNT)
-    for conversation in db.exec(statement.with_for_update(key_share=True)).all():
+    for conversation in db.exec(statement).all():
         conversation.assignee_id = None
         save_conversation_change(db, conversation)
     db.exec(
