@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -52,6 +53,8 @@ def create_app() -> FastAPI:
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # A full collection would otherwise pause a request to traverse every object of the imported modules.
+    gc.freeze()
     access_watcher = asyncio.create_task(app.state.socket_server.watch_access_changes())
     yield
     access_watcher.cancel()

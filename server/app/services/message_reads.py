@@ -1,6 +1,6 @@
 """Builds the API representation of messages, in a constant number of queries."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
@@ -31,7 +31,7 @@ def select_messages(workspace_id: WorkspaceKey) -> Select[Any]:
     return select_columns_in_workspace(Message, workspace_id, *MESSAGE_COLUMNS)
 
 
-SELECT_MESSAGES_BY_ID = select_messages(WORKSPACE_ID).where(is_in_array(Message.id, "ids")).order_by(*THREAD_ORDER)
+SELECT_MESSAGES_BY_ID = select_messages(WORKSPACE_ID).where(is_in_array(Message.id, "ids"))
 
 
 def build_message_preview(message: MessageRead) -> MessagePreview:
@@ -68,11 +68,6 @@ def build_message_reads(db: DatabaseSession, rows: Sequence[Row], *, workspace_i
     return messages[: len(rows)]
 
 
-def list_message_reads(db: DatabaseSession, message_ids: Collection[UUID], *, workspace_id: UUID) -> list[MessageRead]:
-    """Return the messages in thread order."""
-    rows = fetch_rows(db, SELECT_MESSAGES_BY_ID, workspace_id=workspace_id, ids=list(message_ids))
-    return build_message_reads(db, rows, workspace_id=workspace_id)
-
-
 def get_message_read(db: DatabaseSession, message: Message) -> MessageRead:
-    return list_message_reads(db, [message.id], workspace_id=message.workspace_id)[0]
+    rows = fetch_rows(db, SELECT_MESSAGES_BY_ID, workspace_id=message.workspace_id, ids=[message.id])
+    return build_message_reads(db, rows, workspace_id=message.workspace_id)[0]

@@ -14,9 +14,9 @@ from app.schemas.messages import MessageNewEvent, MessageRead, MessageStatusEven
 from app.services.conversation_notifications import notify_inbound_message
 from app.services.conversation_reads import get_conversation_read
 from app.services.events import publish_to_workspace
-from app.services.message_reads import THREAD_ORDER, build_message_preview, list_message_reads
+from app.services.message_reads import THREAD_ORDER, build_message_preview, build_message_reads, select_messages
 from app.services.pagination import Row, fetch_rows
-from app.services.scoping import WORKSPACE_ID, select_columns_in_workspace
+from app.services.scoping import WORKSPACE_ID, is_in_array, select_columns_in_workspace
 
 # Notes, booking events and messages that wait for their send time are not part of the exchange with the customer.
 IS_EXCHANGED_MESSAGE = (col(Message.direction) != Direction.INTERNAL) & col(Message.scheduled_at).is_(None)
@@ -30,11 +30,20 @@ SELECT_LAST_MESSAGE = (
     .order_by(*(column.desc() for column in THREAD_ORDER))
     .limit(1)
 )
+IS_LAST_MESSAGE = (
+    col(Message.id) == SELECT_LAST_MESSAGE.with_only_columns(col(Message.id)).correlate(None).scalar_subquery()
+)
+SELECT_CHANGED_AND_LAST_MESSAGES = (
+    select_messages(WORKSPACE_ID)
+    .add_columns(IS_LAST_MESSAGE.label("is_last"))
+    .where(is_in_array(Message.id, "ids") | IS_LAST_MESSAGE)
+    .order_by(*THREAD_ORDER)
+)
 
 
 def find_last_message(db: DatabaseSession, conversation: Conversation, *conditions: ColumnElement[bool]) -> Row | None:
     """Return the id and direction of the last exchanged message that meets conditions."""
-    statement = SELECT_LAST_MESSAGE.where(*conditions) if conditions else SELECT_LAST_MESSAGE
+    statement = SELECT_LAST_MESSAGE.where(*conditions)
     rows = fetch_rows(db, statement, workspace_id=conversation.workspace_id, conversation_id=conversation.id)
     return rows[0] if rows else None
 
@@ -84,11 +93,12 @@ class ThreadChanges:
         message_ids = self.new_message_ids | self.changed_message_ids
         if not message_ids:
             return []
-        last_message = find_last_message(self.db, self.conversation)
-        loaded_ids = message_ids | {last_message["id"]} if last_message else message_ids
-        messages = list_message_reads(self.db, loaded_ids, workspace_id=self.conversation.workspace_id)
-        for message in messages:
-            if last_message and message.id == last_message["id"]:
+        workspace_id = self.conversation.workspace_id
+        params = {"workspace_id": workspace_id, "conversation_id": self.conversation.id, "ids": list(message_ids)}
+        rows = fetch_rows(self.db, SELECT_CHANGED_AND_LAST_MESSAGES, **params)
+        messages = build_message_reads(self.db, rows, workspace_id=workspace_id)
+        for row, message in zip(rows, messages, strict=True):
+            if row["is_last"]:
                 set_last_message(self.db, self.conversation, message)
         return [message for message in messages if message.id in message_ids]
 

@@ -7,7 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, literal_column
 from sqlalchemy.exc import OperationalError
-from sqlmodel import col, select
+from sqlmodel import and_, col, select
 
 from app.core.advisory_locks import acquire_advisory_lock
 from app.core.clock import get_current_time
@@ -25,14 +25,15 @@ MAX_RETRY_DELAY_SECONDS = 60 * 60
 # About four days, in which a corrected deployment recovers the event.
 MAX_ATTEMPT_COUNT = 100
 
-SELECT_CONNECTION = select(ChannelConnection).where(
-    ChannelConnection.platform == bindparam("platform"),
-    ChannelConnection.external_account_id == bindparam("account_id"),
+IS_EVENT_CONNECTION = and_(
+    ChannelConnection.platform == WebhookEvent.platform,
+    ChannelConnection.external_account_id == WebhookEvent.account_id,
     # A bound parameter would keep a prepared statement from using the partial index.
     ChannelConnection.status != literal_column(f"'{ConnectionStatus.DISCONNECTED}'"),
 )
 SELECT_DUE_EVENTS = (
-    select(WebhookEvent)
+    select(WebhookEvent, ChannelConnection)
+    .outerjoin(ChannelConnection, IS_EVENT_CONNECTION)
     .where(WebhookEvent.thread_key == bindparam("thread_key"), col(WebhookEvent.payload).is_not(None))
     .where(col(WebhookEvent.due_at) <= bindparam("current_time"))
     .order_by(col(WebhookEvent.sequence))
@@ -56,8 +57,7 @@ def apply_platform_event(
     return inbound_changes.apply_message_change(db, connection, event)
 
 
-def apply_webhook_event(db: DatabaseSession, event: WebhookEvent) -> None:
-    connection = db.exec(SELECT_CONNECTION, params={"platform": event.platform, "account_id": event.account_id}).first()
+def apply_webhook_event(db: DatabaseSession, event: WebhookEvent, connection: ChannelConnection | None) -> None:
     if connection is None:
         db.delete(event)
         return
@@ -94,9 +94,10 @@ def process_next_event(thread_key: int) -> bool:
             # A rollback would make psycopg discard the connection's prepared statements.
             db.commit()
             return False
-        event_id = due_events[0].id
+        event, connection = due_events[0]
+        event_id = event.id
         try:
-            apply_webhook_event(db, due_events[0])
+            apply_webhook_event(db, event, connection)
             db.commit()
         except Exception as error:
             # An outage is not the event's fault: it stays due, ahead of the events that arrived after it.

@@ -1,6 +1,8 @@
 """The Celery entry point. Run with: celery --app app.workers.main worker (and one celery beat)."""
 
-from celery.signals import setup_logging
+import gc
+
+from celery.signals import setup_logging, worker_init
 
 from app.core.logs import configure_logging
 from app.core.modules import import_submodules
@@ -8,6 +10,12 @@ from app.core.task_queue import get_celery_app
 
 celery = get_celery_app()
 import_submodules("app.workers.tasks")
+
+
+@worker_init.connect
+def freeze_imported_objects(**_arguments: object) -> None:
+    """Exclude them from garbage collection, which would pause tasks and copy their pages into each forked process."""
+    gc.freeze()
 
 
 @setup_logging.connect

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Query
 
 from app.api.dependencies import CurrentMember, DatabaseSession, Pagination
-from app.api.member_runner import CurrentRunner
+from app.api.runners import CurrentRunner
 from app.models.connections import Platform
 from app.models.conversations import ConversationStatus
 from app.schemas.base import Page

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from app.api.dependencies import CurrentMember, DatabaseSession, Pagination
-from app.api.member_runner import CurrentRunner
+from app.api.runners import CurrentRunner
 from app.schemas.messages import InternalNoteCreate, MessageCreate, MessagePage, MessageRead
 from app.services import internal_notes, sending, thread_pages
 from app.services.message_reads import get_message_read

@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Header, Query, Request
 from fastapi.responses import PlainTextResponse
 
-from app.api.dependencies import DatabaseSession
+from app.api.runners import run_in_transaction
 from app.core.errors import ForbiddenError
 from app.integrations.meta.envelopes import is_signature_valid, is_verify_token_valid
 from app.services import webhook_queue
@@ -33,6 +33,6 @@ async def verify_meta_webhook(
 
 
 @router.post("")
-def receive_meta_webhook(body: Annotated[bytes, Depends(read_signed_body)], db: DatabaseSession) -> None:
+async def receive_meta_webhook(body: Annotated[bytes, Depends(read_signed_body)], request: Request) -> None:
     """Responds once the events are stored. A worker applies them."""
-    webhook_queue.store_webhook(db, body)
+    await run_in_transaction(request, lambda db: webhook_queue.store_webhook(db, body))
