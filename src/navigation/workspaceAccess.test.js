@@ -1,19 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { useEffect } from 'react';
-import { useDispatch } from 'react-redux';
-import { messageQueued } from '../redux/slices/outbox';
+import { UnsentMessage } from '../testing/UnsentMessage';
 import { createErrorResponse, NETWORK_FAILURE } from '../testing/fakeApi';
 import { renderInProviders } from '../testing/renderScreen';
 import { createPage, workspace } from '../testing/team';
 import { RootNavigator } from './RootNavigator';
-
-function UnsentMessage() {
-  const dispatch = useDispatch();
-  useEffect(() => {
-    dispatch(messageQueued({ id: 'a', threadId: 'thread-1', files: [] }));
-  }, [dispatch]);
-  return null;
-}
 
 function renderRoot(workspaceResponse, background) {
   const responses = {

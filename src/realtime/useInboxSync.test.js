@@ -5,7 +5,6 @@ import { createMessage } from '../testing/conversations';
 import { NETWORK_FAILURE } from '../testing/fakeApi';
 import { emitSocketConnect, emitSocketEvent } from '../testing/fakeSocket';
 import {
-  advanceTime,
   createDeferredResponse,
   createNamedConversation,
   findRow,
@@ -13,6 +12,7 @@ import {
   renderInbox,
   SUMMARY,
 } from '../testing/renderInbox';
+import { advanceTime } from '../testing/renderScreen';
 import { createPage } from '../testing/team';
 import { SYNC_INTERVAL_MS } from './useInboxSync';
 

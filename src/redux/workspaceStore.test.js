@@ -7,7 +7,7 @@ import { DAY_MS } from '../utils/time';
 import { baseApi, refetchSubscribedQueries } from './api/baseApi';
 import { generatedApi } from './api/generated/endpoints';
 import { draftFilesAdded } from './slices/drafts';
-import { messageQueued } from './slices/outbox';
+import { messageQueued, selectOutboxEntries } from './slices/outbox';
 
 const { cancelBooking, getCustomer, getSession } = generatedApi.endpoints;
 const CUSTOMER_ROUTE = 'GET /customers/customer-1';
@@ -133,4 +133,16 @@ test('losing access deletes the files of drafts and unsent messages', async () =
   httpClient.leaveWorkspace();
 
   expect(services.files.deleteFile.mock.calls).toEqual([['outbox:queued.jpg'], ['outbox:draft.jpg']]);
+});
+
+test('an expired sign-in keeps the outbox for the next sign-in', async () => {
+  const unauthorized = createErrorResponse(401, 'unauthorized');
+  const scope = await openWorkspaceStore({ [CUSTOMER_ROUTE]: unauthorized, 'POST /auth/refresh': unauthorized });
+  scope.store.dispatch(messageQueued({ id: 'a', threadId: 'thread-1' }));
+  await fetchCustomer(scope.store);
+  expect(scope.deviceStore.getState().auth.user).toBeNull();
+
+  const { store } = await restartStore(scope);
+
+  expect(selectOutboxEntries(store.getState())).toMatchObject([{ id: 'a' }]);
 });

@@ -1,9 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useOutboxSender } from '../outbox/useOutboxSender';
 import { useInboxSync } from '../realtime/useInboxSync';
 import { ConversationScreen } from '../screens/conversation/ConversationScreen';
 import { createConversation, createMessage } from './conversations';
-import { renderScreen } from './renderScreen';
+import { advanceTime, renderScreen } from './renderScreen';
 import { createPage, members } from './team';
 
 export const CONVERSATION_PATH = '/conversations/conversation-1';
@@ -60,10 +60,6 @@ export async function renderConversation({
   await screen.findByTestId('message-list');
   await advanceTime(100);
   return { ...result, conversation };
-}
-
-export function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 export async function pressButton(user, name) {

@@ -47,10 +47,6 @@ export function listRowNames() {
     .map((row) => row.props.accessibilityLabel.split(',')[0]);
 }
 
-export function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
 /** Returns a response that stays pending until its `resolve` is called. */
 export function createDeferredResponse() {
   let resolve;

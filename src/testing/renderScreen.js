@@ -61,3 +61,7 @@ export function setOnline(isConnected) {
   const [listener] = NetInfo.addEventListener.mock.lastCall;
   return act(async () => listener({ isConnected }));
 }
+
+export function advanceTime(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}

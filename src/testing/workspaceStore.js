@@ -14,6 +14,6 @@ export async function openWorkspaceStore(responses) {
   const { store: deviceStore } = createDeviceStore(services);
   const scope = createWorkspaceStore({ deviceStore, services, userId: 'user-1', workspaceId: workspace.id });
   await flushPromises();
-  deviceStore.dispatch(signedIn({ user: { id: 'user-1' }, workspaces: [workspace] }));
+  deviceStore.dispatch(signedIn({ user: { id: 'user-1' }, workspaces: [workspace], refreshToken: 'refresh-token' }));
   return { ...scope, api, deviceStore, services };
 }

@@ -3,8 +3,8 @@ import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { createMessage } from '../../testing/conversations';
 import { emitSocketEvent } from '../../testing/fakeSocket';
-import { advanceTime, createDeferredResponse, InboxSync } from '../../testing/renderInbox';
-import { renderScreen } from '../../testing/renderScreen';
+import { createDeferredResponse, InboxSync } from '../../testing/renderInbox';
+import { advanceTime, renderScreen } from '../../testing/renderScreen';
 import { createPage } from '../../testing/team';
 import { flattenThread, useThreadInfiniteQuery } from './messagesApi';
 

@@ -1,3 +1,4 @@
+import { useSelector } from 'react-redux';
 import { Avatar } from '../../components/Avatar';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -14,6 +15,7 @@ import { useSignOut } from '../../hooks/useSignOut';
 import { useDeviceDispatch, useDeviceSelector } from '../../redux/DeviceStoreProvider';
 import { useListReceivedInvitationsQuery, useListWorkspacesQuery } from '../../redux/api/generated/endpoints';
 import { workspaceSelected } from '../../redux/slices/auth';
+import { selectOutboxEntries } from '../../redux/slices/outbox';
 import { ROLE_NAMES } from '../../utils/roles';
 import { formatCount } from '../../utils/text';
 import { AuthHeading } from './components/AuthHeading';
@@ -29,6 +31,7 @@ function describeAccessLoss({ deletedMessageCount }) {
 export function WorkspacesScreen({ navigation }) {
   const dispatch = useDeviceDispatch();
   const { user, workspaceId, accessLoss } = useDeviceSelector((state) => state.auth);
+  const unsentCount = useSelector((state) => selectOutboxEntries(state).length);
   const signOut = useSignOut();
   const query = useListWorkspacesQuery();
   const invitationsQuery = useListReceivedInvitationsQuery();
@@ -56,6 +59,14 @@ export function WorkspacesScreen({ navigation }) {
         offlineMessage="You're offline"
       />
       <Banner isFullWidth tone="warning" message={accessLoss && describeAccessLoss(accessLoss)} />
+      <Banner
+        isFullWidth
+        tone="warning"
+        message={
+          unsentCount > 0 &&
+          `If you switch, ${formatCount(unsentCount, 'unsent message')} will wait until you come back.`
+        }
+      />
       <QueryContent query={invitationsQuery.isLoading ? invitationsQuery : query} subject="your workspaces">
         {({ items }) => (
           <ScrollContent refreshControl={refreshControl}>

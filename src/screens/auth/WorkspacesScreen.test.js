@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { UnsentMessage } from '../../testing/UnsentMessage';
 import { renderScreen } from '../../testing/renderScreen';
 import { createPage, workspace } from '../../testing/team';
 import { WorkspacesScreen } from './WorkspacesScreen';
@@ -24,4 +25,12 @@ test('sends later requests to the chosen workspace', async () => {
 
   await screen.findByText('Current');
   expect(api.listRequests('GET /me').at(-1).headers['X-Workspace-Id']).toBe('workspace-2');
+});
+
+test('warns that switching delays the unsent messages', async () => {
+  const responses = { 'GET /workspaces': createPage([{ ...workspace, role: 'owner' }]) };
+
+  await renderScreen(WorkspacesScreen, { responses, background: <UnsentMessage /> });
+
+  expect(await screen.findByText('If you switch, 1 unsent message will wait until you come back.')).toBeVisible();
 });

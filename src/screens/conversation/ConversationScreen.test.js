@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { advanceTime, CONVERSATION_PATH, pressButton, renderConversation } from '../../testing/conversationScreen';
+import { CONVERSATION_PATH, pressButton, renderConversation } from '../../testing/conversationScreen';
 import { createConversation, createMessage } from '../../testing/conversations';
 import { createErrorResponse } from '../../testing/fakeApi';
 import { emitSocketEvent } from '../../testing/fakeSocket';
-import { renderScreen } from '../../testing/renderScreen';
+import { advanceTime, renderScreen } from '../../testing/renderScreen';
 import { members } from '../../testing/team';
 import { ConversationScreen } from './ConversationScreen';
 

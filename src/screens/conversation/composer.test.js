@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
   acceptSend,
-  advanceTime,
   CONVERSATION_PATH,
   pressButton,
   renderConversation,
@@ -12,6 +11,7 @@ import { createMessage } from '../../testing/conversations';
 import { createErrorResponse, TIMEOUT_FAILURE } from '../../testing/fakeApi';
 import { pickValue } from '../../testing/fakeDatePicker';
 import { emitSocketEvent } from '../../testing/fakeSocket';
+import { advanceTime } from '../../testing/renderScreen';
 import { createPage, members } from '../../testing/team';
 import { TYPING_TIMEOUT_MS } from './hooks/useTyping';
 

@@ -1,17 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { RETRY_DELAY_MS } from '../../outbox/sender';
-import {
-  acceptSend,
-  advanceTime,
-  pressButton,
-  renderConversation,
-  SEND_ROUTE,
-  sendText,
-} from '../../testing/conversationScreen';
+import { acceptSend, pressButton, renderConversation, SEND_ROUTE, sendText } from '../../testing/conversationScreen';
 import { createErrorResponse, NETWORK_FAILURE, TIMEOUT_FAILURE } from '../../testing/fakeApi';
 import { createAttachment, createPickedFile } from '../../testing/fakeFiles';
 import { emitSocketEvent } from '../../testing/fakeSocket';
-import { setOnline } from '../../testing/renderScreen';
+import { advanceTime, setOnline } from '../../testing/renderScreen';
 
 const UPLOAD_ROUTE = 'POST /attachments';
 const ALL_RETRIES_MS = 4 * RETRY_DELAY_MS;

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, createReply, renderConversation, THREAD_ROUTE } from '../../testing/conversationScreen';
+import { createReply, renderConversation, THREAD_ROUTE } from '../../testing/conversationScreen';
 import { createMessage } from '../../testing/conversations';
 import { emitSocketEvent } from '../../testing/fakeSocket';
+import { advanceTime } from '../../testing/renderScreen';
 import { ThreadMessage } from './components/ThreadMessage';
 
 jest.mock('./components/ThreadMessage', () => ({

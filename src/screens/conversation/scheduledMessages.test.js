@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { MAX_FILE_COUNT } from '../../components/media/fileChecks';
 import {
-  advanceTime,
   CONVERSATION_PATH,
   createReply,
   pressButton,
@@ -9,6 +8,7 @@ import {
   SEND_ROUTE,
 } from '../../testing/conversationScreen';
 import { createAttachment, createPickedFile } from '../../testing/fakeFiles';
+import { advanceTime } from '../../testing/renderScreen';
 
 const CANCEL_ROUTE = `POST ${CONVERSATION_PATH}/messages/later/cancel`;
 const STICKER_URL = 'http://api.test/stickers/wave.gif';

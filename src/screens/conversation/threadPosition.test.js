@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
-  advanceTime,
   CONVERSATION_PATH,
   createThreadPage,
   pressButton,
@@ -10,6 +9,7 @@ import {
 import { createMessage } from '../../testing/conversations';
 import { NETWORK_FAILURE } from '../../testing/fakeApi';
 import { emitSocketEvent } from '../../testing/fakeSocket';
+import { advanceTime } from '../../testing/renderScreen';
 import { SAVE_DELAY_MS } from './hooks/useReadPosition';
 
 const READ_ROUTE = `POST ${CONVERSATION_PATH}/read`;

@@ -47,7 +47,7 @@ function scrollToHour(hour) {
   fireEvent.scroll(scrollView, { nativeEvent: { contentOffset: { y: hour * HOUR_HEIGHT } } });
 }
 
-function swipe(translationX) {
+function swipeCalendar(translationX) {
   return act(async () => {
     fireGestureHandler(getByGestureTestId('range-swipe'), [{ translationX: 0 }, { translationX, velocityX: 0 }]);
     await jest.advanceTimersByTimeAsync(100);
@@ -87,7 +87,7 @@ test("opens at the member's stored date and span", async () => {
 test('stores the date after a swipe to the next days', async () => {
   const { member } = await renderSchedule();
 
-  await swipe(-400);
+  await swipeCalendar(-400);
 
   await waitFor(() => expect(member.calendarAnchor).toBe('2027-01-15'));
 });
@@ -95,7 +95,7 @@ test('stores the date after a swipe to the next days', async () => {
 test('stays on the same days after a short drag', async () => {
   await renderSchedule();
 
-  await swipe(-30);
+  await swipeCalendar(-30);
 
   expect(screen.getByText('Today · 1 session')).toBeVisible();
 });
