@@ -20,6 +20,7 @@ from app.models.workspaces import Member, Workspace
 from app.services.conversation_reads import build_conversation_fields, select_conversations
 from app.services.pagination import fetch_rows
 from app.services.scoping import select_columns_in_workspace
+from app.services.thread_changes import IS_AUTOMATIC_MESSAGE, IS_EXCHANGED_MESSAGE
 
 logger = logging.getLogger(__name__)
 
@@ -33,7 +34,8 @@ LAST_REPLY_TIME = (
     .where(
         Message.conversation_id == Conversation.id,
         Message.direction == Direction.OUT,
-        col(Message.scheduled_at).is_(None),
+        IS_EXCHANGED_MESSAGE,
+        ~IS_AUTOMATIC_MESSAGE,
     )
     .correlate(Conversation)
     .scalar_subquery()

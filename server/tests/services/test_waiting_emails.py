@@ -1,5 +1,6 @@
 from datetime import timedelta
 from unittest.mock import Mock
+from uuid import uuid4
 
 import pytest
 from aiosmtplib import SMTPException
@@ -17,7 +18,7 @@ def subscriber(create_member):
 
 @pytest.fixture
 def add_entry(conversation):
-    def add_past_message(direction, minutes_ago, conversation=conversation):
+    def add_past_message(direction, minutes_ago, conversation=conversation, **fields):
         with open_transaction() as db:
             locked = threads.lock_conversation(db, conversation.id, workspace_id=conversation.workspace_id)
             message = Message(
@@ -27,6 +28,7 @@ def add_entry(conversation):
                 status=MessageStatus.DELIVERED,
                 body="Hello",
                 created_at=get_current_time() - timedelta(minutes=minutes_ago),
+                **fields,
             )
             threads.add_message(db, conversation=locked, message=message)
 
@@ -69,6 +71,13 @@ def test_reply_restarts_the_wait(add_entry, send_emails):
     add_entry(Direction.IN, 5)
 
     assert send_emails() == []
+
+
+def test_automatic_notice_does_not_end_the_wait(add_entry, send_emails):
+    add_entry(Direction.IN, 16)
+    add_entry(Direction.OUT, 10, client_message_id=uuid4())
+
+    assert len(send_emails()) == 1
 
 
 def test_one_wait_is_emailed_once(add_entry, send_emails):
