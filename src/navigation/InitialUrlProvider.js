@@ -1,25 +1,28 @@
-import { createContext, use, useCallback, useRef } from 'react';
-import { Linking } from 'react-native';
+import { createContext, use, useEffect, useState } from 'react';
 
+const TABS_STATE = { routes: [{ name: 'Tabs' }] };
+
+/** Holds the `useState` pair of whether a workspace has opened the URL that launched the app. */
 const InitialUrlContext = createContext(null);
 
-/** Returns a function that resolves to the URL that launched the app on its first call, and to null afterwards. */
-export function useInitialUrlReader() {
-  return use(InitialUrlContext);
+/**
+ * Returns the `initialState` of a NavigationContainer: undefined for the first workspace, which opens the launch URL,
+ * and the tabs for a later mount, which follows a workspace switch or a crash.
+ */
+export function useInitialNavigationState(isInWorkspace) {
+  const [isUrlOpened, setIsUrlOpened] = use(InitialUrlContext);
+  const [initialState] = useState(isInWorkspace && isUrlOpened ? TABS_STATE : undefined);
+
+  useEffect(() => {
+    if (isInWorkspace) {
+      setIsUrlOpened(true);
+    }
+  }, [isInWorkspace, setIsUrlOpened]);
+
+  return initialState;
 }
 
-/**
- * The navigator remounts on a workspace switch and after a crash, and must not open the launch URL again.
- * The flag is not a module variable, because Android can launch the app again in the same JavaScript runtime.
- */
+/** The flag is not a module variable, because Android can launch the app again in the same JavaScript runtime. */
 export function InitialUrlProvider({ children }) {
-  const isReadRef = useRef(false);
-  const readInitialUrl = useCallback(async () => {
-    if (isReadRef.current) {
-      return null;
-    }
-    isReadRef.current = true;
-    return Linking.getInitialURL();
-  }, []);
-  return <InitialUrlContext value={readInitialUrl}>{children}</InitialUrlContext>;
+  return <InitialUrlContext value={useState(false)}>{children}</InitialUrlContext>;
 }

@@ -7,7 +7,7 @@ import { RealtimeProvider } from '../realtime/RealtimeProvider';
 import { useDeviceSelector } from '../redux/DeviceStoreProvider';
 import { passwordResetScreens, signInScreens, workspaceSetupScreens } from '../screens/auth/screens';
 import { useTheme } from '../theme/ThemeProvider';
-import { useInitialUrlReader } from './InitialUrlProvider';
+import { useInitialNavigationState } from './InitialUrlProvider';
 import { ScreenStack } from './ScreenStack';
 import { WorkspaceGate } from './WorkspaceGate';
 import { linking, workspaceScreens } from './workspaceScreens';
@@ -27,8 +27,8 @@ function selectEntryScreens({ user, isPasswordReset }) {
 export function RootNavigator() {
   const theme = useTheme();
   const auth = useDeviceSelector((state) => state.auth);
-  const getInitialURL = useInitialUrlReader();
   const isInWorkspace = auth.workspaceId !== null && !auth.isPasswordReset;
+  const initialState = useInitialNavigationState(isInWorkspace);
 
   useEffect(() => {
     hideAsync();
@@ -36,8 +36,9 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer
+      initialState={initialState}
       theme={getNavigationTheme(theme)}
-      linking={isInWorkspace ? { ...linking, getInitialURL } : undefined}
+      linking={isInWorkspace ? linking : undefined}
     >
       {isInWorkspace ? (
         <WorkspaceGate>
