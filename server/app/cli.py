@@ -10,7 +10,7 @@ from app.core.database import open_transaction
 from app.core.errors import ApiError
 from app.main import create_http_app
 from app.schemas.auth import AccountCreate
-from app.services import accounts
+from app.services.accounts import accounts
 
 
 @click.group()

@@ -4,8 +4,8 @@ import sys
 
 from PIL import Image
 
+from app.services.files.stickers import BUNDLED_DIRECTORY
 from app.services.media.animations import encode_frames
-from app.services.stickers import BUNDLED_DIRECTORY
 
 FRAME_DURATION_MS = 80
 GIF_SIDE_PIXELS = 360

@@ -1,7 +1,7 @@
 from click.testing import CliRunner
 
 from app.cli import main
-from app.services.accounts import find_user_by_email
+from app.services.accounts.accounts import find_user_by_email
 
 
 def test_create_account_stores_a_lowercase_email(db):

@@ -10,7 +10,7 @@ from app.core import database
 from app.core.errors import ForbiddenError, UnauthorizedError
 from app.models.accounts import User
 from app.models.workspaces import Member, Role
-from app.services import access, auth_sessions
+from app.services.accounts import access, auth_sessions
 from app.services.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, PageRequest
 
 bearer_scheme = HTTPBearer(auto_error=False)

@@ -10,7 +10,7 @@ from fastapi.concurrency import run_in_threadpool
 
 from app.api.dependencies import AuthSessionId, WorkspaceId
 from app.core.database import DatabaseSession, open_transaction
-from app.services import access
+from app.services.accounts import access
 
 ResultT = TypeVar("ResultT")
 

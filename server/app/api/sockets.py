@@ -16,7 +16,7 @@ from app.core.redis import build_redis_key
 from app.core.settings import get_settings
 from app.models.workspaces import Member
 from app.schemas.base import Schema
-from app.services import access, auth_sessions
+from app.services.accounts import access, auth_sessions
 
 logger = logging.getLogger(__name__)
 

@@ -10,10 +10,10 @@ from app.models.connections import ChannelConnection, Platform
 from app.models.conversations import Conversation, ConversationStatus
 from app.models.customers import Customer
 from app.models.messages import Message, MessageStatus
-from app.services.attachment_files import write_files
-from app.services.attachments import create_pending_attachment
+from app.services.files.attachment_files import write_files
+from app.services.files.attachments import create_pending_attachment
+from app.services.inbox.threads import add_message
 from app.services.media.preparation import prepare_file
-from app.services.threads import add_message
 from dev.seed.conversation_data import CANNED_RESPONSES, THREADS, Entry, Thread
 from dev.seed.conversation_files import FILE_BUILDERS
 from dev.seed.team import SeededTeam

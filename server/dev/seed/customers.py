@@ -1,6 +1,6 @@
 from app.core.database import DatabaseSession
 from app.models.customers import Customer
-from app.services.customers import normalize_customer
+from app.services.customers.customers import normalize_customer
 from dev.seed.team import SeededTeam
 
 # Name, phone, tags and notes. Ethan shares his mother's phone.

@@ -12,9 +12,9 @@ from app.models.customers import Customer
 from app.models.notifications import Notification, NotificationKind, TargetType
 from app.models.sessions import Booking, Session
 from app.schemas.bookings import SeriesScope
-from app.services.booking_updates import cancel_booking
-from app.services.session_alerts import ALERT_LEAD_TIME, build_alert
-from app.services.session_queries import has_staff_member, is_future_session
+from app.services.notifications.session_alerts import ALERT_LEAD_TIME, build_alert
+from app.services.scheduling.booking_updates import cancel_booking
+from app.services.scheduling.session_queries import has_staff_member, is_future_session
 from dev.seed.team import SeededTeam
 
 UNREAD_AGE = timedelta(hours=1)

@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from app.core.database import DatabaseSession
 from app.models.workspaces import Member, Role, Workspace
 from app.schemas.auth import AccountCreate
-from app.services.accounts import create_account
+from app.services.accounts.accounts import create_account
 from dev.environment import ACCOUNTS
 
 AI_VOICE = "Warm, brief and plain-spoken. Use the customer's first name and end with a clear next step."

@@ -8,9 +8,9 @@ from app.models.attachments import Attachment
 from app.models.team_channels import TeamChannel, TeamMessage
 from app.models.workspaces import Member
 from app.schemas.team_channels import TeamMessageCreate
-from app.services.attachment_files import write_upload
-from app.services.team_channels import DEFAULT_CHANNEL_NAME, create_channel, mark_channel_read
-from app.services.team_messages import send_message
+from app.services.files.attachment_files import write_upload
+from app.services.team_chat.team_channels import DEFAULT_CHANNEL_NAME, create_channel, mark_channel_read
+from app.services.team_chat.team_messages import send_message
 from dev.seed.conversation_files import FILE_BUILDERS
 from dev.seed.team import SeededTeam
 

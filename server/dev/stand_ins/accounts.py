@@ -9,7 +9,7 @@ from app.core.database import open_transaction
 from app.models.workspaces import Member, Role
 from app.schemas.auth import AccountCreate
 from app.schemas.base import Schema
-from app.services import accounts
+from app.services.accounts import accounts
 
 router = APIRouter(prefix="/accounts")
 

@@ -4,7 +4,7 @@ from datetime import timedelta
 import pytest
 
 from app.core.clock import get_current_time
-from app.services import login
+from app.services.accounts import login
 
 EMAIL = "jo@test.example"
 

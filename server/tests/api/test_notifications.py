@@ -6,7 +6,7 @@ import pytest
 from app.core.clock import get_current_time
 from app.core.database import open_transaction
 from app.models.notifications import NotificationKind, TargetType
-from app.services.notifications import NotificationContent, notify_members
+from app.services.notifications.notifications import NotificationContent, notify_members
 
 TARGET_ID = uuid4()
 

@@ -4,7 +4,7 @@ import pytest
 
 from app.core.security import hash_password
 from app.models.workspaces import Member, Role
-from app.services import login
+from app.services.accounts import login
 
 PASSWORD = secrets.token_hex()
 

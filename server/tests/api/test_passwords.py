@@ -6,7 +6,7 @@ import pytest
 from app.core.clock import get_current_time
 from app.core.database import open_transaction
 from app.core.security import hash_password
-from app.services import auth_sessions
+from app.services.accounts import auth_sessions
 
 OLD_PASSWORD = secrets.token_hex()
 NEW_PASSWORD = secrets.token_hex()

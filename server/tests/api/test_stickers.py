@@ -4,7 +4,7 @@ import pytest
 from PIL import Image, ImageSequence
 
 from app.models.connections import Platform
-from app.services import stickers
+from app.services.files import stickers
 from app.services.media.animations import MAX_ANIMATED_WEBP_BYTES, MAX_FRAME_COUNT, read_frames
 from tests.media import PDF_CONTENT, create_animation, create_image
 

@@ -1,7 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
 
 from app.models.workspaces import Member
-from app.services import team
+from app.services.team import team
 from tests.waiting import is_blocking_a_transaction, wait_until
 
 

@@ -4,7 +4,7 @@ from hypothesis import strategies as st
 
 from app.core.realtime import get_member_room
 from app.schemas.team_channels import normalize_channel_name
-from app.services import team_channels
+from app.services.team_chat import team_channels
 
 
 def list_channels(client):

@@ -7,7 +7,7 @@ from app.core.clock import get_current_time
 from app.core.database import open_transaction
 from app.core.settings import get_settings
 from app.models.workspaces import Member, Role, Workspace
-from app.services import workspace_erasure
+from app.services.team import workspace_erasure
 from dev.seed import seed_database
 from tests.waiting import wait_until
 

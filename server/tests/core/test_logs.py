@@ -5,7 +5,7 @@ import logging
 import pytest
 
 from app.core.logs import create_formatter, redact_task_exception
-from app.services import login
+from app.services.accounts import login
 from app.workers.main import celery
 from tests.waiting import wait_until
 

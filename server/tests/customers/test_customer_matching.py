@@ -2,7 +2,7 @@ import pytest
 
 from app.core.clock import get_current_time
 from app.models.connections import Platform
-from app.services.customer_matching import find_matching_customer_id
+from app.services.customers.customer_matching import find_matching_customer_id
 
 
 @pytest.fixture

@@ -63,7 +63,7 @@ def test_reply_from_the_platform_app_starts_no_profile_lookup(
 ):
     create_erased_conversation(Platform.MESSENGER)
     looked_up_ids = []
-    monkeypatch.setattr("app.services.contact_profiles.fetch_contact_profile", looked_up_ids.append)
+    monkeypatch.setattr("app.services.inbound.contact_profiles.fetch_contact_profile", looked_up_ids.append)
 
     receive_webhooks(build_messaging_body(seconds=950, message={"mid": "m_1", "text": "Bye", "is_echo": True}))
 

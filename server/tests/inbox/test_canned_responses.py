@@ -1,6 +1,6 @@
 import pytest
 
-from app.services import canned_responses
+from app.services.inbox import canned_responses
 
 DIRECTIONS = {"title": "Directions", "body": "Hi {name}! We are above the bakery."}
 

@@ -8,8 +8,8 @@ from app.core.clock import get_current_time
 from app.core.search import tokenize_text
 from app.models.connections import Platform
 from app.models.conversations import ConversationStatus
-from app.services import message_search
-from app.services.conversation_search import build_excerpt
+from app.services.inbox import message_search
+from app.services.inbox.conversation_search import build_excerpt
 
 WORDS = st.text(st.characters(categories=["Ll", "Lu"], max_codepoint=0x24F), min_size=1, max_size=8)
 

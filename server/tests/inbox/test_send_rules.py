@@ -10,7 +10,7 @@ from app.core.clock import get_current_time
 from app.models.connections import ConnectionStatus, Platform
 from app.models.conversations import Conversation
 from app.models.messages import Direction, MessageStatus
-from app.services.reply_windows import WindowState, get_window_state
+from app.services.outbound.reply_windows import WindowState, get_window_state
 
 
 @pytest.fixture

@@ -4,7 +4,7 @@ import pytest
 
 from app.core.clock import get_current_time
 from app.core.database import open_transaction
-from app.services import sync
+from app.services.inbox import sync
 from tests.fixtures.messages import add_test_message
 
 

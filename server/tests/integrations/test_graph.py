@@ -5,7 +5,7 @@ import pytest
 
 from app.integrations.meta.graph import GraphError, GraphOutcomeUnknownError, GraphUnreachableError, call_graph
 from app.models.connections import Platform
-from app.services.connections import get_access_token
+from app.services.connections.connections import get_access_token
 
 
 @pytest.fixture

@@ -5,7 +5,7 @@ from app.core.database import open_transaction
 from app.models.connections import Platform
 from app.models.conversations import Conversation
 from app.models.webhooks import ContactAlias, WebhookEvent
-from app.services.contacts import erase_contact_identity, get_or_create_whatsapp_conversation
+from app.services.inbound.contacts import erase_contact_identity, get_or_create_whatsapp_conversation
 from tests.pipeline.bodies import (
     CONTACT_IDS,
     build_whatsapp_body,

@@ -12,7 +12,7 @@ from app.models.connections import Platform
 from app.models.conversations import Conversation
 from app.models.delivery import Watermark
 from app.models.webhooks import WebhookEvent
-from app.services.webhook_queue import store_webhook
+from app.services.inbound.webhook_queue import store_webhook
 from tests.pipeline.bodies import (
     CONTACT_IDS,
     build_messaging_body,

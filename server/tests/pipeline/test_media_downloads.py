@@ -7,7 +7,7 @@ from sqlmodel import select
 from app.integrations.meta import downloads
 from app.models.connections import Platform
 from app.models.webhooks import MediaDownload
-from app.services.media_downloads import RETRY_DELAYS_SECONDS
+from app.services.inbound.media_downloads import RETRY_DELAYS_SECONDS
 from tests.media import PDF_CONTENT
 from tests.pipeline.bodies import build_messaging_body
 

@@ -5,7 +5,7 @@ from app.integrations.meta.message_ids import normalize_message_id
 from app.models.connections import Platform
 from app.models.messages import Message
 from app.models.webhooks import WebhookEvent
-from app.services import contact_profiles
+from app.services.inbound import contact_profiles
 from tests.pipeline.bodies import format_time, read_example
 
 pytestmark = pytest.mark.usefixtures("example_channels")

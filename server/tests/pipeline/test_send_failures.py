@@ -4,7 +4,7 @@ import pytest
 
 from app.core.clock import get_current_time
 from app.models.connections import ChannelConnection, Platform
-from app.services import part_contents
+from app.services.outbound import part_contents
 from tests.media import create_image
 
 
@@ -224,10 +224,14 @@ def test_late_failure_of_the_first_call_does_not_fail_a_retry(
 
 def test_log_of_a_failed_attempt_omits_the_error_text(open_conversation, post_reply, run_tasks, monkeypatch, caplog):
     _, conversation_id = open_conversation()
-    monkeypatch.setattr("app.services.part_sending.prepare_content", Mock(side_effect=ValueError("Private text")))
+    monkeypatch.setattr(
+        "app.services.outbound.part_sending.prepare_content", Mock(side_effect=ValueError("Private text"))
+    )
     post_reply(conversation_id, "Private text")
 
     run_tasks()
 
-    [message] = [record.getMessage() for record in caplog.records if record.name == "app.services.part_sending"]
+    [message] = [
+        record.getMessage() for record in caplog.records if record.name == "app.services.outbound.part_sending"
+    ]
     assert "Private text" not in message

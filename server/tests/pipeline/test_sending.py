@@ -6,8 +6,8 @@ from app.core.clock import get_current_time
 from app.core.database import open_transaction
 from app.models.connections import Platform
 from app.schemas.messages import MessageCreate
-from app.services.contacts import get_or_create_whatsapp_conversation
-from app.services.sending import send_message
+from app.services.inbound.contacts import get_or_create_whatsapp_conversation
+from app.services.outbound.sending import send_message
 from tests.media import PDF_CONTENT
 
 SECONDS_PER_HOUR = 3600

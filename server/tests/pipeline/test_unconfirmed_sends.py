@@ -7,7 +7,7 @@ from uuid import UUID
 import pytest
 
 from app.models.connections import Platform
-from app.services import part_sending
+from app.services.outbound import part_sending
 from tests.pipeline.bodies import build_messaging_body
 
 

@@ -5,7 +5,7 @@ from sqlmodel import select
 
 from app.models.connections import ConnectionStatus, Platform
 from app.models.webhooks import WebhookEvent
-from app.services import inbound_messages
+from app.services.inbound import inbound_messages
 from app.workers.main import celery
 from tests.pipeline.bodies import (
     build_whatsapp_body,

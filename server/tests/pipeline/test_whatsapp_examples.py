@@ -6,8 +6,8 @@ from app.models.connections import Platform
 from app.models.conversations import Conversation
 from app.models.delivery import MessagePart
 from app.models.webhooks import ContactAlias
-from app.services.contacts import get_or_create_whatsapp_conversation
-from app.services.receipts import confirm_part
+from app.services.inbound.contacts import get_or_create_whatsapp_conversation
+from app.services.inbound.receipts import confirm_part
 from tests.pipeline.bodies import build_whatsapp_body, format_time, get_unix_time, read_example
 
 pytestmark = pytest.mark.usefixtures("example_channels")

@@ -8,7 +8,7 @@ from app.core.clock import get_current_time
 from app.core.database import open_transaction
 from app.core.settings import get_settings
 from app.models.attachments import Attachment, AttachmentKind
-from app.services import attachment_files, attachments
+from app.services.files import attachment_files, attachments
 from tests.media import create_animation, create_image
 
 

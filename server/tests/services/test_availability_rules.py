@@ -9,8 +9,8 @@ from app.core.intervals import Interval, is_covered, merge_intervals, subtract_i
 from app.core.wall_clock import resolve_wall_clock_time
 from app.models.roster import RosterBlock
 from app.schemas.sessions import Recurrence
-from app.services.availability import Availability
-from app.services.session_series import list_occurrences
+from app.services.scheduling.availability import Availability
+from app.services.scheduling.session_series import list_occurrences
 
 NEW_YORK = ZoneInfo("America/New_York")
 STEP = timedelta(minutes=30)

@@ -1,7 +1,7 @@
 import pytest
 
 from app.models.connections import ChannelConnection, Platform
-from app.services.connections import mark_connection_error
+from app.services.connections.connections import mark_connection_error
 from dev.stand_ins.meta.state import edit_account
 
 

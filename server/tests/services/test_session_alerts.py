@@ -4,7 +4,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from app.models.sessions import SessionStatus
-from app.services.session_alerts import send_due_alerts
+from app.services.notifications.session_alerts import send_due_alerts
 
 START = datetime(2027, 1, 15, 4, 0, tzinfo=UTC)
 

@@ -8,7 +8,8 @@ from aiosmtplib import SMTPException
 from app.core.clock import get_current_time
 from app.core.database import open_transaction
 from app.models.messages import Direction, Message, MessageStatus
-from app.services import threads, waiting_emails
+from app.services.inbox import threads
+from app.services.notifications import waiting_emails
 
 
 @pytest.fixture(autouse=True)

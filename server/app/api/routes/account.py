@@ -9,7 +9,8 @@ from app.schemas.auth import PasswordStatus, PasswordUpdate
 from app.schemas.base import Page
 from app.schemas.invitations import InvitationAcceptance, ReceivedInvitationRead
 from app.schemas.workspaces import WorkspaceSummary
-from app.services import invitations, passwords
+from app.services.accounts import passwords
+from app.services.team import invitations
 
 router = APIRouter(prefix="/account", tags=["account"])
 

@@ -7,9 +7,9 @@ from app.api.uploads import UPLOAD_OPENAPI_BODY, process_upload
 from app.models.attachments import Attachment
 from app.schemas.attachments import MAX_ATTACHMENT_BYTES, AttachmentRead, PlatformFileRules
 from app.schemas.base import Page
-from app.services.attachment_files import store_upload
-from app.services.attachments import build_attachment_read
-from app.services.file_rules import FILE_RULES
+from app.services.files.attachment_files import store_upload
+from app.services.files.attachments import build_attachment_read
+from app.services.files.file_rules import FILE_RULES
 from app.services.scoping import get_in_workspace
 
 router = APIRouter()

@@ -5,7 +5,7 @@ from app.api.dependencies import ClientAddress, DatabaseSession
 from app.core.rate_limits import check_rate_limit
 from app.core.settings import get_settings
 from app.schemas.auth import AccessTokenRead, CodeLogin, LoginCodeRequest, LoginRead, PasswordLogin, RefreshTokenBody
-from app.services import auth_sessions, login
+from app.services.accounts import auth_sessions, login
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 

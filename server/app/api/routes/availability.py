@@ -7,8 +7,8 @@ from app.schemas.base import Page
 from app.schemas.conflicts import OccurrenceRead, StaffAvailabilityQuery, StaffAvailabilityRead
 from app.schemas.open_slots import FreeTimeBooking, OpenSlot, OpenSlotQuery
 from app.schemas.sessions import SeriesPreview, SessionDetail
-from app.services import open_slots, schedule_conflicts, session_series
-from app.services.session_details import get_session_detail
+from app.services.scheduling import open_slots, schedule_conflicts, session_series
+from app.services.scheduling.session_details import get_session_detail
 
 router = APIRouter()
 

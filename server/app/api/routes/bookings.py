@@ -14,8 +14,8 @@ from app.schemas.bookings import (
     SeriesBookingRead,
 )
 from app.schemas.sessions import BookingPeriod, CustomerBookingRead, CustomerBookingSummary
-from app.services import booking_updates, bookings, customer_bookings, session_details
-from app.services.session_details import get_booking_read
+from app.services.scheduling import booking_updates, bookings, customer_bookings, session_details
+from app.services.scheduling.session_details import get_booking_read
 
 router = APIRouter(tags=["sessions"])
 

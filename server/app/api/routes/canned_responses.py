@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from app.api.dependencies import CurrentMember, DatabaseSession
 from app.schemas.base import Page
 from app.schemas.canned_responses import CannedResponseRead, CannedResponseWrite
-from app.services import canned_responses
+from app.services.inbox import canned_responses
 
 router = APIRouter(prefix="/canned-responses", tags=[canned_responses.RESOURCE_TAG])
 

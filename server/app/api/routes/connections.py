@@ -6,7 +6,7 @@ from app.api.dependencies import CurrentAdmin, CurrentMember, DatabaseSession, D
 from app.models.connections import ChannelConnection
 from app.schemas.base import Page
 from app.schemas.connections import ConnectionCreate, ConnectionRead
-from app.services import connection_setup, connections
+from app.services.connections import connection_setup, connections
 from app.services.scoping import get_in_workspace
 
 router = APIRouter(prefix="/connections", tags=[connections.CONNECTIONS_TAG])

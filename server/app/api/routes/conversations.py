@@ -17,8 +17,8 @@ from app.schemas.conversations import (
     ReadCursorRead,
     ReadCursorUpdate,
 )
-from app.services import conversation_reads, conversations, inbox, read_state
-from app.services.inbox import ConversationFilters
+from app.services.inbox import conversation_reads, conversations, inbox, read_state
+from app.services.inbox.inbox import ConversationFilters
 
 router = APIRouter(prefix="/conversations", tags=["conversations"])
 

@@ -14,7 +14,7 @@ from app.schemas.customers import (
     CustomerSummary,
     CustomerUpdate,
 )
-from app.services import customer_changes, customers
+from app.services.customers import customer_changes, customers
 
 router = APIRouter(prefix="/customers", tags=["customers"])
 

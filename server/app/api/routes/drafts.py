@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from app.api.dependencies import CurrentAdmin, CurrentMember, DatabaseSession, DetachedMember
 from app.schemas.drafts import AiVoiceRead, AiVoiceUpdate, DraftRead
-from app.services import ai_voice, drafts
+from app.services.drafts import ai_voice, drafts
 
 router = APIRouter()
 

@@ -9,9 +9,9 @@ from fastapi.responses import FileResponse
 
 from app.integrations.storage import get_storage
 from app.models.attachments import AttachmentKind, FileVariant
-from app.services import stickers
-from app.services.attachment_files import VARIANT_MIME_TYPES, get_served_attachment
-from app.services.file_urls import PERIOD_SECONDS, check_file_url
+from app.services.files import stickers
+from app.services.files.attachment_files import VARIANT_MIME_TYPES, get_served_attachment
+from app.services.files.file_urls import PERIOD_SECONDS, check_file_url
 
 router = APIRouter(tags=["public"])
 

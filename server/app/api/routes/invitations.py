@@ -6,8 +6,8 @@ from app.api.dependencies import CurrentAdmin, DatabaseSession
 from app.models.invitations import Invitation
 from app.schemas.base import Page
 from app.schemas.invitations import InvitationCreate, InvitationRead
-from app.services import invitations
 from app.services.scoping import get_in_workspace
+from app.services.team import invitations
 
 router = APIRouter(prefix="/invitations", tags=["invitations"])
 

@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from app.api.dependencies import CurrentAdmin, CurrentMember, CurrentOwner, DatabaseSession
 from app.schemas.base import Page
 from app.schemas.members import MemberRead, MemberUpdate
-from app.services import members, team
+from app.services.team import members, team
 
 router = APIRouter(prefix="/members", tags=["members"])
 

@@ -6,9 +6,10 @@ from fastapi import APIRouter, Query
 from app.api.dependencies import CurrentMember, DatabaseSession, Pagination
 from app.api.runners import CurrentRunner
 from app.schemas.messages import InternalNoteCreate, MessageCreate, MessagePage, MessageRead
-from app.services import internal_notes, sending, thread_pages
-from app.services.message_reads import get_message_read
-from app.services.threads import lock_conversation
+from app.services.inbox import internal_notes, thread_pages
+from app.services.inbox.message_reads import get_message_read
+from app.services.inbox.threads import lock_conversation
+from app.services.outbound import sending
 
 router = APIRouter(prefix="/conversations/{conversation_id}", tags=["messages"])
 

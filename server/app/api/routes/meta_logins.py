@@ -13,8 +13,8 @@ from app.schemas.connections import (
     MetaLoginRead,
     MetaLoginResult,
 )
-from app.services import meta_logins
-from app.services.connections import CONNECTIONS_TAG
+from app.services.connections import meta_logins
+from app.services.connections.connections import CONNECTIONS_TAG
 
 router = APIRouter(prefix="/meta-logins")
 

@@ -7,7 +7,7 @@ from app.api.dependencies import CurrentMember, DatabaseSession, Pagination
 from app.models.notifications import Notification
 from app.schemas.base import Page
 from app.schemas.notifications import NotificationRead, SessionAlertRead, UnreadNotificationCount
-from app.services import notification_feed, notifications, session_alerts
+from app.services.notifications import notification_feed, notifications, session_alerts
 from app.services.scoping import get_in_workspace
 
 router = APIRouter()

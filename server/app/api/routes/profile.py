@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from app.api.dependencies import CurrentMember, DatabaseSession
 from app.schemas.members import CurrentMemberRead, CurrentMemberUpdate, PushTokenCreate
-from app.services import members, team
+from app.services.team import members, team
 
 router = APIRouter(prefix="/me", tags=["profile"])
 

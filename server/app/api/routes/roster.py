@@ -7,7 +7,7 @@ from fastapi import APIRouter
 from app.api.dependencies import CurrentAdmin, CurrentMember, DatabaseSession
 from app.models.roster import AvailabilityException, RosterBlock
 from app.schemas.roster import AvailabilityExceptionCreate, RosterBlockWrite, RosterDayCopy, RosterRead
-from app.services import roster
+from app.services.scheduling import roster
 
 router = APIRouter(tags=["roster"])
 

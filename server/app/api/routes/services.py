@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from app.api.dependencies import CurrentAdmin, CurrentMember, DatabaseSession
 from app.schemas.base import Page
 from app.schemas.services import ServiceCreate, ServiceRead, ServiceUpdate
-from app.services import service_catalog
+from app.services.scheduling import service_catalog
 
 router = APIRouter(prefix="/services", tags=["services"])
 

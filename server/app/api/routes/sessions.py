@@ -7,8 +7,8 @@ from app.api.dependencies import CurrentMember, DatabaseSession, Pagination
 from app.schemas.base import Page
 from app.schemas.bookings import Cancellation
 from app.schemas.sessions import SessionCreate, SessionDetail, SessionListQuery, SessionRead, SessionUpdate
-from app.services import session_queries, session_updates, sessions
-from app.services.session_details import get_session_detail
+from app.services.scheduling import session_queries, session_updates, sessions
+from app.services.scheduling.session_details import get_session_detail
 
 router = APIRouter(tags=["sessions"])
 

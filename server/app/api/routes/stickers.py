@@ -5,7 +5,7 @@ from fastapi import APIRouter, Request
 from app.api.dependencies import CurrentMember, DatabaseSession, DetachedMember
 from app.api.uploads import UPLOAD_OPENAPI_BODY, process_upload
 from app.schemas.attachments import MAX_STICKER_UPLOAD_BYTES, StickerList, StickerRead
-from app.services import stickers
+from app.services.files import stickers
 
 router = APIRouter(prefix="/stickers", tags=["stickers"])
 

@@ -3,7 +3,7 @@ from pydantic import AwareDatetime
 
 from app.api.dependencies import CurrentMember, DatabaseSession
 from app.schemas.sync import SyncRead
-from app.services import sync
+from app.services.inbox import sync
 
 router = APIRouter(prefix="/sync", tags=["sync"])
 

@@ -12,7 +12,7 @@ from app.schemas.team_channels import (
     TeamMessageCreate,
     TeamMessageRead,
 )
-from app.services import team_channels, team_messages
+from app.services.team_chat import team_channels, team_messages
 
 router = APIRouter(prefix="/team-channels")
 

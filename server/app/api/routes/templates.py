@@ -6,7 +6,7 @@ from app.api.dependencies import DetachedMember, Pagination
 from app.schemas.base import Page
 from app.schemas.messages import MessageRead
 from app.schemas.templates import FirstMessageCreate, TemplateMessageCreate, TemplateRead
-from app.services import templates
+from app.services.connections import templates
 
 router = APIRouter()
 

@@ -5,8 +5,8 @@ from fastapi import APIRouter
 from app.api.dependencies import CurrentMember, DatabaseSession
 from app.schemas.bookings import BookingCreate, BookingRead
 from app.schemas.sessions import SessionDetail
-from app.services import waitlist
-from app.services.session_details import get_booking_read, get_session_detail
+from app.services.scheduling import waitlist
+from app.services.scheduling.session_details import get_booking_read, get_session_detail
 
 router = APIRouter(tags=["sessions"])
 

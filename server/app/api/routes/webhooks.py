@@ -6,7 +6,7 @@ from fastapi.responses import PlainTextResponse
 from app.api.runners import run_in_transaction
 from app.core.errors import ForbiddenError
 from app.integrations.meta.envelopes import is_signature_valid, is_verify_token_valid
-from app.services import webhook_queue
+from app.services.inbound import webhook_queue
 
 router = APIRouter(prefix="/webhooks/meta", tags=["webhooks"])
 

@@ -4,7 +4,7 @@ from app.api.dependencies import CurrentAdmin, CurrentMember, CurrentOwner, Curr
 from app.models.workspaces import Role
 from app.schemas.base import Page
 from app.schemas.workspaces import WorkspaceCreate, WorkspaceDeletion, WorkspaceRead, WorkspaceSummary
-from app.services import workspace_erasure, workspaces
+from app.services.team import workspace_erasure, workspaces
 
 router = APIRouter(prefix="/workspaces", tags=["workspaces"])
 

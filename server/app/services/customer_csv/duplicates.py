@@ -9,7 +9,7 @@ from app.core.phones import list_equivalent_phones
 from app.models.base import TEXT_ARRAY_TYPE
 from app.models.customers import Customer
 from app.schemas.customers import CustomerDetails
-from app.services.customer_matching import normalize_name, select_customer_columns
+from app.services.customers.customer_matching import normalize_name, select_customer_columns
 from app.services.pagination import fetch_rows
 
 

@@ -8,7 +8,7 @@ from app.core.database import DatabaseSession
 from app.models.customers import Customer
 from app.schemas.customers import CustomerDetails
 from app.services.customer_csv.rows import EXPORT_HEADER, format_row
-from app.services.customer_matching import select_customer_columns
+from app.services.customers.customer_matching import select_customer_columns
 from app.services.pagination import Row, fetch_rows
 
 

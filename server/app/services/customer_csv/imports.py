@@ -13,7 +13,7 @@ from app.models.customer_imports import CustomerImport, CustomerImportBatch, Imp
 from app.models.customers import Customer
 from app.schemas.customers import CustomerDetails
 from app.services.customer_csv.duplicates import exclude_duplicates
-from app.services.customers import normalize_customer
+from app.services.customers.customers import normalize_customer
 from app.services.events import publish_resource_change
 from app.services.scoping import get_in_workspace
 

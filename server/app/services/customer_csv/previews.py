@@ -8,7 +8,7 @@ from app.schemas.customers import CustomerDetails
 from app.services.customer_csv.duplicates import exclude_duplicates
 from app.services.customer_csv.rows import InvalidRowError, parse_row
 from app.services.customer_csv.table import Table, read_table
-from app.services.workspaces import get_workspace
+from app.services.team.workspaces import get_workspace
 
 BATCH_SIZE = 500
 SAMPLE_ROW_COUNT = 5

@@ -13,7 +13,7 @@ from app.core.text import collapse_whitespace
 from app.models.sessions import Session
 from app.schemas.forms import Answer, FieldType, FormField
 from app.services.forms.public_forms import PublicForm, list_offered_sessions
-from app.services.session_queries import USED_SEAT_COUNT, list_session_reads
+from app.services.scheduling.session_queries import USED_SEAT_COUNT, list_session_reads
 
 MAX_NAME_LENGTH = 80
 MAX_ANSWER_LENGTH = 1000

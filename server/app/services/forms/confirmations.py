@@ -13,9 +13,9 @@ from app.core.errors import NotFoundError
 from app.models.forms import FormSubmission
 from app.models.sessions import Booking, Session, SessionStatus
 from app.services.forms.public_forms import PublicForm
+from app.services.scheduling.service_catalog import list_public_services
+from app.services.scheduling.session_queries import IS_ACTIVE_BOOKING, list_session_reads
 from app.services.scoping import get_in_workspace, select_in_workspace
-from app.services.service_catalog import list_public_services
-from app.services.session_queries import IS_ACTIVE_BOOKING, list_session_reads
 
 
 @dataclass(frozen=True)

@@ -16,7 +16,7 @@ from app.models.workspaces import Workspace
 from app.schemas.forms import FieldType, FormField
 from app.schemas.open_slots import OpenSlot
 from app.services.forms.definitions import PUBLIC_PATH_PREFIX
-from app.services.open_slots import list_bookable_sessions
+from app.services.scheduling.open_slots import list_bookable_sessions
 
 
 @dataclass(frozen=True)

@@ -12,10 +12,8 @@ from app.core.security import hash_secret
 from app.models.forms import FormSubmission
 from app.schemas.bookings import BookingCreate
 from app.schemas.customers import CustomerDetails
-from app.services.bookings import AlreadyBookedError, create_booking
-from app.services.capacity import SessionFullError
-from app.services.customer_matching import find_customer_id_by_name_and_phone
-from app.services.customers import add_customer, get_customer
+from app.services.customers.customer_matching import find_customer_id_by_name_and_phone
+from app.services.customers.customers import add_customer, get_customer
 from app.services.events import publish_resource_change
 from app.services.forms.answers import (
     SESSION_UNAVAILABLE_MESSAGE,
@@ -25,7 +23,9 @@ from app.services.forms.answers import (
     parse_submission,
 )
 from app.services.forms.public_forms import PublicForm
-from app.services.schedule_locks import SessionClosedError
+from app.services.scheduling.bookings import AlreadyBookedError, create_booking
+from app.services.scheduling.capacity import SessionFullError
+from app.services.scheduling.schedule_locks import SessionClosedError
 from app.services.scoping import select_in_workspace
 
 

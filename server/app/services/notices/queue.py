@@ -12,8 +12,8 @@ from app.core.database import DatabaseSession
 from app.models.notices import CustomerNotice, NoticeKind, NoticeSettings, NoticeStatus
 from app.models.sessions import Booking, BookingSource, Session
 from app.models.workspaces import Workspace
+from app.services.scheduling.session_queries import IS_ACTIVE_BOOKING, is_future_session
 from app.services.scoping import is_in_workspace, select_in_workspace
-from app.services.session_queries import IS_ACTIVE_BOOKING, is_future_session
 
 # Changes within this time become one message, and a mistake can be undone before the customer hears of it.
 BATCH_DELAY = timedelta(minutes=2)

@@ -17,16 +17,16 @@ from app.models.notices import CustomerNotice, NoticeKind, NoticeSettings, Notic
 from app.models.sessions import Booking, Session
 from app.models.workspaces import Workspace
 from app.schemas.messages import MessageCreate
-from app.services.contacts import get_or_create_whatsapp_conversation
 from app.services.events import publish_resource_change
+from app.services.inbound.contacts import get_or_create_whatsapp_conversation
+from app.services.inbox.threads import lock_conversation
 from app.services.notices import wording
 from app.services.notices.queue import BATCH_DELAY, IS_PENDING, find_settings
 from app.services.notices.relevance import DueNotice, is_notice_relevant
 from app.services.notices.unreached import UNREACHED_TAG
-from app.services.reply_windows import WindowState, get_window_state
-from app.services.sending import send_message
-from app.services.service_catalog import list_services
-from app.services.threads import lock_conversation
+from app.services.outbound.reply_windows import WindowState, get_window_state
+from app.services.outbound.sending import send_message
+from app.services.scheduling.service_catalog import list_services
 
 
 def list_pending_notices(db: DatabaseSession, customer: Customer, kind: NoticeKind) -> list[DueNotice]:

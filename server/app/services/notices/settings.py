@@ -11,12 +11,12 @@ from app.integrations.meta import templates
 from app.models.connections import ChannelConnection
 from app.models.notices import DEFAULT_REMINDER_LEAD_HOURS, NoticeKind, NoticeSettings
 from app.schemas.notices import NoticeSettingsRead, NoticeSettingsUpdate, NoticeTemplateRead, TemplateStatus
-from app.services.connection_checks import use_access_token
+from app.services.connections.connection_checks import use_access_token
+from app.services.connections.templates import get_whatsapp_connection
 from app.services.events import publish_resource_change
 from app.services.notices import wording
 from app.services.notices.queue import find_settings
-from app.services.templates import get_whatsapp_connection
-from app.services.workspaces import get_workspace
+from app.services.team.workspaces import get_workspace
 
 SETTINGS_TAG = "notice-settings"
 # Meta's other statuses (paused, disabled, over a limit) all mean that sending has stopped.

@@ -15,8 +15,8 @@ from app.models.notices import CustomerNotice, NoticeKind, NoticeStatus, Unreach
 from app.models.sessions import Booking, Session
 from app.schemas.notices import UnreachedCustomerRead
 from app.services.pagination import fetch_rows
+from app.services.scheduling.session_queries import IS_ACTIVE_BOOKING
 from app.services.scoping import is_in_workspace, select_columns_in_workspace
-from app.services.session_queries import IS_ACTIVE_BOOKING
 
 UNREACHED_TAG = "unreached-customers"
 # Nobody needs to act when a customer who opted out gets no confirmation or reminder.

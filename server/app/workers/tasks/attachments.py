@@ -1,4 +1,4 @@
-from app.services import attachment_files
+from app.services.files import attachment_files
 from app.workers.periodic import register_periodic_task
 
 

@@ -6,7 +6,7 @@ from celery import shared_task
 from app.core.database import open_transaction
 from app.core.errors import ApiError
 from app.core.task_queue import enqueue_task
-from app.services import connection_checks
+from app.services.connections import connection_checks
 from app.workers.periodic import register_periodic_task
 
 logger = logging.getLogger(__name__)

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from celery import shared_task
 
-from app.services import delivery_queue, part_sending
+from app.services.outbound import delivery_queue, part_sending
 from app.workers.periodic import register_periodic_task
 
 

@@ -2,7 +2,7 @@ from aiosmtplib import SMTPException
 from celery import shared_task
 
 from app.core.database import open_transaction
-from app.services import auth_sessions, login
+from app.services.accounts import auth_sessions, login
 from app.workers.periodic import register_periodic_task
 
 

@@ -1,4 +1,4 @@
-from app.services import notification_feed, session_alerts, waiting_emails
+from app.services.notifications import notification_feed, session_alerts, waiting_emails
 from app.workers.periodic import register_periodic_task
 
 

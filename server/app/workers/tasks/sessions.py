@@ -1,5 +1,5 @@
 from app.core.database import open_transaction
-from app.services import sessions
+from app.services.scheduling import sessions
 from app.workers.periodic import register_periodic_task
 
 

@@ -3,7 +3,7 @@ from uuid import UUID
 from aiosmtplib import SMTPException
 from celery import shared_task
 
-from app.services import invitations, workspace_erasure
+from app.services.team import invitations, workspace_erasure
 from app.workers.periodic import register_periodic_task
 
 

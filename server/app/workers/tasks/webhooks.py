@@ -3,7 +3,7 @@ from uuid import UUID
 from celery import shared_task
 
 from app.core.task_queue import WEBHOOK_QUEUE
-from app.services import contact_profiles, media_downloads, webhook_processing, webhook_queue
+from app.services.inbound import contact_profiles, media_downloads, webhook_processing, webhook_queue
 from app.workers.periodic import register_periodic_task
 
 

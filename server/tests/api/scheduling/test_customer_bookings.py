@@ -1,6 +1,6 @@
 from app.core.database import open_transaction
 from app.models.sessions import BookingStatus, SessionStatus
-from app.services import customer_bookings
+from app.services.scheduling import customer_bookings
 from tests.scheduling import (
     get_json,
     get_monday_time,

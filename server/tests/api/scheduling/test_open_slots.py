@@ -3,7 +3,7 @@ from datetime import UTC, datetime
 import pytest
 
 from app.models.sessions import SessionStatus
-from app.services.availability_summary import describe_open_slots
+from app.services.drafts.availability_summary import describe_open_slots
 from tests.scheduling import (
     get_error,
     get_json,

@@ -6,8 +6,8 @@ from app.core.clock import get_current_time
 from app.core.database import open_transaction
 from app.models.sessions import SessionStatus
 from app.schemas.bookings import BookingCreate
-from app.services import bookings
-from app.services.schedule_locks import SessionClosedError
+from app.services.scheduling import bookings
+from app.services.scheduling.schedule_locks import SessionClosedError
 from tests.scheduling import (
     edit_session,
     get_error,

@@ -5,7 +5,7 @@ import pytest
 from app.core.clock import get_current_time
 from app.core.database import open_transaction
 from app.models.sessions import BookingStatus, SessionStatus
-from app.services import sessions
+from app.services.scheduling import sessions
 from tests.scheduling import (
     get_error,
     get_invalid_fields,

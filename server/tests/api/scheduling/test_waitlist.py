@@ -120,7 +120,7 @@ def test_entry_can_be_removed(staff_client, full_session, add_to_waitlist):
 
 
 def test_full_waitlist_rejects_an_entry(staff_client, full_session, add_to_waitlist, create_customer, monkeypatch):
-    monkeypatch.setattr("app.services.waitlist.MAX_WAITLIST_LENGTH", 1)
+    monkeypatch.setattr("app.services.scheduling.waitlist.MAX_WAITLIST_LENGTH", 1)
     add_to_waitlist("Sofia Reyes")
 
     response = post_json(staff_client, f"/sessions/{full_session.id}/waitlist", customerId=create_customer().id)

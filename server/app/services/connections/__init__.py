@@ -1,0 +1,1 @@
+"""Meta accounts: connecting them, their tokens and their WhatsApp templates."""

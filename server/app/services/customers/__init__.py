@@ -1,0 +1,1 @@
+"""Customer records: search, matching, deletion and merging."""

@@ -1,0 +1,1 @@
+"""AI drafts and their prompt."""

@@ -1,0 +1,1 @@
+"""From a stored webhook event to a contact, a message or a status."""

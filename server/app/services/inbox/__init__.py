@@ -1,0 +1,1 @@
+"""Conversations and their threads, as the team reads and changes them."""

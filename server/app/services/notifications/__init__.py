@@ -1,0 +1,1 @@
+"""The bell feed, session alerts and waiting emails."""

@@ -1,0 +1,1 @@
+"""From an accepted send to its platform calls."""

@@ -1,0 +1,1 @@
+"""Services, rosters, sessions, bookings and waitlists."""

@@ -1,0 +1,1 @@
+"""Team channels and their messages."""
