@@ -8,24 +8,22 @@ import { ServiceForm } from './components/ServiceForm';
 export function ServiceEditorScreen({ route }) {
   const serviceId = route.params?.serviceId;
   const query = useListServicesQuery();
-
-  function renderForm({ items }) {
-    const service = items.find(({ id }) => id === serviceId);
-    if (serviceId && !service) {
-      return <ErrorState error={{ code: 'not_found' }} subject="this service" />;
-    }
-    return <ServiceForm service={service} services={items} />;
-  }
+  const services = query.currentData?.items;
+  const service = services?.find(({ id }) => id === serviceId);
+  const title = serviceId ? 'Edit service' : 'New service';
 
   return (
     <Screen>
-      <ScreenHeader
-        title={serviceId ? 'Edit service' : 'New service'}
-        offlineMessage="You're offline. Reconnect to save."
-      />
-      <QueryContent query={query} subject="your services">
-        {renderForm}
-      </QueryContent>
+      {services && (service || !serviceId) ? (
+        <ServiceForm title={title} service={service} services={services} />
+      ) : (
+        <>
+          <ScreenHeader title={title} />
+          <QueryContent query={query} subject="your services">
+            {() => <ErrorState error={{ code: 'not_found' }} subject="this service" />}
+          </QueryContent>
+        </>
+      )}
     </Screen>
   );
 }

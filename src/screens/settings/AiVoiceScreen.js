@@ -3,7 +3,6 @@ import Info from 'lucide-react-native/icons/info';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -44,10 +43,14 @@ export function AiVoiceScreen() {
   const query = useGetAiVoiceQuery();
   return (
     <Screen>
-      <ScreenHeader title="AI voice" />
-      <QueryContent query={query} subject="your AI voice" skeleton={skeleton}>
-        {(voice) => <AiVoiceForm voice={voice} />}
-      </QueryContent>
+      {query.currentData ? (
+        <AiVoiceForm voice={query.currentData} />
+      ) : (
+        <>
+          <ScreenHeader title="AI voice" />
+          <QueryContent query={query} subject="your AI voice" skeleton={skeleton} />
+        </>
+      )}
     </Screen>
   );
 }
@@ -71,31 +74,33 @@ function AiVoiceForm({ voice: { tone, samplePhrases, isDraftConfigured } }) {
   });
 
   return (
-    <ScrollContent>
-      <Text color="textSecondary">
-        Tell “Draft with AI” how your business talks. Your team reads and edits every draft before it is sent.
-      </Text>
-      {!isDraftConfigured && <Banner tone="warning" icon={Info} message={NOT_CONFIGURED_MESSAGE} />}
-      <ControlledTextField
-        control={control}
-        name="tone"
-        label="Tone"
-        placeholder="Warm and brief. Use the customer's first name."
-        multiline
-      />
-      <ControlledTextField
-        control={control}
-        name="samplePhrases"
-        label="Sample phrases"
-        placeholder="Lovely to hear from you!"
-        hint="Things you would really say, one on each line."
-        multiline
-      />
-      <Text variant="footnote" color={characterCount > MAX_LENGTH ? 'danger' : 'textSecondary'}>
-        {`${characterCount.toLocaleString('en')} of ${MAX_LENGTH_TEXT} characters used`}
-      </Text>
-      <Banner message={error && getErrorMessage(error)} />
-      <Button label="Save" isBusy={isLoading} onPress={submitForm} />
-    </ScrollContent>
+    <>
+      <ScreenHeader title="AI voice" action={{ label: 'Save', isBusy: isLoading, onPress: submitForm }} />
+      <Banner isFullWidth message={error && getErrorMessage(error)} />
+      <ScrollContent>
+        <Text color="textSecondary">
+          Tell “Draft with AI” how your business talks. Your team reads and edits every draft before it is sent.
+        </Text>
+        {!isDraftConfigured && <Banner tone="warning" icon={Info} message={NOT_CONFIGURED_MESSAGE} />}
+        <ControlledTextField
+          control={control}
+          name="tone"
+          label="Tone"
+          placeholder="Warm and brief. Use the customer's first name."
+          multiline
+        />
+        <ControlledTextField
+          control={control}
+          name="samplePhrases"
+          label="Sample phrases"
+          placeholder="Lovely to hear from you!"
+          hint="Things you would really say, one on each line."
+          multiline
+        />
+        <Text variant="footnote" color={characterCount > MAX_LENGTH ? 'danger' : 'textSecondary'}>
+          {`${characterCount.toLocaleString('en')} of ${MAX_LENGTH_TEXT} characters used`}
+        </Text>
+      </ScrollContent>
+    </>
   );
 }

@@ -72,7 +72,11 @@ export function CannedResponseEditorScreen({ navigation, route }) {
 
   return (
     <Screen>
-      <ScreenHeader title={responseId ? 'Edit saved reply' : 'New saved reply'} />
+      <ScreenHeader
+        title={responseId ? 'Edit saved reply' : 'New saved reply'}
+        action={{ label: 'Save', isBusy: saving.isLoading, onPress: submitForm }}
+      />
+      <Banner isFullWidth message={error && getErrorMessage(error, ERROR_MESSAGES)} />
       <ScrollContent>
         <ControlledTextField
           control={form.control}
@@ -99,8 +103,6 @@ export function CannedResponseEditorScreen({ navigation, route }) {
             </Card>
           </Section>
         )}
-        <Banner message={error && getErrorMessage(error, ERROR_MESSAGES)} />
-        <Button label="Save" isBusy={saving.isLoading} onPress={submitForm} />
         {responseId ? (
           <Button label="Delete reply" variant="danger" isBusy={deletion.isLoading} onPress={confirmDeletion} />
         ) : null}

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import Globe from 'lucide-react-native/icons/globe';
 import { useForm } from 'react-hook-form';
 import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ControlledSwitchRow } from '../../../components/ControlledSwitchRow';
+import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { ControlledTextField } from '../../../components/TextField';
 import { useToast } from '../../../components/Toast';
@@ -17,7 +17,7 @@ import { ColorField } from './ColorField';
 import { RetireButton } from './RetireButton';
 
 /** Edits `service`, or adds one to `services` if it is undefined. */
-export function ServiceForm({ service, services }) {
+export function ServiceForm({ title, service, services }) {
   const navigation = useNavigation();
   const showToast = useToast();
   const [createService] = useCreateServiceMutation();
@@ -43,38 +43,44 @@ export function ServiceForm({ service, services }) {
   });
 
   return (
-    <ScrollContent>
-      <ControlledTextField
-        control={control}
-        name="name"
-        label="Name"
-        placeholder="Reformer Pilates"
-        autoCapitalize="words"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('durationMin')}
+    <>
+      <ScreenHeader
+        title={title}
+        action={{ label: 'Save', 'aria-label': 'Save service', isBusy: formState.isSubmitting, onPress: submitForm }}
+        offlineMessage="You're offline. Reconnect to save."
       />
-      <ControlledTextField
-        control={control}
-        name="durationMin"
-        label="Duration in minutes"
-        hint="A new session starts with the length of its longest service."
-        inputMode="numeric"
-        returnKeyType="done"
-      />
-      <ColorField control={control} name="colour" label="Colour" />
-      <Card>
-        <ControlledSwitchRow
+      <Banner isFullWidth message={formState.errors.root?.message} />
+      <ScrollContent>
+        <ControlledTextField
           control={control}
-          name="isPublic"
-          icon={Globe}
-          title="Public"
-          subtitle="Offer it in forms, open slots and AI drafts"
+          name="name"
+          label="Name"
+          placeholder="Reformer Pilates"
+          autoCapitalize="words"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('durationMin')}
         />
-      </Card>
-      <Banner message={formState.errors.root?.message} />
-      <Button label="Save service" isBusy={formState.isSubmitting} onPress={submitForm} />
-      {service && <RetireButton service={service} />}
-    </ScrollContent>
+        <ControlledTextField
+          control={control}
+          name="durationMin"
+          label="Duration in minutes"
+          hint="A new session starts with the length of its longest service."
+          inputMode="numeric"
+          returnKeyType="done"
+        />
+        <ColorField control={control} name="colour" label="Colour" />
+        <Card>
+          <ControlledSwitchRow
+            control={control}
+            name="isPublic"
+            icon={Globe}
+            title="Public"
+            subtitle="Offer it in forms, open slots and AI drafts"
+          />
+        </Card>
+        {service && <RetireButton service={service} />}
+      </ScrollContent>
+    </>
   );
 }
