@@ -30,11 +30,16 @@ export function ListRow({
     <Container onPress={onPress} style={[styles.row, style]} {...props}>
       {icon ? <IconTile icon={icon} hue={isDestructive ? hues.coral : hue} /> : leading}
       <View style={styles.text}>
-        <Text weight={600} color={isDestructive ? 'danger' : 'text'} numberOfLines={2 * lineFactor}>
+        <Text weight={600} color={isDestructive ? 'danger' : 'text'} numberOfLines={2 * lineFactor} style={styles.line}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="footnote" color="textSecondary" numberOfLines={subtitleLineCount * lineFactor}>
+          <Text
+            variant="footnote"
+            color="textSecondary"
+            numberOfLines={subtitleLineCount * lineFactor}
+            style={styles.line}
+          >
             {subtitle}
           </Text>
         ) : null}
@@ -55,4 +60,6 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingVertical: 10,
   },
   text: { flex: 1, gap: 1 },
+  // Keeps a right-to-left name beside its avatar.
+  line: { textAlign: 'left' },
 }));

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -28,12 +29,22 @@ export function NextBookingBanner({ customerId }) {
   }
 
   const pattern = Date.parse(session.start) - currentTime < WEEKDAY_RANGE_MS ? 'EEE H:mm' : 'EEE d MMM, H:mm';
+  const startText = formatInZone(session.start, timeZone, pattern);
   return (
-    <Touchable onPress={() => navigation.navigate('Session', { sessionId: session.id })} style={styles.banner}>
+    <Touchable
+      aria-label={`Next: ${session.title}, ${startText}`}
+      onPress={() => navigation.navigate('Session', { sessionId: session.id })}
+      style={styles.banner}
+    >
       <CalendarCheck size={17} color={colors.accentText} />
-      <Text variant="label" color="accentText" numberOfLines={2} style={styles.text}>
-        Next: {session.title}, {formatInZone(session.start, timeZone, pattern)}
-      </Text>
+      <View style={styles.text}>
+        <Text variant="label" color="accentText" numberOfLines={1} style={styles.title}>
+          Next: {session.title}
+        </Text>
+        <Text variant="label" color="accentText" style={styles.start}>
+          , {startText}
+        </Text>
+      </View>
       <ChevronRight size={16} color={colors.accentText} />
     </Touchable>
   );
@@ -48,5 +59,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.lg,
   },
-  text: { flex: 1 },
+  text: { flex: 1, flexDirection: 'row' },
+  title: { flexShrink: 1 },
+  start: { flexShrink: 0 },
 }));

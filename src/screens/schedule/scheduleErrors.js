@@ -1,7 +1,7 @@
 import { getErrorMessage } from '../../utils/errorMessages';
 import { formatCount } from '../../utils/text';
 
-export const OFFLINE_MESSAGE = "You're offline. Sessions and bookings can't change until places can be confirmed.";
+export const OFFLINE_MESSAGE = "You're offline. Reconnect to change sessions or bookings.";
 export const VERSION_CONFLICT_MESSAGE = 'Changed by someone else, reload';
 
 const MESSAGES_BY_CODE = {

@@ -73,7 +73,10 @@ export function BookingForm({ slot, attendee, saveAttendee, conversationId, onDo
       const series = kind === 'series' && { ...data, dateCount: data.bookedCount + data.alreadyBookedCount };
       insertConfirmation({ guestCount, isWaitlisted: kind === 'waitlist', ...series });
     }
-    showToast({ message: formatToast(kind, attendee.name, data, timeZone) });
+    // A thread shows a single booking as an event, which the toast would cover.
+    if (!conversationId || kind !== 'single') {
+      showToast({ message: formatToast(kind, attendee.name, data, timeZone) });
+    }
     onDone();
   }
 
