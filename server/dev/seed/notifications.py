@@ -53,6 +53,8 @@ def seed_notifications(db: DatabaseSession, team: SeededTeam, customers: dict[st
     """Runs last, because it backdates the notifications that the other seeders caused."""
     cancel_next_booking(db, team, customers["Hana Sato"])
     add_latest_alert(db, team)
+    # Message notifications are created when the transaction commits.
+    db.commit()
     current_time = get_current_time()
     inbound_times = dict(db.exec(select(Conversation.id, Conversation.last_inbound_at)).all())
     for notification in db.exec(select(Notification)).all():
