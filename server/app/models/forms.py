@@ -32,5 +32,5 @@ class FormSubmission(WorkspaceRecord, table=True):
     answers: list[dict[str, str]] = Field(default_factory=list, sa_type=JSON_TYPE)
     session_id: UUID | None = Field(default=None, foreign_key="sessions.id", index=True)
     guest_count: int = 0
-    # The customer had a booking of the session, which the submission left unchanged.
+    # The customer had a booking of the session, which the submission could only add guests to.
     was_already_booked: bool = False

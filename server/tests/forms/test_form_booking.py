@@ -51,7 +51,7 @@ def test_same_phone_with_another_name_is_a_new_customer(create_form, create_cust
     assert len(list_records(Customer)) == 2
 
 
-def test_existing_booking_is_neither_changed_nor_revealed(
+def test_existing_booking_is_neither_reduced_nor_revealed(
     booking_form, create_session, create_customer, create_booking, submit_form, list_submissions, list_records
 ):
     session = create_session()
@@ -129,3 +129,16 @@ def test_100_concurrent_staff_and_form_requests_sell_exactly_5_seats(
     assert (len(list_records(Booking)), len(rejections)) == (5, 95)
     assert all("session_full" in response.text or "Session full" in response.text for response in rejections)
     assert len(list_records(Customer)) == 50 + len(list_submissions(booking_form))
+
+
+@pytest.mark.parametrize(("capacity", "is_confirmed", "expected_guest_count"), [(4, True, 2), (3, False, 0)])
+def test_existing_booking_gains_guests_only_if_a_new_visitors_group_would_fit(
+    booking_form, create_session, submit_form, list_records, capacity, is_confirmed, expected_guest_count
+):
+    session = create_session(capacity=capacity)
+    submit_form(booking_form, session)
+
+    response = submit_form(booking_form, session, guests="2")
+
+    assert (CONFIRMATION_HEADING in response.text) == is_confirmed
+    assert [booking.guest_count for booking in list_records(Booking)] == [expected_guest_count]

@@ -107,3 +107,22 @@ def test_another_workspace_sees_nobody(
 
     assert client.get("/unreached-customers").json()["items"] == []
     assert client.get(f"/sessions/{session.id}/unreached-customers").status_code == 404
+
+
+@pytest.mark.parametrize(("consent", "expected_message_count"), [("yes", 1), ("", 0)])
+def test_existing_customer_is_confirmed_only_with_the_forms_consent(
+    enable_notices,
+    create_customer,
+    create_session,
+    booking_form,
+    submit_form,
+    send_notices_after,
+    consent,
+    expected_message_count,
+):
+    enable_notices()
+    create_customer(name="Sofia Reyes", phones=["+6585550163"])
+
+    submit_form(booking_form, create_session(), consent=consent)
+
+    assert len(send_notices_after(minutes=3)) == expected_message_count

@@ -10,6 +10,7 @@ from app.core.advisory_locks import acquire_advisory_lock, create_lock_key
 from app.core.database import DatabaseSession
 from app.core.security import hash_secret
 from app.models.forms import FormSubmission
+from app.models.sessions import Session
 from app.schemas.bookings import BookingCreate
 from app.schemas.customers import CustomerDetails
 from app.services.customers.customer_matching import find_customer_id_by_name_and_phone
@@ -23,7 +24,8 @@ from app.services.forms.answers import (
     parse_submission,
 )
 from app.services.forms.public_forms import PublicForm
-from app.services.scheduling.bookings import AlreadyBookedError, create_booking
+from app.services.scheduling.booking_updates import update_guest_count
+from app.services.scheduling.bookings import AlreadyBookedError, create_booking, list_active_bookings
 from app.services.scheduling.capacity import SessionFullError
 from app.services.scheduling.schedule_locks import SessionClosedError
 from app.services.scoping import select_in_workspace
@@ -41,13 +43,23 @@ def get_or_create_customer_id(db: DatabaseSession, parsed: ParsedSubmission, *, 
     return add_customer(db, workspace_id=workspace_id, details=details).id
 
 
-def book_session(db: DatabaseSession, submission: FormSubmission, *, session_id: UUID, input_name: str) -> None:
-    payload = BookingCreate(customer_id=submission.customer_id, guest_count=submission.guest_count)
+def create_or_extend_booking(db: DatabaseSession, submission: FormSubmission, *, session_id: UUID) -> None:
+    """An existing booking gains any further guests, since the confirmation promises their seats. It never shrinks."""
+    workspace_id, guest_count = submission.workspace_id, submission.guest_count
+    payload = BookingCreate(customer_id=submission.customer_id, guest_count=guest_count)
     try:
-        create_booking(db, workspace_id=submission.workspace_id, session_id=session_id, payload=payload, member_id=None)
+        create_booking(db, workspace_id=workspace_id, session_id=session_id, payload=payload, member_id=None)
     except AlreadyBookedError:
         # An error would tell the visitor that this person is booked.
         submission.was_already_booked = True
+        [booking] = list_active_bookings(db, [db.get_one(Session, session_id)], customer_id=submission.customer_id)
+        if guest_count > booking.guest_count:
+            update_guest_count(db, workspace_id=workspace_id, booking_id=booking.id, guest_count=guest_count)
+
+
+def book_session(db: DatabaseSession, submission: FormSubmission, *, session_id: UUID, input_name: str) -> None:
+    try:
+        create_or_extend_booking(db, submission, session_id=session_id)
     except SessionFullError as error:
         available_seat_count = (error.details or {})["availableSeatCount"]
         raise InvalidSubmissionError({input_name: build_session_full_message(available_seat_count)}) from error

@@ -12,6 +12,7 @@ from app.integrations.meta.templates import APPROVED_STATUS
 from app.models.connections import ChannelConnection, ConnectionStatus
 from app.models.conversations import Conversation
 from app.models.customers import Customer
+from app.models.forms import FormSubmission
 from app.models.messages import Message
 from app.models.notices import CustomerNotice, NoticeKind, NoticeSettings, NoticeStatus, UnreachableReason
 from app.models.sessions import Booking, Session
@@ -81,11 +82,22 @@ def build_template_values(db: DatabaseSession, customer: Customer, items: Sequen
     return wording.build_values(customer_name=customer.name, business_name=workspace.name, sessions_text=sessions_text)
 
 
+def has_declined_consent(db: DatabaseSession, customer: Customer, items: Sequence[DueNotice]) -> bool:
+    """Return whether the latest form submission for these sessions withheld consent. A form never edits the record."""
+    statement = (
+        select(FormSubmission.has_consented)
+        .where(FormSubmission.customer_id == customer.id)
+        .where(col(FormSubmission.session_id).in_([item.session.id for item in items]))
+        .order_by(col(FormSubmission.created_at).desc())
+    )
+    return db.exec(statement.limit(1)).first() is False
+
+
 def send_notice_message(
     db: DatabaseSession, customer: Customer, settings: NoticeSettings, items: Sequence[DueNotice]
 ) -> Message | UnreachableReason:
     """Send the template on WhatsApp, or else its text in a conversation whose reply window is open."""
-    if customer.is_opted_out:
+    if customer.is_opted_out or has_declined_consent(db, customer, items):
         return UnreachableReason.OPTED_OUT
     notice = items[0].notice
     template = wording.TEMPLATES[notice.kind]

@@ -33,7 +33,7 @@
   {{ render_icon("calendar") }} Add to calendar
 </a>
 <p class="secondary centered">
-  Message us to change or cancel. If you had already booked this session, your earlier booking stays as it was.
+  Message us to change or cancel. If you had already booked this session, you keep one booking, with the larger number of guests.
 </p>
 {% endif %}
 {% if form.active %}<a class="link" href="{{ form.path }}">Make another booking</a>{% endif %}

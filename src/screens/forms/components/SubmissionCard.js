@@ -43,7 +43,7 @@ export const SubmissionCard = memo(function SubmissionCard({ submission }) {
             label={hasConsented ? 'Agreed to WhatsApp' : 'No WhatsApp consent'}
             tone={hasConsented ? 'success' : 'neutral'}
           />
-          {submission.wasAlreadyBooked && <Tag label="Already booked, not changed" tone="warning" />}
+          {submission.wasAlreadyBooked && <Tag label="Already booked" tone="warning" />}
         </View>
       </View>
       {sessionId ? (
