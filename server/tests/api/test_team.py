@@ -119,3 +119,11 @@ def test_conversation_is_not_assigned_to_a_member_who_is_being_removed(db, admin
         db.commit()
 
     assert request.result().status_code == 404
+
+
+def test_demotion_withdraws_the_members_invitations(owner_client, admin_client, admin):
+    admin_client.post("/invitations", json={"email": "lee@test.example", "role": "admin"})
+
+    owner_client.patch(f"/members/{admin.id}", json={"role": "staff"})
+
+    assert owner_client.get("/invitations").json()["items"] == []

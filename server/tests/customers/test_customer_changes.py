@@ -136,3 +136,18 @@ def test_deletion_cancels_only_future_bookings(db, staff_client, customer, creat
 
 def test_customer_of_another_workspace_cannot_be_deleted(other_workspace_client, customer):
     assert other_workspace_client.delete(f"/customers/{customer.id}").status_code == 404
+
+
+def test_deletion_cancels_a_scheduled_message(
+    staff_client, customer, create_conversation, whatsapp_channel, run_tasks, time_machine
+):
+    conversation = create_conversation(whatsapp_channel.connection, customer_id=customer.id)
+    send_time = get_current_time() + timedelta(hours=1)
+    message = {"body": "See you soon", "scheduledAt": send_time.isoformat()}
+    staff_client.post(f"/conversations/{conversation.id}/messages", json=message).raise_for_status()
+
+    staff_client.delete(f"/customers/{customer.id}")
+
+    time_machine.move_to(send_time + timedelta(minutes=1))
+    run_tasks("enqueue_due_deliveries")
+    assert whatsapp_channel.sent_messages == []

@@ -92,3 +92,11 @@ def test_upcoming_alerts_list_the_members_own_sessions(session, create_session, 
     alerts = create_client(staff).get("/session-alerts").json()["items"]
 
     assert [(alert["sessionId"], alert["alertAt"]) for alert in alerts] == [(str(session.id), "2027-01-15T03:30:00Z")]
+
+
+def test_cancelling_removes_the_alert_that_was_sent(session, staff, create_client, run_alerts, list_alerts):
+    run_alerts(30)
+
+    create_client(staff).post(f"/sessions/{session.id}/cancel", json={})
+
+    assert list_alerts(staff) == []

@@ -26,6 +26,7 @@ from app.services.events import publish_resource_change
 from app.services.inbound.contacts import erase_contact_identity
 from app.services.inbox.threads import lock_conversation, save_conversation_change, save_message_change
 from app.services.notifications.notifications import delete_notifications
+from app.services.outbound.delivery import cancel_scheduled_message
 from app.services.scheduling.customer_bookings import cancel_future_bookings, transfer_bookings
 from app.services.scoping import get_many_in_workspace
 
@@ -91,6 +92,12 @@ def erase_details(customer: Customer) -> None:
     customer.sqlmodel_update({"normalized_name": "", "search_tokens": [], "deleted_at": get_current_time()})
 
 
+def cancel_scheduled_messages(db: DatabaseSession, conversation: Conversation) -> None:
+    is_waiting = col(Message.scheduled_at).is_not(None) & col(Message.deleted_at).is_(None)
+    for message in db.exec(select(Message).where(Message.conversation_id == conversation.id, is_waiting)).all():
+        cancel_scheduled_message(db, conversation=conversation, message=message)
+
+
 def delete_customer(db: DatabaseSession, customer_id: UUID, *, workspace_id: UUID) -> None:
     """Erase the customer and every copy of their details. Their conversations keep the messages and the routing id."""
     customer = get_customer(db, customer_id, workspace_id=workspace_id, lock=True)
@@ -102,6 +109,7 @@ def delete_customer(db: DatabaseSession, customer_id: UUID, *, workspace_id: UUI
     for conversation in lock_involved_conversations(db, [customer]):
         rename_in_booking_events(db, conversation, old_name=name, new_name=UNKNOWN_CUSTOMER_NAME)
         if conversation.customer_id == customer.id:
+            cancel_scheduled_messages(db, conversation)
             erase_contact_identity(db, conversation)
             linked_ids.append(conversation.id)
 

@@ -110,3 +110,8 @@ def delete_notifications(db: DatabaseSession, *conditions: ColumnElement[bool], 
         .returning(col(Notification.member_id))
     )
     publish_feed_changes(db, db.connection().scalars(statement))
+
+
+def delete_session_alerts(db: DatabaseSession, session_ids: Collection[UUID], *, workspace_id: UUID) -> None:
+    is_alert = col(Notification.kind) == NotificationKind.SESSION_ALERT
+    delete_notifications(db, is_alert, col(Notification.target_id).in_(session_ids), workspace_id=workspace_id)

@@ -12,12 +12,12 @@ from app.core.clock import get_current_time
 from app.core.database import DatabaseSession, open_transaction
 from app.core.text import format_count
 from app.core.wall_clock import format_time_of_day
-from app.models.notifications import Notification, NotificationKind, SessionAlert, TargetType
+from app.models.notifications import NotificationKind, SessionAlert, TargetType
 from app.models.sessions import Session
 from app.models.workspaces import Member, Workspace
 from app.schemas.notifications import SessionAlertRead
 from app.schemas.periods import MAX_SESSION_DURATION
-from app.services.notifications.notifications import NotificationContent, delete_notifications, notify_members
+from app.services.notifications.notifications import NotificationContent, delete_session_alerts, notify_members
 from app.services.scheduling.session_queries import IS_SCHEDULED, has_staff_member, is_future_session
 from app.services.scoping import select_in_workspace
 from app.services.team.workspaces import get_time_zone
@@ -77,14 +77,13 @@ def send_alert(db: DatabaseSession, session: Session) -> None:
     }
     if db.scalar(insert(SessionAlert).values(record).on_conflict_do_nothing().returning(col(SessionAlert.id))) is None:
         return
-    kind = NotificationKind.SESSION_ALERT
-    delete_notifications(
-        db, col(Notification.target_id) == session.id, col(Notification.kind) == kind, workspace_id=session.workspace_id
-    )
+    delete_session_alerts(db, [session.id], workspace_id=session.workspace_id)
     alert = build_alert(session, alert_at=get_current_time(), time_zone=get_time_zone(db, session.workspace_id))
     notify_members(
         db,
-        NotificationContent(kind, TargetType.SESSION, session.id, title=alert.title, text=alert.text),
+        NotificationContent(
+            NotificationKind.SESSION_ALERT, TargetType.SESSION, session.id, title=alert.title, text=alert.text
+        ),
         workspace_id=session.workspace_id,
         member_ids=session.staff_ids,
         include_admins=not session.staff_ids,

@@ -15,6 +15,7 @@ from app.models.sessions import Session, SessionSeries, SessionStatus
 from app.models.workspaces import Member
 from app.schemas.bookings import SeriesScope
 from app.schemas.sessions import SessionCreate, SessionFields
+from app.services.notifications.notifications import delete_session_alerts
 from app.services.scheduling.bookings import add_bookings
 from app.services.scheduling.schedule_announcements import ScheduleChange, announce_session_change
 from app.services.scheduling.schedule_conflicts import Reservation, check_conflicts
@@ -103,6 +104,7 @@ def cancel_session(db: DatabaseSession, *, member: Member, session_id: UUID, sco
         session.version += 1
     lock_booking_conversations(db, sessions)
     announce_session_change(db, ScheduleChange.SESSION_CANCELLED, sessions, actor_id=member.id)
+    delete_session_alerts(db, [session.id for session in sessions], workspace_id=member.workspace_id)
     publish_session_updates(db, sessions)
 
 

@@ -38,8 +38,20 @@ def lock_target_member(db: DatabaseSession, *, actor: Member, member_id: UUID) -
     return target
 
 
+def withdraw_invitations(db: DatabaseSession, member: Member) -> None:
+    db.exec(
+        delete(Invitation).where(
+            is_in_workspace(Invitation, member.workspace_id), col(Invitation.inviter_id) == member.id
+        )
+    )
+    publish_resource_change(db, member.workspace_id, "invitations")
+
+
 def change_role(db: DatabaseSession, *, actor: Member, member_id: UUID, role: Role) -> None:
-    lock_target_member(db, actor=actor, member_id=member_id).role = role
+    member = lock_target_member(db, actor=actor, member_id=member_id)
+    member.role = role
+    if not member.is_admin:
+        withdraw_invitations(db, member)
     publish_resource_change(db, actor.workspace_id, "members", "profile")
 
 
@@ -76,9 +88,5 @@ def remove_member(db: DatabaseSession, *, actor: Member, member_id: UUID) -> Non
     publish_access_change(db)
     unassign_member(db, workspace_id=member.workspace_id, member_id=member.id)
     unassign_conversations(db, member)
-    db.exec(
-        delete(Invitation).where(
-            is_in_workspace(Invitation, member.workspace_id), col(Invitation.inviter_id) == member.id
-        )
-    )
-    publish_resource_change(db, member.workspace_id, "members", "invitations")
+    withdraw_invitations(db, member)
+    publish_resource_change(db, member.workspace_id, "members")
