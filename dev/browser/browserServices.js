@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { TextInput } from 'react-native';
 import { BrowserDatePicker } from './BrowserDatePicker';
-import { browserFiles, browserMediaPicker } from './browserFiles';
 import { openAuthSession } from './browserAuthSession';
+import { browserFiles, browserMediaPicker } from './browserFiles';
 
 // A multiline input grows with its text on a phone, and a textarea does not.
 document.head.append(Object.assign(document.createElement('style'), { textContent: 'textarea{field-sizing:content}' }));

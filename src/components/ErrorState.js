@@ -6,7 +6,8 @@ import { EmptyState } from './EmptyState';
 
 /** Replaces content that failed to load. `subject` names it: "this customer". */
 export function ErrorState({ error, onRetry, subject = 'this' }) {
-  if (error.code === 'not_found') {
+  const hasMalformedId = Object.keys(error.fieldErrors ?? {}).some((field) => field.endsWith('_id'));
+  if (error.code === 'not_found' || hasMalformedId) {
     return (
       <EmptyState icon={SearchX} tone="neutral" title={`Can't find ${subject}`} message="It may have been deleted." />
     );
