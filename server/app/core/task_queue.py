@@ -1,4 +1,5 @@
 from functools import cache
+from typing import Any
 
 from celery import Celery
 
@@ -27,6 +28,12 @@ def get_celery_app() -> Celery:
 
 def send_task(name: str, *args: str, queue: str = DEFAULT_QUEUE) -> None:
     get_celery_app().send_task(name, args=args, queue=queue)
+
+
+def count_queued_tasks(queue: str) -> int:
+    with get_celery_app().connection_for_read() as connection:
+        channel: Any = connection.default_channel
+        return int(channel.queue_declare(queue).message_count)
 
 
 def enqueue_task(db: DatabaseSession, name: str, *args: str, queue: str = DEFAULT_QUEUE) -> None:

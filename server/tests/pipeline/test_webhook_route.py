@@ -7,6 +7,7 @@ from app.core import task_queue
 from app.core.database import open_transaction
 from app.core.settings import get_settings
 from app.models.webhooks import WebhookEvent
+from app.services.inbound import webhook_queue
 from tests.pipeline.bodies import EXAMPLE_DIRECTORY, build_whatsapp_body, build_whatsapp_item, read_example
 
 EXAMPLE_NAMES = sorted(path.stem for path in EXAMPLE_DIRECTORY.glob("*.json"))
@@ -84,6 +85,21 @@ def test_event_is_acknowledged_and_later_processed_when_the_broker_is_down(
     run_tasks("enqueue_due_webhook_events")
 
     assert (response.status_code, len(list_thread())) == (200, 1)
+
+
+@pytest.mark.parametrize(("backlog_count", "expected_task_count"), [(1, 1), (2, 0)])
+def test_sweep_is_skipped_while_the_broker_has_a_backlog(
+    example_channels, post_webhook, queued_tasks, monkeypatch, backlog_count, expected_task_count
+):
+    monkeypatch.setattr(webhook_queue, "MAX_QUEUED_TASKS_FOR_SWEEP", 1)
+    post_webhook(read_example("whatsapp_text"))
+    queued_tasks.clear()
+    for _ in range(backlog_count):
+        task_queue.get_celery_app().send_task("process_webhook_events", queue=task_queue.WEBHOOK_QUEUE)
+
+    webhook_queue.enqueue_due_events()
+
+    assert len(queued_tasks) == expected_task_count
 
 
 def test_query_count_does_not_grow_with_the_batch(post_webhook, count_queries):

@@ -16,7 +16,7 @@ from app.core.advisory_locks import create_lock_key
 from app.core.clock import get_current_time
 from app.core.database import DatabaseSession, open_transaction
 from app.core.errors import ApiError
-from app.core.task_queue import WEBHOOK_QUEUE, enqueue_task
+from app.core.task_queue import WEBHOOK_QUEUE, count_queued_tasks, enqueue_task
 from app.integrations.meta.envelopes import WebhookItem, split_webhook
 from app.integrations.meta.json_values import (
     SHAPE_ERRORS,
@@ -29,6 +29,8 @@ from app.services.scoping import is_in_array
 RETENTION = timedelta(days=7)
 MAX_THREADS_PER_TASK = 20
 MAX_THREADS_PER_SWEEP = 2000
+# With a longer queue, most due events have a task in it, and a sweep would add to the backlog by repeating them.
+MAX_QUEUED_TASKS_FOR_SWEEP = 100
 DELETION_BATCH_SIZE = 5000
 
 INSERT_EVENTS = insert(WebhookEvent).on_conflict_do_nothing().returning(col(WebhookEvent.thread_key))
@@ -88,6 +90,8 @@ def resume_deferred_events(db: DatabaseSession, *awaited_ids: str) -> None:
 
 def enqueue_due_events() -> None:
     """Enqueue the events whose retry is due, or whose task the broker or a worker lost."""
+    if count_queued_tasks(WEBHOOK_QUEUE) > MAX_QUEUED_TASKS_FOR_SWEEP:
+        return
     statement = select(WebhookEvent.thread_key).where(col(WebhookEvent.due_at) <= get_current_time())
     with open_transaction() as db:
         enqueue_threads(db, db.exec(statement.distinct().limit(MAX_THREADS_PER_SWEEP)))
