@@ -1,15 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { DoorMark } from '../../components/DoorMark';
+import { EmailField } from '../../components/EmailField';
 import { PasswordField } from '../../components/PasswordField';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { ControlledTextField } from '../../components/TextField';
 import { useDeviceDispatch } from '../../redux/DeviceStoreProvider';
 import { useLogInWithPasswordMutation, useRequestLoginCodeMutation } from '../../redux/api/generated/endpoints';
 import { signedIn } from '../../redux/slices/auth';
@@ -58,16 +57,10 @@ export function SignInScreen({ navigation }) {
     <Screen>
       <ScrollContent contentStyle={styles.content}>
         <AuthHeading icon={DoorMark} title="Welcome to Foyer" message="Every message and booking, in one place." />
-        <ControlledTextField
+        <EmailField
           control={form.control}
-          name="email"
-          label="Email"
-          icon={Mail}
-          autoCapitalize="none"
           autoComplete="email"
-          autoCorrect={false}
           enterKeyHint="next"
-          inputMode="email"
           onSubmitEditing={() => form.setFocus('password')}
         />
         <PasswordField

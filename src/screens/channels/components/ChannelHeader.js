@@ -2,13 +2,11 @@ import Archive from 'lucide-react-native/icons/archive';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { IconButton } from '../../../components/IconButton';
-import { BackButton } from '../../../components/ScreenHeader';
-import { Text } from '../../../components/Text';
+import { ChatHeader, ChatTitle } from '../../../components/chat/ChatHeader';
 import { useIsAdmin, useMembers } from '../../../hooks/useWorkspace';
-import { createStyles } from '../../../theme/ThemeProvider';
 import { formatCount } from '../../../utils/text';
 import { useArchiveChannel } from '../hooks/useArchiveChannel';
 import { ChannelIcon } from './ChannelIcon';
@@ -37,33 +35,19 @@ function ChannelMenu({ channel }) {
 }
 
 export function ChannelHeader({ channel }) {
-  const styles = useStyles();
   const isAdmin = useIsAdmin();
   const memberCount = useMembers().length;
   return (
-    <View style={styles.header}>
-      <BackButton />
+    <ChatHeader>
       <ChannelIcon channel={channel} size={40} />
-      <View style={styles.text}>
-        <Text role="heading" variant="headline" weight={700} numberOfLines={1} maxFontSizeMultiplier={1.4}>
-          {channel.name}
-        </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-          {channel.archived ? 'Archived' : `Team only · ${formatCount(memberCount, 'member')}`}
-        </Text>
-      </View>
+      <ChatTitle
+        title={channel.name}
+        subtitle={channel.archived ? 'Archived' : `Team only · ${formatCount(memberCount, 'member')}`}
+        style={styles.title}
+      />
       {isAdmin && <ChannelMenu channel={channel} />}
-    </View>
+    </ChatHeader>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  header: {
-    alignItems: 'center',
-    borderBottomColor: colors.border,
-    borderBottomWidth: 1,
-    flexDirection: 'row',
-    minHeight: 60,
-  },
-  text: { flex: 1, paddingHorizontal: 10 },
-}));
+const styles = StyleSheet.create({ title: { paddingHorizontal: 10 } });

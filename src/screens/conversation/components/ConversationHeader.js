@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Banner } from '../../../components/Banner';
-import { BackButton } from '../../../components/ScreenHeader';
-import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { ChatHeader, ChatTitle } from '../../../components/chat/ChatHeader';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { createStyles } from '../../../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE } from '../../../theme/tokens';
 import { PLATFORM_NAMES } from '../../../utils/platforms';
 import { LinkCustomerSheet } from '../../customers/components/LinkCustomerSheet';
@@ -20,7 +18,6 @@ import { ConversationMenu } from './ConversationMenu';
 const MIN_WIDTH_FOR_PLATFORM_NAME = 375;
 
 export function ConversationHeader({ conversation }) {
-  const styles = useStyles();
   const navigation = useNavigation();
   const currentTime = useCurrentTime();
   const [isLinkSheetVisible, setIsLinkSheetVisible] = useState(false);
@@ -32,26 +29,18 @@ export function ConversationHeader({ conversation }) {
 
   return (
     <>
-      <View style={styles.header}>
-        <BackButton />
+      <ChatHeader>
         <Touchable
           accessibilityHint={customerId ? 'Opens the customer record' : 'Links this sender to a customer'}
           onPress={customerId ? openCustomer : showLinkSheet}
           style={styles.customer}
         >
           <Avatar name={displayName} platform={platform} />
-          <View style={styles.text}>
-            <Text role="heading" variant="headline" weight={700} numberOfLines={1} maxFontSizeMultiplier={1.4}>
-              {displayName}
-            </Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-              {platformPrefix + describeReplyWindow(conversation, currentTime)}
-            </Text>
-          </View>
+          <ChatTitle title={displayName} subtitle={platformPrefix + describeReplyWindow(conversation, currentTime)} />
         </Touchable>
         <AssigneePicker conversation={conversation} />
         <ConversationMenu conversation={conversation} onOpenCustomer={openCustomer} onLinkCustomer={showLinkSheet} />
-      </View>
+      </ChatHeader>
       {!customerId && (
         <Banner
           isFullWidth
@@ -70,14 +59,7 @@ export function ConversationHeader({ conversation }) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  header: {
-    alignItems: 'center',
-    borderBottomColor: colors.border,
-    borderBottomWidth: 1,
-    flexDirection: 'row',
-    minHeight: 60,
-  },
+const styles = StyleSheet.create({
   customer: {
     alignItems: 'center',
     flex: 1,
@@ -86,5 +68,4 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: MIN_TOUCH_SIZE,
     paddingRight: 4,
   },
-  text: { flex: 1 },
-}));
+});

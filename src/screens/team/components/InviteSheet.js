@@ -1,11 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Mail from 'lucide-react-native/icons/mail';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { EmailField } from '../../../components/EmailField';
 import { Sheet } from '../../../components/Sheet';
-import { ControlledTextField } from '../../../components/TextField';
 import { useToast } from '../../../components/Toast';
 import { useSendInvitationMutation } from '../../../redux/api/generated/endpoints';
 import { getErrorMessage } from '../../../utils/errorMessages';
@@ -43,17 +42,7 @@ function InviteForm({ onSent }) {
 
   return (
     <>
-      <ControlledTextField
-        control={form.control}
-        name="email"
-        label="Email"
-        icon={Mail}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="done"
-        inputMode="email"
-      />
+      <EmailField control={form.control} autoComplete="off" enterKeyHint="done" />
       <Controller
         control={form.control}
         name="role"
