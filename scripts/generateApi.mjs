@@ -1,4 +1,4 @@
-// Writes server/openapi.json, and from it the app's endpoints, field limits and types.
+// Writes server/openapi.json, and from it the app's endpoints, field limits, constants and types.
 import { generateEndpoints } from '@rtk-query/codegen-openapi';
 import { execFileSync } from 'node:child_process';
 import { writeFile } from 'node:fs/promises';
@@ -63,6 +63,11 @@ function buildLimits(document) {
   return `/** Field constraints by schema name and field name, or by operation id and query parameter. */\nexport const limits = ${JSON.stringify(limits)};`;
 }
 
+function buildConstants(document) {
+  const entries = Object.entries(document['x-constants']);
+  return entries.map(([name, value]) => `export const ${name} = ${JSON.stringify(value)};`).join('\n');
+}
+
 const json = execFileSync(getPythonPath(), ['-m', 'app.cli', 'export-openapi'], {
   cwd: SERVER_DIRECTORY,
   maxBuffer: Infinity,
@@ -70,4 +75,5 @@ const json = execFileSync(getPythonPath(), ['-m', 'app.cli', 'export-openapi'], 
 await writeFile(SCHEMA_PATH, json);
 await writeOutput('endpoints.js', await buildEndpoints());
 await writeOutput('limits.js', buildLimits(JSON.parse(json)));
+await writeOutput('constants.js', buildConstants(JSON.parse(json)));
 await writeOutput('schema.d.ts', astToString(await generateTypes(JSON.parse(json))));

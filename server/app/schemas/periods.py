@@ -7,7 +7,8 @@ from app.schemas.base import Schema
 
 MIN_YEAR = 2000
 MAX_YEAR = 2100
-MAX_SESSION_DURATION = timedelta(hours=24)
+MAX_SESSION_DURATION_HOURS = 24
+MAX_SESSION_DURATION = timedelta(hours=MAX_SESSION_DURATION_HOURS)
 
 
 def normalize_instant(value: datetime) -> datetime:
@@ -32,5 +33,5 @@ class Period(Schema):
     def check_duration(cls, end: datetime, info: ValidationInfo) -> datetime:
         start = info.data.get("start")
         if start is not None and not start < end <= start + cls.max_duration:
-            raise ValueError(f"must be after start, by at most {cls.max_duration.days * 24} hours")
+            raise ValueError(f"must be after start, by at most {cls.max_duration // timedelta(hours=1)} hours")
         return end

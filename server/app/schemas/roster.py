@@ -9,6 +9,8 @@ from app.schemas.base import Schema
 from app.schemas.periods import Period
 from app.schemas.sessions import SessionRead
 
+MAX_EXCEPTION_DURATION_DAYS = 366
+
 Weekday = Annotated[int, Field(ge=0, le=6, description="0 is Monday.")]
 WallClockTime = Annotated[str, Field(pattern=r"^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$")]
 
@@ -39,7 +41,7 @@ class RosterDayCopy(Schema):
 
 
 class AvailabilityExceptionCreate(Period):
-    max_duration = timedelta(days=366)
+    max_duration = timedelta(days=MAX_EXCEPTION_DURATION_DAYS)
 
     kind: AvailabilityExceptionKind
     note: Annotated[str, StringConstraints(strip_whitespace=True, max_length=200)] = ""

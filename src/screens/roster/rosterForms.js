@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { MAX_EXCEPTION_DURATION_DAYS } from '../../redux/api/generated/constants';
 import { limits } from '../../redux/api/generated/limits';
 import { getErrorMessage } from '../../utils/errorMessages';
+import { DAY_MS } from '../../utils/time';
 import { createTextSchema } from '../../utils/validation';
-import { countDaysBetween, toInstant } from '../../utils/wallClock';
+import { toInstant } from '../../utils/wallClock';
 import { BLOCK_USES, formatBlockTimes, parseEndTime } from './blocks';
 
-const MAX_TIME_OFF_DAY_COUNT = 365;
 const END_TIME_ISSUE = { path: ['endTime'], error: 'Must be after the start' };
 
 export function getRosterErrorMessage(error) {
@@ -43,15 +44,15 @@ export function createExceptionSchema(kind, timeZone) {
       path: ['endDate'],
       error: "Can't be before the first day",
     })
-    .refine(({ startDate, endDate }) => countDaysBetween(startDate, endDate) < MAX_TIME_OFF_DAY_COUNT, {
-      path: ['endDate'],
-      error: 'Add up to a year at a time',
-    })
     .transform(({ startDate, endDate, isAllDay, startTime, endTime, note }) => ({
       kind,
       note,
       start: toInstant(startDate, isAllDay ? '00:00' : startTime, timeZone),
       end: toInstant(endDate, parseEndTime(isAllDay ? '00:00' : endTime), timeZone),
     }))
-    .refine(({ start, end }) => end > start, END_TIME_ISSUE);
+    .refine(({ start, end }) => end > start, END_TIME_ISSUE)
+    .refine(({ start, end }) => Date.parse(end) - Date.parse(start) <= MAX_EXCEPTION_DURATION_DAYS * DAY_MS, {
+      path: ['endDate'],
+      error: `Add up to ${MAX_EXCEPTION_DURATION_DAYS} days at a time`,
+    });
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { MAX_SESSION_DURATION_HOURS } from '../../../redux/api/generated/constants';
 import { limits } from '../../../redux/api/generated/limits';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../utils/time';
+import { HOUR_MS, MINUTE_MS } from '../../../utils/time';
 import { createTextSchema } from '../../../utils/validation';
 import { addDaysToDate, countDaysBetween, toWallDate } from '../../../utils/wallClock';
 import { joinServiceNames } from '../sessionText';
@@ -45,7 +46,8 @@ export function findPeriodError(period) {
   if (durationMs <= 0) {
     return 'The end must be after the start';
   }
-  return durationMs > DAY_MS ? 'A session can last up to 24 hours' : undefined;
+  const isTooLong = durationMs > MAX_SESSION_DURATION_HOURS * HOUR_MS;
+  return isTooLong ? `A session can last up to ${MAX_SESSION_DURATION_HOURS} hours` : undefined;
 }
 
 /** Returns the number of weekly dates, or NaN if the repeat fields are outside their limits. */

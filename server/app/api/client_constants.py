@@ -1,0 +1,12 @@
+"""The limits that the app needs and that no schema keyword expresses.
+
+The OpenAPI file lists them under x-constants, and `npm run generate:api` exports each from generated/constants.js.
+"""
+
+from app.schemas.periods import MAX_SESSION_DURATION_HOURS
+from app.schemas.roster import MAX_EXCEPTION_DURATION_DAYS
+
+CLIENT_CONSTANTS: dict[str, int] = {
+    "MAX_EXCEPTION_DURATION_DAYS": MAX_EXCEPTION_DURATION_DAYS,
+    "MAX_SESSION_DURATION_HOURS": MAX_SESSION_DURATION_HOURS,
+}
