@@ -9,6 +9,7 @@ const COMMON_MESSAGES = {
   unavailable: "Foyer isn't responding. Try again in a moment.",
   unreachable: "Can't reach Foyer. Check your connection and try again.",
   validation_failed: "Something you entered isn't valid. Check it and try again.",
+  version_conflict: 'Changed by someone else, reload',
 };
 
 /** Returns the user's wording for an API error. `messagesByCode` holds the codes of one feature. */

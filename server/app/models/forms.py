@@ -16,6 +16,7 @@ class Form(WorkspaceRecord, table=True):
     fields: list[dict[str, Any]] = Field(default_factory=list, sa_type=JSON_TYPE)
     public_slug: str = Field(unique=True)
     active: bool = True
+    version: int = 1
 
 
 class FormSubmission(WorkspaceRecord, table=True):

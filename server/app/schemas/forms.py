@@ -65,6 +65,10 @@ class FormDefinition(Schema):
     active: bool = True
 
 
+class FormUpdate(FormDefinition):
+    version: int = Field(ge=1)
+
+
 class FormRead(Schema):
     id: UUID
     title: str
@@ -74,6 +78,7 @@ class FormRead(Schema):
     public_slug: str
     public_url: str
     submission_count: int
+    version: int
 
 
 class Answer(Schema):

@@ -53,7 +53,7 @@ BODIES = {
     "update_canned_response": [{"title": "Hours", "body": "We open at 9."}],
     "update_conversation": [{"assigneeId": "{member_id}", "customerId": "{customer_id}"}],
     "update_customer": [{"name": "Maya"}],
-    "update_form": [FORM],
+    "update_form": [{**FORM, "version": 1}],
     "update_notice_settings": [{"connectionId": "{connection_id}", "enabledKinds": [], "reminderLeadHours": 24}],
     "update_read_cursor": [{"lastReadMessageId": "{message_id}"}, {"scrollMessageId": "{message_id}"}],
     "update_roster_block": [BLOCK],

@@ -17,7 +17,7 @@ export function FormEditorScreen({ route }) {
           <QueryContent query={query} subject="this form" />
         </>
       ) : (
-        <FormBuilder savedForm={query.currentData} />
+        <FormBuilder savedForm={query.currentData} refetchForm={query.refetch} />
       )}
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createErrorResponse } from '../../testing/fakeApi';
 import { renderScreen } from '../../testing/renderScreen';
 import { createPage } from '../../testing/team';
 import { FormEditorScreen } from './FormEditorScreen';
@@ -6,7 +7,14 @@ import { FormEditorScreen } from './FormEditorScreen';
 const fieldDefaults = { required: false, options: [], allowGuests: false, maxGuests: 1, serviceIds: [] };
 const goalField = { ...fieldDefaults, key: 'goal', type: 'text', label: 'Goal' };
 const levelField = { ...fieldDefaults, key: 'level', type: 'choice', label: 'Level', options: ['New', 'Regular'] };
-const form = { id: 'form-1', title: 'Intake', description: '', active: true, fields: [goalField, levelField] };
+const form = {
+  id: 'form-1',
+  title: 'Intake',
+  description: '',
+  active: true,
+  fields: [goalField, levelField],
+  version: 1,
+};
 const services = [
   { id: 'service-1', name: 'Reformer', isPublic: true, isRetired: false },
   { id: 'service-2', name: 'Massage', isPublic: false, isRetired: false },
@@ -14,13 +22,25 @@ const services = [
 ];
 
 async function renderBuilder() {
+  let savedForm = form;
   const { api, user } = await renderScreen(FormEditorScreen, {
     params: { formId: 'form-1' },
-    responses: { 'GET /forms/form-1': form, 'PUT /forms/form-1': form, 'GET /services': createPage(services) },
+    responses: {
+      'GET /forms/form-1': () => savedForm,
+      'PUT /forms/form-1': ({ body }) =>
+        body.version === savedForm.version ? savedForm : createErrorResponse(409, 'version_conflict'),
+      'GET /services': createPage(services),
+    },
   });
   await screen.findByLabelText('Title');
   const pressButton = (name) => user.press(screen.getByRole('button', { name }));
-  return { pressButton, user, listSavedForms: () => api.listRequests('PUT /forms/form-1').map(({ body }) => body) };
+  const changeOnServer = (changes) => (savedForm = { ...savedForm, ...changes });
+  return {
+    changeOnServer,
+    pressButton,
+    user,
+    listSavedForms: () => api.listRequests('PUT /forms/form-1').map(({ body }) => body),
+  };
 }
 
 test('saves reordered fields with their settings', async () => {
@@ -44,6 +64,23 @@ test('saves without a removed field', async () => {
 
   await screen.findByText('Form saved');
   expect(listSavedForms()[0].fields).toEqual([levelField]);
+});
+
+test("keeps the user's edit and a colleague's new field after a version conflict is reloaded", async () => {
+  const { changeOnServer, listSavedForms, pressButton, user } = await renderBuilder();
+  const ageField = { ...goalField, key: 'age', label: 'Age' };
+  await pressButton(/^Goal/);
+  await user.paste(screen.getByLabelText('Question'), 'Aim');
+  changeOnServer({ version: 2, fields: [goalField, levelField, ageField] });
+  await pressButton('Save');
+  await screen.findByText('Changed by someone else, reload');
+  await pressButton('Reload');
+  await screen.findByRole('button', { name: /^Age/ });
+
+  await pressButton('Save');
+
+  await screen.findByText('Form saved');
+  expect(listSavedForms().at(-1)).toMatchObject({ version: 2, fields: [{ label: 'Aim' }, levelField, ageField] });
 });
 
 test('refuses a repeated option', async () => {

@@ -58,6 +58,7 @@ export const formSchema = z.object({
   description: createTextSchema(formLimits.description),
   fields: z.array(fieldSchema),
   active: z.boolean(),
+  version: z.number().optional(),
 });
 
 export function createField(type) {
@@ -74,13 +75,13 @@ export function createField(type) {
   };
 }
 
-export function toFormValues({ title = '', description = '', fields = [], active = true } = {}) {
+export function toFormValues({ title = '', description = '', fields = [], active = true, version } = {}) {
   const toFieldValues = ({ options, ...field }) => ({
     ...field,
     maxGuests: Math.max(field.maxGuests, 1),
     optionsText: options.join('\n'),
   });
-  return { title, description, fields: fields.map(toFieldValues), active };
+  return { title, description, fields: fields.map(toFieldValues), active, version };
 }
 
 export function toFormDefinition({ fields, ...values }) {

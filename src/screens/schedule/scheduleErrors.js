@@ -2,7 +2,6 @@ import { getErrorMessage } from '../../utils/errorMessages';
 import { formatCount } from '../../utils/text';
 
 export const OFFLINE_MESSAGE = "You're offline. Reconnect to change sessions or bookings.";
-export const VERSION_CONFLICT_MESSAGE = 'Changed by someone else, reload';
 
 const MESSAGES_BY_CODE = {
   already_booked: 'This customer is already booked on that session.',
@@ -12,7 +11,6 @@ const MESSAGES_BY_CODE = {
   session_not_started: "A no-show can't be recorded before the session starts.",
   staff_overlap: 'That time was just taken. Choose another.',
   staff_unavailable: 'That time is no longer bookable. Choose another.',
-  version_conflict: VERSION_CONFLICT_MESSAGE,
   waitlist_full: 'The waitlist is full.',
 };
 

@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from app.api.dependencies import CurrentAdmin, DatabaseSession, Pagination
 from app.models.forms import Form
 from app.schemas.base import Page
-from app.schemas.forms import FormDefinition, FormRead, FormSubmissionRead
+from app.schemas.forms import FormDefinition, FormRead, FormSubmissionRead, FormUpdate
 from app.services.forms import definitions
 from app.services.scoping import get_in_workspace
 
@@ -29,7 +29,7 @@ def get_form(form_id: UUID, admin: CurrentAdmin, db: DatabaseSession) -> FormRea
 
 
 @router.put("/{form_id}")
-def update_form(form_id: UUID, payload: FormDefinition, admin: CurrentAdmin, db: DatabaseSession) -> FormRead:
+def update_form(form_id: UUID, payload: FormUpdate, admin: CurrentAdmin, db: DatabaseSession) -> FormRead:
     return definitions.update_form(db, form_id, workspace_id=admin.workspace_id, payload=payload)
 
 

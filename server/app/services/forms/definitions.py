@@ -12,10 +12,11 @@ from app.core.settings import get_settings
 from app.models.forms import Form, FormSubmission
 from app.models.sessions import Service
 from app.schemas.base import Page
-from app.schemas.forms import FormDefinition, FormRead, FormSubmissionRead
+from app.schemas.forms import FormDefinition, FormRead, FormSubmissionRead, FormUpdate
 from app.services.events import publish_resource_change
 from app.services.pagination import PageRequest, fetch_page, fetch_rows
 from app.services.scoping import get_in_workspace, get_many_in_workspace, select_columns_in_workspace
+from app.services.versions import check_version
 
 MAX_FORM_COUNT = 100
 SLUG_BYTE_COUNT = 8
@@ -54,7 +55,7 @@ def check_services_public(db: DatabaseSession, form: Form, payload: FormDefiniti
 
 def save_form(db: DatabaseSession, form: Form, payload: FormDefinition) -> FormRead:
     check_services_public(db, form, payload)
-    db.add(form.sqlmodel_update(payload.model_dump(mode="json")))
+    db.add(form.sqlmodel_update(payload.model_dump(mode="json", exclude={"version"})))
     publish_resource_change(db, form.workspace_id, "forms")
     return get_form_read(db, form)
 
@@ -66,8 +67,11 @@ def create_form(db: DatabaseSession, *, workspace_id: UUID, payload: FormDefinit
     return save_form(db, form, payload)
 
 
-def update_form(db: DatabaseSession, form_id: UUID, *, workspace_id: UUID, payload: FormDefinition) -> FormRead:
-    return save_form(db, get_in_workspace(db, Form, form_id, workspace_id=workspace_id, lock=True), payload)
+def update_form(db: DatabaseSession, form_id: UUID, *, workspace_id: UUID, payload: FormUpdate) -> FormRead:
+    form = get_in_workspace(db, Form, form_id, workspace_id=workspace_id, lock=True)
+    check_version(form, payload.version)
+    form.version += 1
+    return save_form(db, form, payload)
 
 
 def delete_form(db: DatabaseSession, form_id: UUID, *, workspace_id: UUID) -> None:

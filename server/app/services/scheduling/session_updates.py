@@ -8,7 +8,6 @@ from zoneinfo import ZoneInfo
 
 from app.core.clock import get_current_time
 from app.core.database import DatabaseSession
-from app.core.errors import ConflictError
 from app.core.intervals import Interval
 from app.core.wall_clock import get_local_date, shift_by_days
 from app.models.sessions import Booking, BookingStatus, Session, SessionStatus
@@ -35,10 +34,7 @@ from app.services.scheduling.waitlist import announce_freed_seats
 from app.services.scoping import get_many_in_workspace
 from app.services.team.members import list_members
 from app.services.team.workspaces import get_time_zone
-
-
-class VersionConflictError(ConflictError):
-    code = "version_conflict"
+from app.services.versions import check_version
 
 
 @dataclass(frozen=True)
@@ -112,8 +108,7 @@ def update_session(db: DatabaseSession, *, member: Member, session_id: UUID, pay
     members = lock_staff(db, payload, workspace_id=workspace_id)
     sessions = lock_sessions_in_scope(db, session_id, payload.scope, workspace_id=workspace_id)
     session = sessions[0]
-    if payload.version != session.version:
-        raise VersionConflictError(f"version is {payload.version}, but session {session_id} is at {session.version}")
+    check_version(session, payload.version)
     check_not_cancelled(session)
     check_services_active(db, set(payload.service_ids) - set(session.service_ids), workspace_id=workspace_id)
     check_members_active([item for item in members if item.id in set(payload.staff_ids) - set(session.staff_ids)])

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ControlledSwitchRow } from '../../../components/ControlledSwitchRow';
@@ -11,37 +12,50 @@ import { ControlledTextField } from '../../../components/TextField';
 import { useToast } from '../../../components/Toast';
 import { useResultToast } from '../../../hooks/useResultToast';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
+import { useVersionConflict } from '../../../hooks/useVersionConflict';
 import {
   useCreateFormMutation,
   useDeleteFormMutation,
   useUpdateFormMutation,
 } from '../../../redux/api/generated/endpoints';
+import { getErrorMessage } from '../../../utils/errorMessages';
 import { formSchema, toFormDefinition, toFormValues } from '../formDefinition';
+import { pickFormEdits } from '../formEdits';
 import { FieldList } from './FieldList';
 
 const ERROR_MESSAGES = { form_limit_reached: "You've reached the limit of forms. Delete one that you no longer use." };
 
-export function FormBuilder({ savedForm }) {
+export function FormBuilder({ savedForm, refetchForm }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
   const showResult = useResultToast();
-  const [createForm] = useCreateFormMutation();
-  const [updateForm] = useUpdateFormMutation();
+  const [createForm, creation] = useCreateFormMutation();
+  const [updateForm, update] = useUpdateFormMutation();
   const [deleteForm, deletion] = useDeleteFormMutation();
-  const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: toFormValues(savedForm),
-  });
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: toFormValues(savedForm) });
+  const { control, formState, handleSubmit } = form;
   const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
+  const saveError = creation.error ?? update.error;
+  const conflictBanner = useVersionConflict({
+    form,
+    record: savedForm,
+    toValues: toFormValues,
+    refetch: refetchForm,
+    error: saveError,
+    clearError: update.reset,
+    pickEdits: pickFormEdits,
+  });
 
   async function saveForm(values) {
     const formDefinition = toFormDefinition(values);
-    const request = savedForm ? updateForm({ formId: savedForm.id, formDefinition }) : createForm({ formDefinition });
-    if (await showResult(request, { successMessage: 'Form saved', messagesByCode: ERROR_MESSAGES })) {
-      const { id } = await request.unwrap();
+    const { data } = await (savedForm
+      ? updateForm({ formId: savedForm.id, formUpdate: formDefinition })
+      : createForm({ formDefinition }));
+    if (data) {
       allowLeaving();
-      navigation.popTo('Form', { formId: id });
+      showToast({ message: 'Form saved' });
+      navigation.popTo('Form', { formId: data.id });
     }
   }
 
@@ -70,6 +84,7 @@ export function FormBuilder({ savedForm }) {
         action={{ label: 'Save', isBusy: formState.isSubmitting, onPress: submitForm }}
         offlineMessage="You're offline. Reconnect to save this form."
       />
+      <Banner isFullWidth message={saveError && getErrorMessage(saveError, ERROR_MESSAGES)} {...conflictBanner} />
       <ScrollContent>
         <ControlledTextField control={control} name="title" label="Title" placeholder="Book a trial class" />
         <ControlledTextField

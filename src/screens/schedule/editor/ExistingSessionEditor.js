@@ -1,18 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useToast } from '../../../components/Toast';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
+import { useVersionConflict } from '../../../hooks/useVersionConflict';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { useUpdateSessionMutation } from '../../../redux/api/generated/endpoints';
 import { pickChangedFields } from '../../../utils/pickChangedFields';
 import { ScopeSheet } from '../components/ScopeSheet';
-import { getScheduleErrorMessage, VERSION_CONFLICT_MESSAGE } from '../scheduleErrors';
 import { EditorLayout } from './EditorLayout';
 import { SessionFields } from './SessionFields';
 import { toBookingChanges } from './attendeeChanges';
-import { applyChanges, createSessionSchema, getSessionValues, toSessionFields } from './sessionForm';
+import { createSessionSchema, getSessionValues, toSessionFields } from './sessionForm';
 import { useSessionSave } from './useSessionSave';
 
 /** `session` is live. The form keeps the version that it was filled from, so the server detects a concurrent edit. */
@@ -29,25 +29,14 @@ export function ExistingSessionEditor({ services, session, refetchSession }) {
   const allowLeaving = useUnsavedChangesGuard(isDirty);
   const sessionSave = useSessionSave();
   const [valuesAwaitingScope, setValuesAwaitingScope] = useState(null);
-
-  useEffect(() => {
-    if (!isDirty && session.version > defaultValues.version) {
-      form.reset(getSessionValues(session));
-    }
-  }, [defaultValues.version, form, isDirty, session]);
-
-  async function reloadSession() {
-    const { data, error } = await refetchSession();
-    if (error) {
-      showToast({ message: getScheduleErrorMessage(error), tone: 'danger' });
-      return;
-    }
-    const editedValues = pickChangedFields(form.getValues(), defaultValues);
-    form.reset(getSessionValues(data));
-    applyChanges(form, editedValues);
-    sessionSave.clearError();
-    showToast({ message: 'Reloaded. Your own edits are still here to save.' });
-  }
+  const banner = useVersionConflict({
+    form,
+    record: session,
+    toValues: getSessionValues,
+    refetch: refetchSession,
+    error: sessionSave.error,
+    clearError: sessionSave.clearError,
+  });
 
   function handleSaved(_session, dateCount) {
     allowLeaving();
@@ -70,11 +59,6 @@ export function ExistingSessionEditor({ services, session, refetchSession }) {
     const needsScope = session.followingCount > 0 && Object.keys(editedFields).length > 0;
     return needsScope ? setValuesAwaitingScope(values) : saveValues(values, 'this');
   }
-
-  const banner = sessionSave.error?.code === 'version_conflict' && {
-    message: VERSION_CONFLICT_MESSAGE,
-    action: { label: 'Reload', onPress: reloadSession },
-  };
 
   return (
     <EditorLayout title="Edit session" form={form} sessionSave={sessionSave} banner={banner} onSubmit={submitValues}>

@@ -1,6 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { DateTimeField } from '../../../components/DateTimeField';
-import { applyChanges, findPeriodError, getStartChanges } from './sessionForm';
+import { applyChanges } from '../../../utils/applyChanges';
+import { findPeriodError, getStartChanges } from './sessionForm';
 
 export function PeriodFields({ form }) {
   const [start, end] = useWatch({ control: form.control, name: ['start', 'end'] });

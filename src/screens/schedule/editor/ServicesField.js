@@ -5,9 +5,10 @@ import { Banner } from '../../../components/Banner';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { Field } from '../../../components/Field';
 import { useIsAdmin } from '../../../hooks/useWorkspace';
+import { applyChanges } from '../../../utils/applyChanges';
 import { toggleItem } from '../../../utils/toggleItem';
 import { ServiceDot } from '../components/ServiceDot';
-import { applyChanges, getServiceChanges } from './sessionForm';
+import { getServiceChanges } from './sessionForm';
 
 function NoServicesBanner() {
   const navigation = useNavigation();

@@ -155,10 +155,3 @@ export function getServiceChanges(values, serviceIds, services) {
     end: getDurationMs(values) === previous.durationMs ? addMilliseconds(values.start, next.durationMs) : values.end,
   };
 }
-
-/** Writes `changes` into a react-hook-form `form` as edits of the user. */
-export function applyChanges(form, changes) {
-  for (const [name, value] of Object.entries(changes)) {
-    form.setValue(name, value, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
-  }
-}
