@@ -3,9 +3,7 @@ import { use } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, useTheme } from '../theme/ThemeProvider';
-
-/** The room above the keyboard for the focused field's error and the next control. */
-const KEYBOARD_CLEARANCE = 96;
+import { KEYBOARD_CLEARANCE } from '../theme/tokens';
 
 /** The padded, scrolling body of a screen. It keeps the focused field above the keyboard. */
 export function ScrollContent({ contentStyle, ...props }) {

@@ -1,4 +1,4 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetBackdrop, BottomSheetModal } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { createContext, use, useEffect, useEffectEvent, useRef } from 'react';
@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/ThemeProvider';
 import { IconButton } from './IconButton';
 import { CoverableView, useIsSheetCovered } from './SheetProvider';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 const TALL_SNAP_POINTS = ['88%'];
@@ -122,12 +123,12 @@ export function Sheet({ isVisible, onClose, title, isTall = false, children }) {
             {children}
           </CoverableView>
         ) : (
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <SheetScrollView>
             <CoverableView {...dialogProps} style={{ paddingBottom: insets.bottom }}>
               {header}
               <View style={styles.content}>{children}</View>
             </CoverableView>
-          </BottomSheetScrollView>
+          </SheetScrollView>
         )}
       </IsInSheetContext>
     </BottomSheetModal>

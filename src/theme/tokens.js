@@ -75,3 +75,6 @@ export const typography = {
 };
 
 export const MIN_TOUCH_SIZE = 44;
+
+/** The room above the keyboard for the focused field's error and the next control. */
+export const KEYBOARD_CLEARANCE = 96;
