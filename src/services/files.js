@@ -4,6 +4,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 import { createLocalFile } from '../utils/files';
+import { catchFailure } from './catchFailure';
 
 const OUTBOX_URI_PREFIX = 'outbox:';
 
@@ -78,17 +79,25 @@ function shareText({ name, mime, text }) {
   return shareFile({ uri: file.uri, mime });
 }
 
+function deleteFile(uri) {
+  deleteIfPresent(getFile(uri));
+}
+
+function clearOutbox() {
+  deleteIfPresent(getOutboxDirectory());
+}
+
 async function clearCache() {
   deleteIfPresent(getCacheDirectory());
   await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
 }
 
 export const files = {
-  clearCache,
-  clearOutbox: async () => deleteIfPresent(getOutboxDirectory()),
+  clearCache: catchFailure(clearCache),
+  clearOutbox: catchFailure(clearOutbox),
   copyToOutbox,
   createFormPart,
-  deleteFile: async (uri) => deleteIfPresent(getFile(uri)),
+  deleteFile: catchFailure(deleteFile),
   downloadFile,
   pickDocuments,
   /** Resolves a local file's `uri` to one that image views and players can open. */

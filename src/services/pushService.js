@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import * as Notifications from 'expo-notifications';
+import { catchFailure } from './catchFailure';
 import { secureStorage } from './secureStorage';
 
 const INSTALLATION_ID_KEY = 'installation-id';
@@ -9,10 +10,10 @@ const ANDROID_CHANNEL_ID = 'session-alerts';
  * @typedef {{ targetType: string, targetId: string }} PushTarget
  * @typedef {{ title: string, text: string, alertAt: string } & PushTarget} PushAlert
  *
- * @typedef {object} PushService
+ * @typedef {object} PushService None of its promises rejects.
  * @property {() => Promise<boolean>} register Asks for permission if the system still allows a prompt; resolves to whether it is granted.
  * @property {() => Promise<boolean>} isPermitted
- * @property {() => Promise<string>} getDeviceToken
+ * @property {() => Promise<string | null>} getDeviceToken Resolves to null if the token cannot be read.
  * @property {(listener: (target: PushTarget) => void) => () => void} onReceive Reports a notification that arrives while the app is open.
  * @property {(listener: (target: PushTarget) => void) => () => void} onOpen Reports a tapped notification.
  * @property {(alerts: PushAlert[]) => Promise<void>} scheduleAlerts Replaces all scheduled alerts.
@@ -36,6 +37,10 @@ async function register() {
   // Android reports the status "denied" before the first prompt, so only canAskAgain identifies a refusal.
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
   return !granted && canAskAgain ? (await Notifications.requestPermissionsAsync()).granted : granted;
+}
+
+async function isPermitted() {
+  return (await Notifications.getPermissionsAsync()).granted;
 }
 
 async function getDeviceToken() {
@@ -79,15 +84,15 @@ let lastReplacement = Promise.resolve();
 
 /** Replacements run in order, so an earlier one cannot add alerts after a later one has cancelled them. */
 function scheduleAlerts(alerts) {
-  lastReplacement = Promise.allSettled([lastReplacement]).then(() => replaceAlerts(alerts));
+  lastReplacement = lastReplacement.then(() => catchFailure(replaceAlerts)(alerts));
   return lastReplacement;
 }
 
 /** Uses no push vendor: the token is an installation id, and alerts are local notifications. @type {PushService} */
 export const pushService = {
-  register,
-  isPermitted: async () => (await Notifications.getPermissionsAsync()).granted,
-  getDeviceToken,
+  register: catchFailure(register, false),
+  isPermitted: catchFailure(isPermitted, false),
+  getDeviceToken: catchFailure(getDeviceToken, null),
   onReceive,
   onOpen,
   scheduleAlerts,

@@ -51,6 +51,20 @@ test('does not ask again after a denial', async () => {
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
 });
 
+test.each([
+  ['register', 'setNotificationChannelAsync', false],
+  ['isPermitted', 'getPermissionsAsync', false],
+  ['scheduleAlerts', 'cancelAllScheduledNotificationsAsync', undefined],
+])('%s resolves when %s fails', async (methodName, nativeName, expectedResult) => {
+  console.warn.mockImplementationOnce(() => {});
+  Notifications[nativeName].mockRejectedValueOnce(new Error('native failure'));
+
+  const result = await pushService[methodName]([]);
+
+  expect(result).toBe(expectedResult);
+  console.warn.mockClear();
+});
+
 test('keeps the same device token', async () => {
   expect(await pushService.getDeviceToken()).toBe(await pushService.getDeviceToken());
 });

@@ -55,8 +55,9 @@ export function usePushNotifications() {
   useEffect(() => {
     push.register().then(async (isGranted) => {
       setIsPermitted(isGranted);
-      if (isGranted) {
-        addPushToken({ pushTokenCreate: { token: await push.getDeviceToken() } });
+      const token = isGranted && (await push.getDeviceToken());
+      if (token) {
+        addPushToken({ pushTokenCreate: { token } });
       }
     });
   }, [addPushToken, push]);
