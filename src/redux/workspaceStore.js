@@ -8,6 +8,7 @@ import { createPersistedReducer, MIDDLEWARE_OPTIONS } from './persistence';
 import { calendarViewSlice } from './slices/calendarView';
 import { draftsSlice, selectDraftFiles } from './slices/drafts';
 import { outboxSlice, selectOutboxEntries } from './slices/outbox';
+import { staleQueriesMiddleware, staleQueriesPersistConfig, staleQueriesSlice } from './slices/staleQueries';
 import { syncSlice } from './slices/sync';
 import { createWorkspaceStorage } from './workspaceStorage';
 
@@ -46,13 +47,17 @@ export function createWorkspaceStore({ deviceStore, services, userId, workspaceI
   const store = configureStore({
     reducer: {
       [baseApi.reducerPath]: createPersistedReducer(baseApi.reducer, { ...cachePersistConfig, storage }),
+      [staleQueriesSlice.name]: createPersistedReducer(staleQueriesSlice.reducer, {
+        ...staleQueriesPersistConfig,
+        storage,
+      }),
       ...Object.fromEntries(sliceReducers),
     },
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         ...MIDDLEWARE_OPTIONS,
         thunk: { extraArgument: { deviceStore, httpClient, services, storage } },
-      }).concat(baseApi.middleware),
+      }).concat(staleQueriesMiddleware, baseApi.middleware),
   });
   const persistor = persistStore(store);
 

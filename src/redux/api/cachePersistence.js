@@ -34,8 +34,11 @@ function isPersistable(entry) {
   return entry.data !== undefined && !entry.originalArgs?.q && entry.error?.code !== 'not_found' && !isExpired;
 }
 
-/** Returns the most recently requested queries that fit the size bound, each with its `tags`. */
-export function selectPersistedQueries(queries, tagsByCacheKey = {}) {
+/** Returns the most recently requested queries that fit `maxCharacterCount`, each with its `tags`. */
+export function selectPersistedQueries(
+  queries,
+  { tagsByCacheKey = {}, maxCharacterCount = MAX_CACHE_CHARACTER_COUNT } = {},
+) {
   const candidates = Object.entries(queries)
     .filter(([, entry]) => isPersistable(entry))
     .sort(([, first], [, second]) => getPriority(second) - getPriority(first));
@@ -47,11 +50,11 @@ export function selectPersistedQueries(queries, tagsByCacheKey = {}) {
     // RTK Query restores only settled entries, and a pending or failed refresh still has data.
     const stored = { ...entry, status: 'fulfilled', error: undefined, data: truncatePages(entry.data), tags };
     const entryLength = JSON.stringify([cacheKey, stored]).length;
-    if (entryLength > MAX_CACHE_CHARACTER_COUNT) {
+    if (entryLength > maxCharacterCount) {
       continue;
     }
     characterCount += entryLength;
-    if (characterCount > MAX_CACHE_CHARACTER_COUNT) {
+    if (characterCount > maxCharacterCount) {
       break;
     }
     selected[cacheKey] = stored;
@@ -59,7 +62,8 @@ export function selectPersistedQueries(queries, tagsByCacheKey = {}) {
   return selected;
 }
 
-const transformQueries = (queries, _key, { provided }) => selectPersistedQueries(queries, provided.keys);
+const transformQueries = (queries, _key, { provided }) =>
+  selectPersistedQueries(queries, { tagsByCacheKey: provided.keys });
 
 export const cachePersistConfig = {
   key: STORAGE_KEY,
