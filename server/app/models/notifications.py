@@ -41,6 +41,8 @@ class Notification(WorkspaceRecord, table=True):
     target_id: UUID = Field(index=True)
     # The customer that title or text names, so that deleting the customer can delete the notification.
     customer_id: UUID | None = Field(default=None, index=True)
+    # The message that text quotes, so that editing or deleting the message can do the same to the notification.
+    message_id: UUID | None = None
     title: str
     text: str
     read: bool = False

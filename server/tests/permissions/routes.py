@@ -35,7 +35,7 @@ OPERATION_NAMES_BY_LEVEL = {
         mark_all_notifications_read mark_notification_read
         get_conversation get_inbox_summary list_changes list_conversations update_conversation
         get_read_cursor mark_conversation_read mark_conversation_unread report_typing update_read_cursor
-        cancel_scheduled_message create_internal_note list_messages retry_message send_message
+        cancel_scheduled_message create_internal_note delete_message list_messages retry_message send_message
         create_draft get_ai_voice
         create_canned_response delete_canned_response list_canned_responses update_canned_response
         list_connections list_templates send_template start_conversation

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 from app.api.dependencies import CurrentMember, DatabaseSession, Pagination
 from app.api.runners import CurrentRunner
 from app.schemas.messages import InternalNoteCreate, MessageCreate, MessagePage, MessageRead
-from app.services.inbox import internal_notes, thread_pages
+from app.services.inbox import internal_notes, message_deletion, thread_pages
 from app.services.inbox.message_reads import get_message_read
 from app.services.inbox.threads import lock_conversation
 from app.services.outbound import sending
@@ -49,6 +49,14 @@ def cancel_scheduled_message(
 ) -> MessageRead:
     conversation = lock_conversation(db, conversation_id, workspace_id=member.workspace_id)
     return get_message_read(db, sending.cancel_message(db, conversation=conversation, message_id=message_id))
+
+
+@router.delete("/messages/{message_id}")
+def delete_message(conversation_id: UUID, message_id: UUID, member: CurrentMember, db: DatabaseSession) -> MessageRead:
+    """Deletes a note, or a failed message of which no part was delivered. Only its author or an admin can."""
+    conversation = lock_conversation(db, conversation_id, workspace_id=member.workspace_id)
+    message = message_deletion.delete_message(db, conversation=conversation, member=member, message_id=message_id)
+    return get_message_read(db, message)
 
 
 @router.post("/notes", status_code=201)

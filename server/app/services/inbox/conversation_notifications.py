@@ -35,7 +35,9 @@ def get_content_label(message: MessagePreview) -> str:
     return CONTENT_LABELS.get(message.attachment_kind or message.kind, DEFAULT_CONTENT_LABEL)
 
 
-def build_content(conversation: ConversationRead, kind: NotificationKind, text: str) -> NotificationContent:
+def build_content(
+    conversation: ConversationRead, kind: NotificationKind, text: str, message_id: UUID | None = None
+) -> NotificationContent:
     return NotificationContent(
         kind=kind,
         target_type=TargetType.CONVERSATION,
@@ -43,25 +45,26 @@ def build_content(conversation: ConversationRead, kind: NotificationKind, text: 
         title=conversation.display_name,
         text=text,
         customer_id=conversation.customer_id,
+        message_id=message_id,
     )
 
 
 def notify_inbound_message(
     db: DatabaseSession, *, workspace_id: UUID, conversation: ConversationRead, message: MessagePreview
 ) -> None:
-    content = build_content(conversation, NotificationKind.MESSAGE, message.body or get_content_label(message))
+    content = build_content(
+        conversation, NotificationKind.MESSAGE, message.body or get_content_label(message), message.id
+    )
     member_ids = [conversation.assignee_id] if conversation.assignee_id else None
     notify_members(db, content, workspace_id=workspace_id, member_ids=member_ids)
 
 
 def match_message_notifications(message: Message) -> ColumnElement[bool]:
-    """Match the notifications that quote the current body of an inbound message."""
-    is_quote = col(Notification.text) == message.body[:MAX_PREVIEW_LENGTH]
-    return is_quote & (col(Notification.target_id) == message.conversation_id)
+    """Only target_id is indexed."""
+    return (col(Notification.target_id) == message.conversation_id) & (col(Notification.message_id) == message.id)
 
 
 def replace_notified_body(db: DatabaseSession, message: Message, body: str) -> None:
-    """Call it before assigning body to message."""
     text = body[:MAX_PREVIEW_LENGTH] or DEFAULT_CONTENT_LABEL
     statement = update(Notification).where(match_message_notifications(message)).values(text=text)
     publish_feed_changes(db, db.connection().scalars(statement.returning(col(Notification.member_id))))
@@ -73,7 +76,7 @@ def notify_assignee(db: DatabaseSession, *, actor: Member, conversation: Convers
 
 
 def notify_mentioned_members(
-    db: DatabaseSession, *, actor: Member, conversation: ConversationRead, member_ids: Collection[UUID], body: str
+    db: DatabaseSession, *, actor: Member, conversation: ConversationRead, member_ids: Collection[UUID], note: Message
 ) -> None:
-    content = build_content(conversation, NotificationKind.MENTION, f"{actor.name} mentioned you: {body}")
+    content = build_content(conversation, NotificationKind.MENTION, f"{actor.name} mentioned you: {note.body}", note.id)
     notify_members(db, content, workspace_id=actor.workspace_id, member_ids=member_ids, actor_id=actor.id)

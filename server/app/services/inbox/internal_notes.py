@@ -32,7 +32,5 @@ def create_internal_note(
     )
     if mentioned_ids:
         conversation_read = get_conversation_read(db, conversation_id, workspace_id=member.workspace_id)
-        notify_mentioned_members(
-            db, actor=member, conversation=conversation_read, member_ids=mentioned_ids, body=payload.body
-        )
+        notify_mentioned_members(db, actor=member, conversation=conversation_read, member_ids=mentioned_ids, note=note)
     return note

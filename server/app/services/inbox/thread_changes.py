@@ -3,12 +3,12 @@
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam
+from sqlalchemy import ColumnElement, and_, bindparam
 from sqlmodel import col
 
 from app.core.database import DatabaseSession
 from app.models.conversations import Conversation
-from app.models.messages import Direction, Message
+from app.models.messages import Direction, Message, MessageStatus
 from app.schemas.conversations import ConversationUpdateEvent
 from app.schemas.messages import MessageNewEvent, MessageRead, MessageStatusEvent
 from app.services.events import publish_to_workspace
@@ -18,8 +18,12 @@ from app.services.inbox.message_reads import THREAD_ORDER, build_message_preview
 from app.services.pagination import Row, fetch_rows
 from app.services.scoping import WORKSPACE_ID, is_in_array, select_columns_in_workspace
 
-# Notes, booking events and messages that wait for their send time are not part of the exchange with the customer.
-IS_EXCHANGED_MESSAGE = (col(Message.direction) != Direction.INTERNAL) & col(Message.scheduled_at).is_(None)
+# Excludes notes, booking events, messages that wait for their send time, and failed messages that were deleted.
+IS_EXCHANGED_MESSAGE = and_(
+    col(Message.direction) != Direction.INTERNAL,
+    col(Message.scheduled_at).is_(None),
+    col(Message.deleted_at).is_(None) | (col(Message.status) != MessageStatus.FAILED),
+)
 # A reply from the platform's own app also has no sender, but it has no client_message_id.
 IS_AUTOMATIC_MESSAGE = col(Message.sender_member_id).is_(None) & col(Message.client_message_id).is_not(None)
 
@@ -60,6 +64,10 @@ def set_last_message(db: DatabaseSession, conversation: Conversation, message: M
     conversation.last_message_preview = build_message_preview(message).model_dump(mode="json")
 
 
+def clear_last_message(conversation: Conversation) -> None:
+    conversation.sqlmodel_update({"last_message_id": None, "last_message_preview": None, "needs_reply": False})
+
+
 @dataclass
 class ThreadChanges:
     """A before-commit callback. It runs last, so its events include attachments linked after a message was added."""
@@ -97,9 +105,11 @@ class ThreadChanges:
         params = {"workspace_id": workspace_id, "conversation_id": self.conversation.id, "ids": list(message_ids)}
         rows = fetch_rows(self.db, SELECT_CHANGED_AND_LAST_MESSAGES, **params)
         messages = build_message_reads(self.db, rows, workspace_id=workspace_id)
-        for row, message in zip(rows, messages, strict=True):
-            if row["is_last"]:
-                set_last_message(self.db, self.conversation, message)
+        last_message = next((message for row, message in zip(rows, messages, strict=True) if row["is_last"]), None)
+        if last_message:
+            set_last_message(self.db, self.conversation, last_message)
+        else:
+            clear_last_message(self.conversation)
         return [message for message in messages if message.id in message_ids]
 
 

@@ -30,6 +30,7 @@ class NotificationContent:
     title: str
     text: str
     customer_id: UUID | None = None
+    message_id: UUID | None = None
 
 
 SELECT_ACTIVE_MEMBERS = (

@@ -10,7 +10,7 @@ from app.core.errors import ConflictError
 from app.integrations.meta.text_limits import split_text
 from app.models.conversations import Conversation
 from app.models.delivery import MessagePart, PartStatus
-from app.models.messages import Message, MessageStatus
+from app.models.messages import Message
 from app.services.files.attachments import delete_message_attachments, list_message_attachments
 from app.services.inbox.threads import save_message_change
 from app.services.outbound.delivery_queue import enqueue_delivery
@@ -52,9 +52,7 @@ def queue_message(
 
 
 def retry_message(db: DatabaseSession, *, conversation: Conversation, message: Message) -> None:
-    """Queue the failed parts again. A message that is not failed is unchanged, so repeating a retry is safe."""
-    if message.status != MessageStatus.FAILED:
-        return
+    """Queue the failed parts of a failed message again."""
     for part in list_parts(db, message.id):
         if part.status == PartStatus.FAILED:
             part.previous_external_id = part.external_id or part.previous_external_id
@@ -64,11 +62,17 @@ def retry_message(db: DatabaseSession, *, conversation: Conversation, message: M
     enqueue_delivery(db, conversation.id)
 
 
+def erase_message(db: DatabaseSession, *, conversation: Conversation, message: Message) -> None:
+    """Delete the content, files and parts of a message that was never delivered, and mark it deleted."""
+    db.exec(delete(MessagePart).where(col(MessagePart.message_id) == message.id))
+    delete_message_attachments(db, [message.id])
+    message.sqlmodel_update({"body": "", "gif_url": None, "details": None})
+    message.deleted_at = message.deleted_at or get_current_time()
+    save_message_change(db, conversation=conversation, message=message)
+
+
 def cancel_scheduled_message(db: DatabaseSession, *, conversation: Conversation, message: Message) -> None:
     """Mark message deleted. It keeps scheduled_at, which tells clients to hide it."""
     if message.scheduled_at is None:
         raise MessageNotScheduledError(f"message {message.id} is not waiting for its send time")
-    db.exec(delete(MessagePart).where(col(MessagePart.message_id) == message.id))
-    delete_message_attachments(db, [message.id])
-    message.sqlmodel_update({"deleted_at": message.deleted_at or get_current_time(), "body": "", "gif_url": None})
-    save_message_change(db, conversation=conversation, message=message)
+    erase_message(db, conversation=conversation, message=message)

@@ -94,9 +94,9 @@ def send_message(
 
 
 def retry_failed_message(db: DatabaseSession, *, conversation: Conversation, message_id: UUID) -> Message:
-    """Return a message that is no longer failed unchanged, since a colleague may have retried it first."""
+    """Return a message that is deleted or no longer failed unchanged, since a colleague may have acted first."""
     message = get_thread_message(db, conversation, message_id)
-    if message.status == MessageStatus.FAILED:
+    if message.status == MessageStatus.FAILED and message.deleted_at is None:
         check_connection(db, conversation)
         if message.kind != MessageKind.TEMPLATE:
             check_reply_window(conversation, is_automated=message.sender_member_id is None)

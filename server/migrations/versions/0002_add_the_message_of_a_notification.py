@@ -1,0 +1,15 @@
+"""Add the message of a notification"""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.add_column("notifications", sa.Column("message_id", sa.Uuid(), nullable=True))
+
+
+def downgrade() -> None:
+    op.drop_column("notifications", "message_id")
