@@ -3,9 +3,15 @@ import { TextInput } from 'react-native';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { openAuthSession } from './browserAuthSession';
 import { browserFiles, browserMediaPicker } from './browserFiles';
+import { emulateFontScale } from './fontScale';
 
 // A multiline input grows with its text on a phone, and a textarea does not.
 document.head.append(Object.assign(document.createElement('style'), { textContent: 'textarea{field-sizing:content}' }));
+
+// The large-text screenshots set the global.
+if (globalThis.foyerFontScale) {
+  emulateFontScale(globalThis.foyerFontScale);
+}
 
 function applyColorScheme(preference) {
   document.documentElement.style.colorScheme = preference === 'system' ? 'light dark' : preference;

@@ -17,6 +17,9 @@ function buildSignedInStorage({ login, workspaceId }) {
 }
 
 export const test = baseTest.extend({
+  /** The text size setting of the devices that `openApp` opens; 2 is 200%. */
+  fontScale: [undefined, { option: true }],
+
   /** The owner of a new, empty workspace. */
   owner: async ({}, use) => use(await createOwner()),
 
@@ -24,16 +27,15 @@ export const test = baseTest.extend({
    * `openApp(member, path, { routes })` opens the app on a new device, signed in unless `member` is null, and returns
    * its page. `routes` holds `[url, handler]` pairs that intercept requests from the start.
    */
-  openApp: async ({ browser }, use) => {
+  openApp: async ({ browser, fontScale }, use) => {
     const contexts = [];
     const uncaughtErrors = [];
     await use(async (member, path = '/', { routes = [] } = {}) => {
       const origins = member ? [{ origin: PREVIEW_URL, localStorage: buildSignedInStorage(member) }] : [];
       const context = await browser.newContext({ storageState: { cookies: [], origins } });
       contexts.push(context);
-      await context.addInitScript((apiUrl) => {
-        globalThis.foyerApiUrl = apiUrl;
-      }, API_URL);
+      const globals = { foyerApiUrl: API_URL, foyerFontScale: fontScale };
+      await context.addInitScript((values) => Object.assign(globalThis, values), globals);
       await Promise.all(routes.map(([url, handler]) => context.route(url, handler)));
       const page = await context.newPage();
       page.on('pageerror', (error) => uncaughtErrors.push(error.stack));

@@ -46,6 +46,11 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   primary: { backgroundColor: colors.accent, boxShadow: `0 6px 18px ${colors.accentGlow}` },
   secondary: { backgroundColor: colors.surface, borderColor: colors.border, borderWidth: 1 },
   danger: { backgroundColor: colors.surface, borderColor: colors.border, borderWidth: 1 },
-  link: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, paddingHorizontal: spacing.xs, paddingVertical: 0 },
+  link: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
   label: { flexShrink: 1 },
 }));

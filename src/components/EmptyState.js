@@ -1,19 +1,18 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { createStyles } from '../theme/ThemeProvider';
 import { Button } from './Button';
 import { HeroIcon } from './HeroIcon';
 import { Text } from './Text';
 
-/** Above this scale the icon would push the action off a small screen. */
-const MAX_ICON_FONT_SCALE = 1.5;
-
 /** `action` holds Button props. `children` appear between the icon and the title. */
 export function EmptyState({ icon, tone, title, message, action, children }) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  // With large text, the icon would push the action off a small screen.
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
-      {fontScale <= MAX_ICON_FONT_SCALE && <HeroIcon icon={icon} tone={tone} />}
+      {!isLargeText && <HeroIcon icon={icon} tone={tone} />}
       {children}
       <View style={styles.text}>
         <Text role="heading" variant="title" isCentered>

@@ -1,12 +1,16 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { createStyles, useTheme } from '../theme/ThemeProvider';
 import { hues } from '../theme/tokens';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A row that starts with an `icon` tile in `hue`, or a `leading` element. It is pressable if it has `onPress`. */
+/**
+ * A row that starts with an `icon` tile in `hue`, or a `leading` element. It is pressable if it has `onPress`.
+ * With large text it omits the tile, allows twice the lines, and moves a wide `trailing` element below the text.
+ */
 export function ListRow({
   title,
   subtitle,
@@ -23,28 +27,35 @@ export function ListRow({
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  // Large text needs more lines for the same words.
-  const lineFactor = Math.max(1, Math.round(useWindowDimensions().fontScale));
+  const isLargeText = useIsLargeText();
+  const lineFactor = isLargeText ? 2 : 1;
   const Container = onPress ? Touchable : View;
   return (
     <Container onPress={onPress} style={[styles.row, style]} {...props}>
-      {icon ? <IconTile icon={icon} hue={isDestructive ? hues.coral : hue} /> : leading}
-      <View style={styles.text}>
-        <Text weight={600} color={isDestructive ? 'danger' : 'text'} numberOfLines={2 * lineFactor} style={styles.line}>
-          {title}
-        </Text>
-        {subtitle ? (
+      {icon ? !isLargeText && <IconTile icon={icon} hue={isDestructive ? hues.coral : hue} /> : leading}
+      <View style={[styles.body, isLargeText && styles.wrapping]}>
+        <View style={[styles.text, isLargeText && styles.largeText]}>
           <Text
-            variant="footnote"
-            color="textSecondary"
-            numberOfLines={subtitleLineCount * lineFactor}
+            weight={600}
+            color={isDestructive ? 'danger' : 'text'}
+            numberOfLines={2 * lineFactor}
             style={styles.line}
           >
-            {subtitle}
+            {title}
           </Text>
-        ) : null}
+          {subtitle ? (
+            <Text
+              variant="footnote"
+              color="textSecondary"
+              numberOfLines={subtitleLineCount * lineFactor}
+              style={styles.line}
+            >
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing}
       </View>
-      {trailing}
       {hasChevron && <ChevronRight size={18} color={colors.textSecondary} />}
     </Container>
   );
@@ -59,7 +70,10 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
-  text: { flex: 1, gap: 1 },
+  body: { alignItems: 'center', columnGap: spacing.md, flex: 1, flexDirection: 'row', rowGap: spacing.xs },
+  wrapping: { flexWrap: 'wrap' },
+  text: { flexBasis: 0, flexGrow: 1, flexShrink: 1, gap: 1 },
+  largeText: { flexBasis: 180 },
   // Keeps a right-to-left name beside its avatar.
   line: { textAlign: 'left' },
 }));

@@ -2,7 +2,7 @@ import { Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/ThemeProvider';
 import { Button } from './Button';
-import { Text } from './Text';
+import { BarTextScale, Text } from './Text';
 
 /** A panel with Cancel and Done around a picker. It is a Modal, because a Sheet would take the wheels' drag gesture. */
 export function PickerPanel({ title, onCancel, onDone, children }) {
@@ -13,13 +13,15 @@ export function PickerPanel({ title, onCancel, onDone, children }) {
       <View onAccessibilityEscape={onCancel} style={styles.backdrop}>
         <Pressable aria-hidden onPress={onCancel} style={styles.dismissArea} />
         <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
-          <View style={styles.header}>
-            <Button variant="link" label="Cancel" onPress={onCancel} />
-            <Text role="heading" variant="headline" isCentered numberOfLines={1} style={styles.title}>
-              {title}
-            </Text>
-            <Button variant="link" label="Done" onPress={onDone} />
-          </View>
+          <BarTextScale>
+            <View style={styles.header}>
+              <Button variant="link" label="Cancel" onPress={onCancel} />
+              <Text role="heading" variant="headline" isCentered numberOfLines={1} style={styles.title}>
+                {title}
+              </Text>
+              <Button variant="link" label="Done" onPress={onDone} />
+            </View>
+          </BarTextScale>
           <View style={styles.content}>{children}</View>
         </View>
       </View>

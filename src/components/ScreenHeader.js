@@ -7,7 +7,7 @@ import { MIN_TOUCH_SIZE } from '../theme/tokens';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
-import { Text } from './Text';
+import { BarTextScale, Text } from './Text';
 
 export function BackButton() {
   const navigation = useNavigation();
@@ -22,21 +22,14 @@ export function ScreenHeader({ title, action, trailing, offlineMessage }) {
   // The start is as wide as the end, which centers the title, unless the title needs the room.
   const [endWidth, setEndWidth] = useState(MIN_TOUCH_SIZE);
   return (
-    <>
+    <BarTextScale>
       <View style={styles.header}>
         <View style={[styles.start, { maxWidth: endWidth }]}>
           <BackButton />
         </View>
         <View style={styles.center}>
           {title ? (
-            <Text
-              role="heading"
-              variant="headline"
-              weight={700}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
-              style={styles.title}
-            >
+            <Text role="heading" variant="headline" weight={700} numberOfLines={1} style={styles.title}>
               {title}
             </Text>
           ) : null}
@@ -47,7 +40,7 @@ export function ScreenHeader({ title, action, trailing, offlineMessage }) {
         </View>
       </View>
       <OfflineBanner message={offlineMessage} />
-    </>
+    </BarTextScale>
   );
 }
 

@@ -2,16 +2,16 @@ import { View } from 'react-native';
 import { createStyles } from '../theme/ThemeProvider';
 import { BellButton } from './BellButton';
 import { OfflineBanner } from './OfflineBanner';
-import { Text } from './Text';
+import { BarTextScale, Text } from './Text';
 
 /** The large header of a tab, with the bell and the offline banner. `children` are controls beside the bell. */
 export function TabHeader({ title, subtitle, children }) {
   const styles = useStyles();
   return (
-    <>
+    <BarTextScale>
       <View style={styles.header}>
         <View style={styles.titles}>
-          <Text role="heading" variant="largeTitle" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Text role="heading" variant="largeTitle" numberOfLines={1}>
             {title}
           </Text>
           {subtitle ? (
@@ -24,7 +24,7 @@ export function TabHeader({ title, subtitle, children }) {
         <BellButton />
       </View>
       <OfflineBanner />
-    </>
+    </BarTextScale>
   );
 }
 

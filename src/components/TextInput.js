@@ -3,6 +3,7 @@ import { TextInput as NativeTextInput } from 'react-native';
 import { useServices } from '../services/ServicesContext';
 import { createStyles, useTheme } from '../theme/ThemeProvider';
 import { fontFamilies } from '../theme/fonts';
+import { MAX_FONT_SCALE } from '../theme/tokens';
 import { IsInSheetContext } from './Sheet';
 
 /** A themed input without an outline. Inside a Sheet it moves the sheet above the keyboard. */
@@ -14,7 +15,7 @@ export function TextInput({ style, ...props }) {
   return (
     <Input
       keyboardAppearance={scheme}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}
       selectionColor={colors.accent}
       // The default closes the keyboard before the next field opens it again.

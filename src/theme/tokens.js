@@ -64,9 +64,12 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32
 
 export const radii = { small: 10, input: 16, card: 18, bubble: 20, sheet: 26, pill: 999 };
 
+export const MAX_FONT_SCALE = 2;
+
+/** Titles scale less, so that a long word still fits on a line. */
 export const typography = {
-  largeTitle: { fontSize: 28, lineHeight: 34, weight: 800, letterSpacing: -0.6 },
-  title: { fontSize: 20, lineHeight: 26, weight: 700, letterSpacing: -0.2 },
+  largeTitle: { fontSize: 28, lineHeight: 34, weight: 800, letterSpacing: -0.6, maxFontScale: 1.5 },
+  title: { fontSize: 20, lineHeight: 26, weight: 700, letterSpacing: -0.2, maxFontScale: 1.7 },
   headline: { fontSize: 16, lineHeight: 22, weight: 600 },
   body: { fontSize: 15, lineHeight: 21, weight: 400 },
   label: { fontSize: 13, lineHeight: 18, weight: 600 },
