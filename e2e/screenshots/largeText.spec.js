@@ -1,4 +1,5 @@
-import { getButton } from '../support/actions';
+import { getButton, setOffline } from '../support/actions';
+import { API_URL } from '../support/environment';
 import { SEEDED_SCREENS, visitSeededScreen } from '../support/seededScreens';
 import { captureScreen, logInToSeed, test } from './capture';
 
@@ -19,6 +20,15 @@ test('sign-in with large text', async ({ openApp }) => {
   const page = await openApp(null);
   await getButton(page, 'Sign in').click();
   await captureScreen(page, 'large-sign-in');
+});
+
+test('error state with large text on a small phone', async ({ openApp }) => {
+  const failRequest = (route) => route.fulfill({ status: 503, json: { code: 'unavailable' } });
+  const page = await openApp(await logInToSeed(), '/inbox', { routes: [[`${API_URL}/conversations?*`, failRequest]] });
+  await page.setViewportSize({ ...VIEWPORT, height: 667 });
+  await getButton(page, 'Retry').waitFor();
+  await setOffline(page, true);
+  await captureScreen(page, 'large-error');
 });
 
 test('dialog with large text', async ({ openApp }) => {

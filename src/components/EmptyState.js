@@ -8,10 +8,10 @@ import { Text } from './Text';
 /** `action` holds Button props. `children` appear between the icon and the title. */
 export function EmptyState({ icon, tone, title, message, action, children }) {
   const styles = useStyles();
-  // With large text, the icon would push the action off a small screen.
+  // With large text, the icon and the padding would push the action off a small screen.
   const isLargeText = useIsLargeText();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isLargeText && styles.compact]}>
       {!isLargeText && <HeroIcon icon={icon} tone={tone} />}
       {children}
       <View style={styles.text}>
@@ -29,6 +29,7 @@ export function EmptyState({ icon, tone, title, message, action, children }) {
 
 const useStyles = createStyles(({ spacing }) => ({
   container: { alignItems: 'center', flexGrow: 1, gap: spacing.xl, justifyContent: 'center', padding: spacing.xxxl },
+  compact: { padding: spacing.lg },
   text: { alignSelf: 'stretch', gap: spacing.sm },
   action: { alignSelf: 'stretch' },
 }));

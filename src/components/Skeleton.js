@@ -56,7 +56,7 @@ export function CardSkeleton() {
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  block: { backgroundColor: colors.surfaceRaised },
+  block: { backgroundColor: colors.border },
   card: {
     backgroundColor: colors.surface,
     borderColor: colors.border,

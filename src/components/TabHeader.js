@@ -23,7 +23,7 @@ export function TabHeader({ title, subtitle, children }) {
         {children}
         <BellButton />
       </View>
-      <OfflineBanner />
+      <OfflineBanner style={styles.banner} />
     </BarTextScale>
   );
 }
@@ -37,5 +37,6 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  banner: { marginBottom: spacing.sm },
   titles: { flex: 1 },
 }));
