@@ -7,6 +7,8 @@ export function createConnection(fields) {
     name: 'Oak Studio',
     handle: '+65 6555 0100',
     status: 'connected',
+    errorReason: null,
+    accessEndsAt: null,
     ...fields,
   };
 }

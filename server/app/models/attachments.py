@@ -52,6 +52,8 @@ class Attachment(WorkspaceRecord, table=True):
     width: int | None = None
     height: int | None = None
     duration_ms: int | None = None
+    # FFmpeg's name, such as h264. None for other kinds, and for a video that was stored without it.
+    video_codec: str | None = None
     has_thumbnail: bool = False
     has_playback_copy: bool = False
 

@@ -1,9 +1,10 @@
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
-from app.models.connections import ConnectionStatus, Platform
+from app.models.connections import ConnectionStatus, ErrorReason, Platform
 from app.schemas.base import Schema
 
 MetaId = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[0-9]+$", max_length=32)]
@@ -26,6 +27,9 @@ class ConnectionRead(Schema):
     name: str
     handle: str | None
     status: ConnectionStatus
+    error_reason: ErrorReason | None
+    # Set when the token expires within 14 days and only reconnecting can replace it.
+    access_ends_at: datetime | None
 
 
 class MetaLoginCreate(Schema):

@@ -9,13 +9,9 @@ from typing import Any
 
 from app.core.settings import get_settings
 from app.integrations.meta import messaging_events, whatsapp_events
+from app.integrations.meta.account_updates import ACCOUNT_UPDATE_FIELD
 from app.integrations.meta.events import PlatformEvent
-from app.integrations.meta.json_values import (
-    JsonObject,
-    get_object,
-    list_objects,
-    replace_unstorable_values,
-)
+from app.integrations.meta.json_values import JsonObject, get_object, list_objects, replace_unstorable_values
 from app.models.connections import Platform
 
 MESSAGING_PLATFORMS = {"page": Platform.MESSENGER, "instagram": Platform.INSTAGRAM}
@@ -25,6 +21,7 @@ WHATSAPP_ITEM_FIELDS = ("messages", "message_echoes", "statuses")
 @dataclass(frozen=True)
 class WebhookItem:
     platform: Platform
+    # A connection's external_account_id, or its business_account_id for an account update.
     account_id: str
     contact_id: str
     payload: JsonObject
@@ -63,6 +60,18 @@ def split_whatsapp_change(change: JsonObject) -> Iterator[WebhookItem]:
             yield WebhookItem(Platform.WHATSAPP, account_id, str(phone or user_id), payload)
 
 
+def split_whatsapp_entry(entry: JsonObject) -> Iterator[WebhookItem]:
+    for change in list_objects(entry, "changes"):
+        if change.get("field") == ACCOUNT_UPDATE_FIELD:
+            value = get_object(change, "value")
+            # In the PARTNER_ events, the entry's id is that of the partner.
+            business_account_id = str(get_object(value, "waba_info").get("waba_id") or entry.get("id"))
+            payload = {"field": ACCOUNT_UPDATE_FIELD, "item": value, "time": entry.get("time")}
+            yield WebhookItem(Platform.WHATSAPP, business_account_id, "", payload)
+        else:
+            yield from split_whatsapp_change(change)
+
+
 def split_messaging_entry(platform: Platform, entry: JsonObject) -> Iterator[WebhookItem]:
     account_id = str(entry.get("id"))
     for item in [*list_objects(entry, "messaging"), *list_objects(entry, "standby")]:
@@ -76,8 +85,7 @@ def split_webhook(envelope: JsonObject) -> Iterator[WebhookItem]:
     object_name = str(envelope.get("object"))
     for entry in list_objects(envelope, "entry"):
         if object_name == "whatsapp_business_account":
-            for change in list_objects(entry, "changes"):
-                yield from split_whatsapp_change(change)
+            yield from split_whatsapp_entry(entry)
         elif object_name in MESSAGING_PLATFORMS:
             yield from split_messaging_entry(MESSAGING_PLATFORMS[object_name], entry)
 

@@ -5,9 +5,7 @@ from typing import Any
 
 from pydantic import BaseModel
 
-from app.integrations.meta.json_values import (
-    SHAPE_ERRORS,
-)
+from app.integrations.meta.json_values import SHAPE_ERRORS
 from app.models.attachments import AttachmentKind
 from app.models.messages import MessageKind, MessageStatus
 from app.schemas.messages import MessageDetails

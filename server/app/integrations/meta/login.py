@@ -6,7 +6,8 @@ from urllib.parse import urlencode
 from app.core.settings import get_settings
 from app.integrations.meta import accounts
 from app.integrations.meta.accounts import MetaAccount
-from app.integrations.meta.graph import call_graph, iterate_edge
+from app.integrations.meta.graph import iterate_edge
+from app.integrations.meta.tokens import exchange_token, inspect_token, request_token
 from app.models.connections import Platform
 
 WHATSAPP_SCOPE = "whatsapp_business_management"
@@ -36,20 +37,10 @@ def build_authorization_url(platform: Platform, *, redirect_uri: str, state: str
     return f"{settings.meta_dialog_url}/{settings.meta_graph_version}/dialog/oauth?{urlencode(params)}"
 
 
-def request_token(**fields: str) -> str:
-    """Call the token endpoint by POST, which keeps the app secret out of logged URLs."""
-    settings = get_settings()
-    data = {"client_id": settings.meta_app_id, "client_secret": settings.meta_app_secret.get_secret_value(), **fields}
-    return str(call_graph("POST", "oauth/access_token", access_token=None, data=data)["access_token"])
-
-
 def fetch_granted_phone_numbers(access_token: str) -> list[MetaAccount]:
-    settings = get_settings()
-    app_token = f"{settings.meta_app_id}|{settings.meta_app_secret.get_secret_value()}"
-    token_data = call_graph("GET", "debug_token", access_token=app_token, params={"input_token": access_token})["data"]
     return [
         account
-        for scope in token_data.get("granular_scopes", [])
+        for scope in inspect_token(access_token).get("granular_scopes", [])
         if scope["scope"] == WHATSAPP_SCOPE
         for business_account_id in scope.get("target_ids", [])
         for account in accounts.fetch_phone_numbers(business_account_id, access_token=access_token)
@@ -58,7 +49,7 @@ def fetch_granted_phone_numbers(access_token: str) -> list[MetaAccount]:
 
 def fetch_granted_pages(access_token: str) -> list[MetaAccount]:
     # A Page token has no expiry only if it comes from a long-lived user token.
-    long_lived_token = request_token(grant_type="fb_exchange_token", fb_exchange_token=access_token)
+    long_lived_token = exchange_token(access_token)
     items = iterate_edge("me/accounts", access_token=long_lived_token, fields="id,name,access_token")
     return [accounts.parse_page(item, access_token=item["access_token"]) for item in items if "access_token" in item]
 

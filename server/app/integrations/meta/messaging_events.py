@@ -16,12 +16,7 @@ from app.integrations.meta.events import (
     WatermarkEvent,
     parse_timestamp,
 )
-from app.integrations.meta.json_values import (
-    SHAPE_ERRORS,
-    JsonObject,
-    get_object,
-    get_string,
-)
+from app.integrations.meta.json_values import SHAPE_ERRORS, JsonObject, get_object, get_string
 from app.integrations.meta.message_ids import LOCAL_ID_PREFIX, normalize_message_id
 from app.models.attachments import AttachmentKind
 from app.models.messages import MessageKind, MessageStatus

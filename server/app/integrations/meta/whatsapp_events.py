@@ -16,13 +16,7 @@ from app.integrations.meta.events import (
     UnsendEvent,
     parse_timestamp,
 )
-from app.integrations.meta.json_values import (
-    SHAPE_ERRORS,
-    JsonObject,
-    get_object,
-    get_string,
-    list_objects,
-)
+from app.integrations.meta.json_values import SHAPE_ERRORS, JsonObject, get_object, get_string, list_objects
 from app.models.attachments import AttachmentKind
 from app.models.messages import MessageKind, MessageStatus
 from app.schemas.messages import ContactCardDetails, LinkDetails, LocationDetails, MessageDetails

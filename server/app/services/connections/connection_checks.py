@@ -12,6 +12,7 @@ from app.models.connections import ChannelConnection, ConnectionStatus
 from app.models.workspaces import Workspace
 from app.services.connections.connections import get_access_token, mark_connection_error
 from app.services.connections.graph_errors import MetaTokenRejectedError, translate_graph_errors
+from app.services.connections.token_renewal import renew_expiring_token
 
 
 @contextmanager
@@ -35,10 +36,17 @@ def list_connected_ids(db: DatabaseSession) -> list[UUID]:
     return list(db.exec(statement))
 
 
-def renew_subscription(connection_id: UUID) -> None:
+def renew_subscription(connection: ChannelConnection) -> None:
     """Subscribe again. This verifies the token, and undoes Meta's unsubscribing after an hour of failed webhooks."""
-    with open_transaction() as db:
-        connection = db.get_one(ChannelConnection, connection_id)
     with use_access_token(connection) as access_token:
         fields = connection.model_dump(include={"platform", "external_account_id", "business_account_id", "name"})
         subscribe_account(MetaAccount(**fields, access_token=access_token))
+
+
+def check_connection(connection_id: UUID) -> None:
+    with open_transaction() as db:
+        connection = db.get_one(ChannelConnection, connection_id)
+    renew_subscription(connection)
+    # These calls use the app's credentials, so their rejection says nothing about the connection's token.
+    with translate_graph_errors():
+        renew_expiring_token(connection)

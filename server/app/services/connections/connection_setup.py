@@ -83,6 +83,9 @@ def save_connection(db: DatabaseSession, account: MetaAccount, *, workspace_id: 
         "name": account.name,
         "handle": account.handle,
         "status": ConnectionStatus.CONNECTED,
+        "error_reason": None,
+        "account_confirmed_at": get_current_time(),
+        "access_ends_at": None,
         "access_token_ref": encrypt_secret(account.access_token),
         "updated_at": get_current_time(),
     }

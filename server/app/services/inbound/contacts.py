@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import uuid4
 
-from sqlalchemy import bindparam, union
+from sqlalchemy import bindparam, false, true, union_all
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
 
@@ -11,20 +11,25 @@ from app.core.advisory_locks import acquire_advisory_lock, create_lock_key
 from app.core.clock import get_current_time
 from app.core.database import DatabaseSession
 from app.core.phones import list_equivalent_phones
-from app.integrations.meta.events import Contact, IdentityChangeEvent, MessageEvent
+from app.integrations.meta.events import Contact, MessageEvent
 from app.models.connections import ChannelConnection
 from app.models.conversations import Conversation
 from app.models.webhooks import ContactAlias
 from app.services.inbound.contact_links import find_erasure_time, link_matching_customer, unlink_deleted_customer
-from app.services.inbound.webhook_queue import Deferral, erase_contact_events, resume_deferred_events
+from app.services.inbound.duplicate_conversations import (
+    has_other_user_id,
+    link_conversations,
+    lock_previous_conversations,
+)
+from app.services.inbound.webhook_queue import erase_contact_events, resume_deferred_events
 from app.services.inbox.threads import lock_conversation, save_conversation_change
 from app.services.scoping import is_in_array
 
-SELECT_CONTACT_MATCHES = union(
-    select(Conversation.external_thread_id, Conversation.id).where(
+SELECT_CONTACT_MATCHES = union_all(
+    select(Conversation.external_thread_id, Conversation.id, true().label("is_routing_id")).where(
         Conversation.connection_id == bindparam("connection_id"), is_in_array(Conversation.external_thread_id, "ids")
     ),
-    select(ContactAlias.external_id, ContactAlias.conversation_id).where(
+    select(ContactAlias.external_id, ContactAlias.conversation_id, false()).where(
         ContactAlias.connection_id == bindparam("connection_id"), is_in_array(ContactAlias.external_id, "ids")
     ),
 )
@@ -44,8 +49,9 @@ def lock_known_conversation(
     matches = db.connection().execute(SELECT_CONTACT_MATCHES, params).all()
     if not matches:
         return None
-    _, conversation_id = min(matches, key=lambda match: contact_ids.index(match[0]))
-    return lock_conversation(db, conversation_id, workspace_id=connection.workspace_id)
+    # An id is both an alias and a routing id once its conversation is linked to another. The alias then wins.
+    best_match = min(matches, key=lambda match: (contact_ids.index(match.external_thread_id), match.is_routing_id))
+    return lock_conversation(db, best_match.id, workspace_id=connection.workspace_id)
 
 
 def lock_contact_conversation(
@@ -61,7 +67,7 @@ def lock_contact_conversation(
 
 
 def add_aliases(db: DatabaseSession, conversation: Conversation, contact_ids: list[str]) -> None:
-    """Route contact_ids to conversation, except those that are already aliases."""
+    """Route contact_ids to conversation, except those that are already aliases, and link those that they routed to."""
     current_time = get_current_time()
     values = {
         "workspace_id": conversation.workspace_id,
@@ -75,8 +81,13 @@ def add_aliases(db: DatabaseSession, conversation: Conversation, contact_ids: li
         for contact_id in contact_ids
         if contact_id != conversation.external_thread_id
     ]
-    if rows and (added_ids := db.connection().scalars(INSERT_ALIASES, rows).all()):
-        resume_deferred_events(db, *added_ids)
+    added_ids = db.connection().scalars(INSERT_ALIASES, rows).all() if rows else []
+    if not added_ids:
+        return
+    resume_deferred_events(db, *added_ids)
+    for previous in lock_previous_conversations(db, conversation):
+        if previous.external_thread_id in added_ids and not has_other_user_id(db, previous, contact_ids):
+            link_conversations(db, previous=previous, current=conversation)
 
 
 def create_conversation(
@@ -116,14 +127,18 @@ def get_or_create_whatsapp_conversation(
     return conversation
 
 
-def change_routing_id(db: DatabaseSession, conversation: Conversation, contact: Contact) -> None:
-    """Address replies to contact and keep the previous id as an alias, unless contact has another conversation."""
+def is_routing_id_taken(db: DatabaseSession, conversation: Conversation, routing_id: str) -> bool:
     other_conversation_ids = select(Conversation.id).where(
         Conversation.connection_id == conversation.connection_id,
-        Conversation.external_thread_id == contact.routing_id,
+        Conversation.external_thread_id == routing_id,
         Conversation.id != conversation.id,
     )
-    if db.exec(other_conversation_ids).first():
+    return db.exec(other_conversation_ids).first() is not None
+
+
+def change_routing_id(db: DatabaseSession, conversation: Conversation, contact: Contact) -> None:
+    """Address replies to contact and keep the previous id as an alias, unless contact has another conversation."""
+    if is_routing_id_taken(db, conversation, contact.routing_id):
         return
     previous_id = conversation.external_thread_id
     conversation.external_thread_id = contact.routing_id
@@ -155,25 +170,6 @@ def update_contact(db: DatabaseSession, conversation: Conversation, event: Messa
     # A late message from an identity that the contact has since replaced does not contain the routing id.
     if has_new_phone and conversation.external_thread_id in contact_ids:
         change_routing_id(db, conversation, contact)
-
-
-def apply_identity_change(
-    db: DatabaseSession, connection: ChannelConnection, event: IdentityChangeEvent
-) -> Deferral | None:
-    """Follow a WhatsApp contact to a new number or user id."""
-    previous_ids = list_contact_ids(event.contact)
-    conversation = lock_contact_conversation(db, connection, event.contact)
-    conversation = conversation or lock_known_conversation(db, connection, list_contact_ids(event.new_contact))
-    if conversation is None:
-        return Deferral(previous_ids[0]) if previous_ids else None
-    previous_phone_ids = list_contact_ids(Contact(phone=event.contact.phone or conversation.external_thread_id))
-    add_aliases(db, conversation, previous_ids)
-    change_routing_id(db, conversation, event.new_contact)
-    # The previous number can be reassigned, and its next owner's messages do not belong in this conversation.
-    released_ids = {*filter(str.isdigit, previous_phone_ids)} - {*list_contact_ids(event.new_contact)}
-    is_released = col(ContactAlias.external_id).in_(released_ids)
-    db.exec(delete(ContactAlias).where(col(ContactAlias.conversation_id) == conversation.id, is_released))
-    return None
 
 
 def erase_contact_identity(db: DatabaseSession, conversation: Conversation) -> None:

@@ -7,6 +7,7 @@ from app.models.conversations import Conversation
 from app.models.messages import Message
 from app.services.files.attachments import delete_message_attachments
 from app.services.inbound.contacts import lock_contact_conversation
+from app.services.inbound.duplicate_conversations import lock_previous_conversations
 from app.services.inbound.platform_ids import find_message
 from app.services.inbound.webhook_queue import Deferral
 from app.services.inbox.conversation_notifications import match_message_notifications, replace_notified_body
@@ -44,11 +45,24 @@ def apply_reaction(db: DatabaseSession, conversation: Conversation, message: Mes
         save_message_change(db, conversation=conversation, message=message)
 
 
-def apply_message_change(db: DatabaseSession, connection: ChannelConnection, event: PlatformEvent) -> Deferral | None:
+def find_changed_message(
+    db: DatabaseSession, connection: ChannelConnection, event: PlatformEvent
+) -> tuple[Conversation, Message] | None:
+    """Return the message that event refers to, with its locked conversation."""
     conversation = lock_contact_conversation(db, connection, event.contact)
-    message = find_message(db, conversation, event.external_id) if conversation else None
-    if conversation is None or message is None:
+    if conversation is None:
+        return None
+    for candidate in (conversation, *lock_previous_conversations(db, conversation)):
+        if message := find_message(db, candidate, event.external_id):
+            return candidate, message
+    return None
+
+
+def apply_message_change(db: DatabaseSession, connection: ChannelConnection, event: PlatformEvent) -> Deferral | None:
+    target = find_changed_message(db, connection, event)
+    if target is None:
         return Deferral(event.external_id)
+    conversation, message = target
     match event:
         case EditEvent():
             apply_edit(db, conversation, message, event)

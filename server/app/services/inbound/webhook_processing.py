@@ -13,10 +13,11 @@ from app.core.advisory_locks import acquire_advisory_lock
 from app.core.clock import get_current_time
 from app.core.database import DatabaseSession, open_transaction
 from app.integrations.meta import events
+from app.integrations.meta.account_updates import ACCOUNT_UPDATE_FIELD, parse_account_update
 from app.integrations.meta.envelopes import parse_item
 from app.models.connections import ChannelConnection, ConnectionStatus
 from app.models.webhooks import WebhookEvent
-from app.services.inbound import contacts, inbound_changes, inbound_messages, receipts
+from app.services.inbound import account_changes, identity_changes, inbound_changes, inbound_messages, receipts
 from app.services.inbound.webhook_queue import Deferral
 
 logger = logging.getLogger(__name__)
@@ -53,21 +54,23 @@ def apply_platform_event(
             receipts.apply_watermark(db, connection, event)
             return None
         case events.IdentityChangeEvent():
-            return contacts.apply_identity_change(db, connection, event)
+            return identity_changes.apply_identity_change(db, connection, event)
     return inbound_changes.apply_message_change(db, connection, event)
 
 
 def apply_webhook_event(db: DatabaseSession, event: WebhookEvent, connection: ChannelConnection | None) -> None:
-    if connection is None:
+    payload = json.loads(str(event.payload))
+    deferral = None
+    if payload.get("field") == ACCOUNT_UPDATE_FIELD:
+        if update := parse_account_update(payload, received_at=event.created_at):
+            account_changes.apply_account_update(db, event.account_id, update)
+    elif connection is None:
         db.delete(event)
         return
-    platform_event = parse_item(
-        json.loads(str(event.payload)),
-        platform=event.platform,
-        account_id=event.account_id,
-        received_at=event.created_at,
-    )
-    deferral = apply_platform_event(db, connection, platform_event) if platform_event else None
+    elif platform_event := parse_item(
+        payload, platform=event.platform, account_id=event.account_id, received_at=event.created_at
+    ):
+        deferral = apply_platform_event(db, connection, platform_event)
     if deferral:
         event.sqlmodel_update({"awaited_id": deferral.awaited_id, "due_at": deferral.due_at})
     else:

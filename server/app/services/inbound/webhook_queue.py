@@ -18,9 +18,7 @@ from app.core.database import DatabaseSession, open_transaction
 from app.core.errors import ApiError
 from app.core.task_queue import WEBHOOK_QUEUE, count_queued_tasks, enqueue_task
 from app.integrations.meta.envelopes import WebhookItem, split_webhook
-from app.integrations.meta.json_values import (
-    SHAPE_ERRORS,
-)
+from app.integrations.meta.json_values import SHAPE_ERRORS
 from app.models.connections import ChannelConnection
 from app.models.webhooks import WebhookEvent
 from app.services.scoping import is_in_array

@@ -20,10 +20,11 @@ from dev.stand_ins.meta.accounts import create_account
 from dev.stand_ins.meta.errors import check_parameter
 from dev.stand_ins.meta.payloads import GraphPayload
 from dev.stand_ins.meta.state import Account, JsonObject, list_accounts, load_account
-from dev.stand_ins.meta.tokens import decode_token, issue_token
+from dev.stand_ins.meta.tokens import SYSTEM_USER, decode_token, issue_token
 from dev.templating import templates
 
 CODE_LIFETIME = timedelta(seconds=30)
+RENEWED_TOKEN_LIFETIME = timedelta(days=60)
 
 router = APIRouter(prefix="/v{version}")
 
@@ -93,13 +94,23 @@ def submit_dialog(
     return templates.TemplateResponse(request, "meta_login_result.html", context)
 
 
+def issue_exchanged_token(body: JsonObject) -> str:
+    """Only a system user's token gets a later expiry."""
+    grant = decode_token(body["fb_exchange_token"])
+    is_renewal = grant.token_type == SYSTEM_USER and body.get("set_token_expires_in_60_days") == "true"
+    expiry_seconds = (
+        int((get_current_time() + RENEWED_TOKEN_LIFETIME).timestamp()) if is_renewal else grant.expiry_seconds
+    )
+    return issue_token(grant.accounts, token_type=grant.token_type, expiry_seconds=expiry_seconds)
+
+
 @router.api_route("/oauth/access_token", methods=["GET", "POST"])
 def exchange_token(request: GraphPayload) -> JsonObject:
     body = request.body
     credentials = (META_APP_ID, get_settings().meta_app_secret.get_secret_value())
     check_parameter((body.get("client_id"), body.get("client_secret")) == credentials, "Invalid client", code=101)
     if body.get("grant_type") == "fb_exchange_token":
-        return {"access_token": issue_token(decode_token(body["fb_exchange_token"]).accounts), "token_type": "bearer"}
+        return {"access_token": issue_exchanged_token(body), "token_type": "bearer"}
     check_parameter(body.get("code") in issued_codes, "This authorization code has been used", subcode=36009)
     issued_code = issued_codes.pop(body["code"])
     check_parameter(issued_code.expires_at > get_current_time(), "This authorization code has expired", subcode=36007)
@@ -115,4 +126,5 @@ def debug_token(input_token: str, authorization: Annotated[str, Header()]) -> Js
     target_ids = list(dict.fromkeys(filter(None, (account.business_account_id for account in grant.accounts))))
     scopes = ["whatsapp_business_management", "whatsapp_business_messaging"]
     granular_scopes = [{"scope": scope, "target_ids": target_ids} for scope in scopes]
-    return {"data": {"app_id": grant.app_id, "is_valid": True, "granular_scopes": granular_scopes}}
+    lifetime = {"type": grant.token_type, "expires_at": grant.expiry_seconds}
+    return {"data": {"app_id": grant.app_id, "is_valid": True, "granular_scopes": granular_scopes, **lifetime}}

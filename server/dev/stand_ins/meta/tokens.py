@@ -1,4 +1,4 @@
-"""Access tokens of the form EAA.<app id>.<account id>-<generation>..., which need no storage."""
+"""Access tokens of the form EAA.<app id>.<type>.<expiry>.<account id>-<generation>..., which need no storage."""
 
 import re
 from collections.abc import Iterable
@@ -7,17 +7,22 @@ from typing import Annotated
 
 from fastapi import Depends, Header
 
+from app.core.clock import get_current_time
 from dev.environment import META_APP_ID
 from dev.stand_ins.meta.errors import SimulatedGraphError
 from dev.stand_ins.meta.state import Account, edit_account, load_account
 
-TOKEN_PATTERN = re.compile(r"EAA\.(\d+)((?:\.\d+-\d+)*)")
+SYSTEM_USER = "SYSTEM_USER"
+TOKEN_PATTERN = re.compile(r"EAA\.(\d+)(?:\.([A-Z_]+)\.(\d+))?((?:\.\d+-\d+)*)")
 
 
 @dataclass(frozen=True)
 class Grant:
     app_id: str
     accounts: list[Account]
+    token_type: str
+    # A Unix time, or 0 if the token never expires.
+    expiry_seconds: int
 
     def list_accounts_of(self, node_id: str) -> list[Account]:
         """Return the granted accounts whose id or business account id is node_id; there is at least one."""
@@ -30,8 +35,14 @@ class Grant:
         return self.list_accounts_of(node_id)[0]
 
 
-def issue_token(accounts: Iterable[Account], *, app_id: str = META_APP_ID) -> str:
-    return ".".join(["EAA", app_id, *(f"{account.id}-{account.token_generation}" for account in accounts)])
+def encode_accounts(accounts: Iterable[Account]) -> str:
+    return "".join(f".{account.id}-{account.token_generation}" for account in accounts)
+
+
+def issue_token(
+    accounts: Iterable[Account], *, app_id: str = META_APP_ID, token_type: str = SYSTEM_USER, expiry_seconds: int = 0
+) -> str:
+    return f"EAA.{app_id}.{token_type}.{expiry_seconds}{encode_accounts(accounts)}"
 
 
 def revoke_tokens(account_id: str) -> None:
@@ -43,10 +54,14 @@ def decode_token(token: str) -> Grant:
     match = TOKEN_PATTERN.fullmatch(token)
     if match is None:
         raise SimulatedGraphError(190, "Cannot parse access token", status=401)
-    accounts = [load_account(account_id) for account_id in re.findall(r"\.(\d+)-", match[2])]
-    if token != issue_token(accounts, app_id=match[1]):
+    app_id, token_type, expiry_seconds, encoded_accounts = match.groups()
+    accounts = [load_account(account_id) for account_id in re.findall(r"\.(\d+)-", encoded_accounts)]
+    if encoded_accounts != encode_accounts(accounts):
         raise SimulatedGraphError(190, "The session has been invalidated", subcode=460, status=401)
-    return Grant(app_id=match[1], accounts=accounts)
+    grant = Grant(app_id, accounts, token_type or SYSTEM_USER, int(expiry_seconds or 0))
+    if 0 < grant.expiry_seconds <= get_current_time().timestamp():
+        raise SimulatedGraphError(190, "The session has expired", subcode=463, status=401)
+    return grant
 
 
 def get_grant(authorization: Annotated[str, Header()] = "") -> Grant:
