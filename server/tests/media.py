@@ -34,12 +34,12 @@ def create_audio(container_format="ogg", codec="libopus", seconds=1):
     return output.getvalue()
 
 
-def create_video(container_format="mp4", metadata=None, rotation=0):
-    """Return one second of 64x48 H.264."""
+def create_video(container_format="mp4", metadata=None, rotation=0, codec="libx264"):
+    """Return one second of 64x48 video."""
     output = BytesIO()
     with av.open(output, "w", format=container_format) as container:
         container.metadata.update(metadata or {})
-        stream = container.add_stream("libx264", rate=10, width=64, height=48)
+        stream = container.add_stream(codec, rate=10, width=64, height=48)
         stream.set_display_rotation(rotation)
         for _ in range(10):
             container.mux(stream.encode(av.VideoFrame.from_image(Image.new("RGB", (64, 48), "teal"))))

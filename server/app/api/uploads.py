@@ -19,8 +19,8 @@ UPLOAD_RATE_LIMIT = RateLimitItemPerMinute(120)
 FILE_SCHEMA = {"type": "object", "required": ["file"], "properties": {"file": {"type": "string", "format": "binary"}}}
 UPLOAD_OPENAPI_BODY = {"requestBody": {"required": True, "content": {"multipart/form-data": {"schema": FILE_SCHEMA}}}}
 
-# Bounds the memory of decoded images in one process. Other uploads wait in the event loop, with their files on disk.
-processing_limiter = CapacityLimiter(2)
+# Uploads that wait for a converter must not occupy the threads of other requests. Further ones wait in the event loop.
+processing_limiter = CapacityLimiter(8)
 
 
 class UploadHandler(Protocol[ResultT_co]):

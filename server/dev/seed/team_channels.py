@@ -8,7 +8,8 @@ from app.models.attachments import Attachment
 from app.models.team_channels import TeamChannel, TeamMessage
 from app.models.workspaces import Member
 from app.schemas.team_channels import TeamMessageCreate
-from app.services.files.attachment_files import write_upload
+from app.services.files.attachment_files import build_pending_upload, write_files
+from app.services.media.preparation import prepare_file
 from app.services.team_chat.team_channels import DEFAULT_CHANNEL_NAME, create_channel, mark_channel_read
 from app.services.team_chat.team_messages import send_message
 from dev.seed.conversation_files import FILE_BUILDERS
@@ -56,7 +57,8 @@ POSTS_BY_CHANNEL = {
 
 def add_upload(db: DatabaseSession, member: Member, file_key: str) -> Attachment:
     name, content = FILE_BUILDERS[file_key]()
-    attachment = write_upload(member=member, file=BytesIO(content), name=name)
+    attachment = build_pending_upload(member, name)
+    write_files(attachment, prepare_file(BytesIO(content), name))
     db.add(attachment)
     return attachment
 

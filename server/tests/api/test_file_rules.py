@@ -2,7 +2,7 @@ import pytest
 
 from app.models.connections import Platform
 from app.schemas.attachments import MEGABYTE
-from tests.media import PDF_CONTENT, create_animation, create_audio, create_image
+from tests.media import PDF_CONTENT, create_animation, create_audio, create_image, create_video
 
 
 @pytest.fixture
@@ -36,6 +36,17 @@ def test_every_platform_accepts_a_pdf(send_file, platform):
 )
 def test_type_that_the_platform_refuses_is_not_sent(send_file, platform, content, name):
     assert send_file(platform, content, name).json()["code"] == "file_type_not_accepted"
+
+
+def test_whatsapp_refuses_hevc_video_by_its_codec(send_file):
+    response = send_file(Platform.WHATSAPP, create_video(codec="libx265"), "clip.mp4")
+
+    assert response.json()["code"] == "video_codec_not_accepted"
+
+
+@pytest.mark.parametrize(("platform", "codec"), [(Platform.WHATSAPP, "libx264"), (Platform.MESSENGER, "libx265")])
+def test_video_in_a_codec_that_the_platform_accepts_is_sent(send_file, platform, codec):
+    assert send_file(platform, create_video(codec=codec), "clip.mp4").is_success
 
 
 def test_file_over_the_platform_limit_is_not_sent(send_file):

@@ -3,6 +3,7 @@ from io import BytesIO
 import pytest
 from PIL import Image, ImageSequence
 
+from app.core.settings import get_settings
 from app.models.connections import Platform
 from app.services.files import stickers
 from app.services.media.animations import MAX_ANIMATED_WEBP_BYTES, MAX_FRAME_COUNT, read_frames
@@ -113,6 +114,24 @@ def test_other_workspace_sticker_cannot_be_sent(other_workspace_client, send_sti
 
 def test_url_that_is_not_a_sticker_cannot_be_sent(api_url, send_sticker):
     assert send_sticker(f"{api_url}/other/thank-you.gif").status_code == 422
+
+
+def test_stored_message_follows_a_changed_base_url(staff_client, conversation, send_sticker, gif_url, monkeypatch):
+    send_sticker(gif_url)
+    monkeypatch.setattr(get_settings(), "public_base_url", "https://new.example")
+
+    [message] = staff_client.get(f"/conversations/{conversation.id}/messages").json()["items"]
+
+    assert message["gifUrl"] == "https://new.example/sticker-files/thank-you.gif"
+
+
+def test_sticker_queued_under_a_previous_base_url_is_delivered(open_conversation, post_reply, run_tasks):
+    channel, conversation_id = open_conversation(Platform.MESSENGER)
+
+    post_reply(conversation_id, gifUrl="http://previous.invalid/sticker-files/thank-you.gif")
+    run_tasks()
+
+    assert [media.mime_type for message in channel.sent_messages for media in message.media] == ["image/gif"]
 
 
 def test_unknown_sticker_file_is_not_found(anonymous_client):

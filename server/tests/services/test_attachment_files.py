@@ -7,9 +7,10 @@ import pytest
 from app.core.clock import get_current_time
 from app.core.database import open_transaction
 from app.core.settings import get_settings
+from app.integrations.storage import get_storage
 from app.models.attachments import Attachment, AttachmentKind
 from app.services.files import attachment_files, attachments
-from tests.media import create_animation, create_image
+from tests.media import PDF_CONTENT, create_animation, create_image
 
 
 def load_attachment(attachment_id):
@@ -96,6 +97,23 @@ def test_unsent_upload_is_kept_for_seven_days(
     run_tasks("delete_unlinked_attachments")
 
     assert count_files(workspace) == expected_file_count
+
+
+def test_files_of_an_interrupted_upload_are_deleted(staff, workspace, time_machine, run_tasks, monkeypatch):
+    write_file = get_storage().write_file
+
+    def write_and_fail(key, file):
+        write_file(key, file)
+        raise OSError("the disk is full")
+
+    monkeypatch.setattr(get_storage(), "write_file", write_and_fail)
+    with pytest.raises(OSError, match="full"):
+        attachment_files.store_upload(member=staff, file=BytesIO(PDF_CONTENT), name="prices.pdf")
+    time_machine.move_to(get_current_time() + timedelta(days=8))
+
+    run_tasks("delete_unlinked_attachments")
+
+    assert count_files(workspace) == 0
 
 
 def test_sent_upload_is_kept(staff_client, upload_attachment, post_team_message, time_machine, run_tasks):

@@ -15,6 +15,7 @@ export const FILE_ERROR_MESSAGES = {
   file_type_not_accepted: "This channel doesn't accept one of the files",
   file_unreadable: 'A file is damaged',
   image_too_large: 'An image is too large',
+  video_codec_not_accepted: 'WhatsApp takes only H.264 video, not HEVC (High Efficiency) or other formats',
 };
 
 /** Maps the names that pickers give a type to the type that the server stores. */

@@ -14,7 +14,7 @@ from app.core.errors import NotFoundError
 from app.integrations.storage import get_storage
 from app.models.attachments import UNLINKED_CONDITION, Attachment, AttachmentKind, AttachmentStatus, FileVariant
 from app.models.workspaces import Member, Workspace
-from app.services.media.file_types import build_stored_name, detect_mime
+from app.services.media.file_types import BINARY_MIME, build_stored_name, detect_mime, sanitize_name
 from app.services.media.files import FileContent, ImageTooLargeError, PreparedFile, UnreadableFileError
 from app.services.media.preparation import prepare_file
 
@@ -26,9 +26,10 @@ VARIANT_MIME_TYPES = {FileVariant.THUMBNAIL: "image/webp", FileVariant.PLAYBACK:
 
 def write_files(attachment: Attachment, prepared: PreparedFile) -> None:
     """Store and close the files of prepared, and describe them in attachment."""
+    is_sticker = attachment.kind == AttachmentKind.STICKER and prepared.kind == "image"
     attachment.sqlmodel_update(
         {
-            "kind": AttachmentKind.STICKER if is_sticker(attachment, prepared) else prepared.kind,
+            "kind": AttachmentKind.STICKER if is_sticker else AttachmentKind(prepared.kind),
             "status": AttachmentStatus.READY,
             "source": None,
             "name": build_stored_name(attachment.name, prepared.mime),
@@ -37,6 +38,7 @@ def write_files(attachment: Attachment, prepared: PreparedFile) -> None:
             "width": prepared.width,
             "height": prepared.height,
             "duration_ms": prepared.duration_ms,
+            "video_codec": prepared.video_codec,
             "has_thumbnail": prepared.thumbnail is not None,
             "has_playback_copy": prepared.playback_copy is not None,
         }
@@ -53,27 +55,24 @@ def write_files(attachment: Attachment, prepared: PreparedFile) -> None:
                 get_storage().write_file(attachment.get_storage_key(variant), file)
 
 
-def is_sticker(attachment: Attachment, prepared: PreparedFile) -> bool:
-    return attachment.kind == AttachmentKind.STICKER and prepared.kind == AttachmentKind.IMAGE
-
-
-def write_upload(*, member: Member, file: IO[bytes], name: str) -> Attachment:
-    """Store the files of an upload, and return its row without inserting it."""
-    prepared = prepare_file(file, name)
-    attachment = Attachment(
+def build_pending_upload(member: Member, name: str) -> Attachment:
+    return Attachment(
         workspace_id=member.workspace_id,
         uploader_member_id=member.id,
-        kind=prepared.kind,
+        kind=AttachmentKind.DOCUMENT,
         status=AttachmentStatus.PENDING,
-        name=name,
-        mime=prepared.mime,
+        name=sanitize_name(name),
+        mime=BINARY_MIME,
     )
-    write_files(attachment, prepared)
-    return attachment
 
 
 def store_upload(*, member: Member, file: IO[bytes], name: str) -> Attachment:
-    attachment = write_upload(member=member, file=file, name=name)
+    """The row is committed before its files, so that delete_unlinked_attachments finds those of a failed upload."""
+    prepared = prepare_file(file, name)
+    attachment = build_pending_upload(member, name)
+    with open_transaction() as db:
+        db.add(attachment)
+    write_files(attachment, prepared)
     with open_transaction() as db:
         db.add(attachment)
     return attachment
@@ -84,7 +83,7 @@ def prepare_download(attachment: Attachment, file: IO[bytes]) -> PreparedFile:
     if attachment.kind != AttachmentKind.DOCUMENT:
         with suppress(UnreadableFileError, ImageTooLargeError):
             return prepare_file(file, attachment.name)
-    return PreparedFile(AttachmentKind.DOCUMENT, detect_mime(file, attachment.name), file)
+    return PreparedFile("document", detect_mime(file, attachment.name), file)
 
 
 def store_downloaded_file(attachment_id: UUID, file: IO[bytes]) -> None:

@@ -8,6 +8,7 @@ from app.services.media.file_types import OLE_TYPES, ZIP_TYPES
 
 PHOTO_TYPES = ["image/jpeg", "image/png"]
 PDF_TYPE = "application/pdf"
+WHATSAPP_VIDEO_CODEC = "h264"
 
 FILE_RULES = {
     Platform.WHATSAPP: [
@@ -47,11 +48,18 @@ class FileSizeNotAcceptedError(ApiError):
     code = "file_size_not_accepted"
 
 
+class VideoCodecNotAcceptedError(ApiError):
+    status_code = 422
+    code = "video_codec_not_accepted"
+
+
 def check_file_rules(attachment: Attachment, platform: Platform) -> None:
     rule = next(rule for rule in FILE_RULES[platform] if rule.kind == attachment.kind)
     details = {"name": attachment.name, "platform": platform, "maxSizeBytes": rule.max_size_bytes}
     if rule.mime_types is not None and attachment.mime not in rule.mime_types:
         raise FileTypeNotAcceptedError(f"{platform} does not accept {attachment.mime}", details=details)
+    if platform == Platform.WHATSAPP and attachment.video_codec not in (None, WHATSAPP_VIDEO_CODEC):
+        raise VideoCodecNotAcceptedError(f"{platform} does not accept {attachment.video_codec} video", details=details)
     if attachment.size_bytes > rule.max_size_bytes:
         message = f"{platform} limits {attachment.kind} files to {rule.max_size_bytes} bytes"
         raise FileSizeNotAcceptedError(message, details=details)

@@ -10,16 +10,16 @@ from sqlmodel import col, func, select
 from app.core.clock import get_current_time
 from app.core.database import DatabaseSession, open_transaction
 from app.core.errors import ConflictError, ForbiddenError, InvalidFieldError, NotFoundError
-from app.core.settings import get_settings
 from app.integrations.storage import get_storage
 from app.models.attachments import Sticker
 from app.models.connections import Platform
 from app.models.workspaces import Member, Workspace
 from app.schemas.attachments import StickerRead
 from app.services.events import publish_resource_change
-from app.services.media.animations import encode_gif, encode_whatsapp_webp, read_frames
+from app.services.files.sticker_urls import build_sticker_path, build_sticker_url, parse_sticker_key
 from app.services.media.file_types import sanitize_name
 from app.services.media.files import FileContent
+from app.services.media.preparation import prepare_sticker
 from app.services.scoping import get_in_workspace, is_in_workspace, select_in_workspace
 
 BUNDLED_DIRECTORY = Path(__file__).parents[2] / "assets" / "stickers"
@@ -33,12 +33,7 @@ class StickerLimitError(ConflictError):
 
 @cache
 def list_bundled_keys() -> list[str]:
-    """A sticker's key is the stem of its file name: a slug if it is bundled, otherwise its id."""
     return sorted(path.stem for path in BUNDLED_DIRECTORY.glob("*.gif"))
-
-
-def build_sticker_url(key: str | UUID) -> str:
-    return f"{get_settings().public_base_url}/sticker-files/{key}.gif"
 
 
 def build_storage_key(workspace_id: UUID, key: str | UUID, extension: str) -> str:
@@ -72,14 +67,21 @@ def create_sticker(*, member: Member, file: IO[bytes], name: str) -> StickerRead
         count = db.exec(select(func.count()).where(is_in_workspace(Sticker, member.workspace_id), IS_LISTED)).one()
     if count >= MAX_UPLOADED_STICKER_COUNT:
         raise StickerLimitError(f"a workspace can have {MAX_UPLOADED_STICKER_COUNT} uploaded stickers")
-    frames = read_frames(file)
+    sticker_files = prepare_sticker(file)
+    # The row is committed before its files, as a removed sticker, so that a failed upload leaves no file without a row.
     sticker = Sticker(
-        workspace_id=member.workspace_id, uploader_member_id=member.id, name=PurePosixPath(sanitize_name(name)).stem
+        workspace_id=member.workspace_id,
+        uploader_member_id=member.id,
+        name=PurePosixPath(sanitize_name(name)).stem,
+        removed_at=get_current_time(),
     )
-    for extension, output in {"gif": encode_gif(frames), "webp": encode_whatsapp_webp(frames)}.items():
-        output.seek(0)
-        get_storage().write_file(build_storage_key(member.workspace_id, sticker.id, extension), output)
     with open_transaction() as db:
+        db.add(sticker)
+    for extension, output in vars(sticker_files).items():
+        with output:
+            get_storage().write_file(build_storage_key(member.workspace_id, sticker.id, extension), output)
+    with open_transaction() as db:
+        sticker.removed_at = None
         db.add(sticker)
         publish_resource_change(db, member.workspace_id, "stickers")
     return build_sticker_read(member, sticker)
@@ -94,17 +96,18 @@ def remove_sticker(db: DatabaseSession, *, member: Member, sticker_id: UUID) -> 
 
 
 def check_gif_url(db: DatabaseSession, *, workspace_id: UUID, gif_url: str) -> None:
-    """Raise unless gif_url is a bundled sticker or one of the workspace's, which may be removed since it was queued."""
-    if gif_url in map(build_sticker_url, list_bundled_keys()):
-        return
+    """Raise unless gif_url has the path of a bundled sticker or of one of the workspace's.
+
+    Since the message was queued on a phone, the sticker can have been removed and PUBLIC_BASE_URL can have changed.
+    """
     sticker_ids = db.exec(select(Sticker.id).where(is_in_workspace(Sticker, workspace_id)))
-    if gif_url not in map(build_sticker_url, sticker_ids):
+    if not gif_url.endswith(tuple(map(build_sticker_path, [*list_bundled_keys(), *map(str, sticker_ids)]))):
         raise InvalidFieldError("gifUrl", "must be the url of an item of GET /stickers")
 
 
 def read_sticker_file(*, workspace_id: UUID, gif_url: str, platform: Platform) -> FileContent:
     """Return the file that platform accepts for a gif_url that passed check_gif_url."""
-    key = PurePosixPath(gif_url).stem
+    key = parse_sticker_key(gif_url)
     extension = "webp" if platform == Platform.WHATSAPP else "gif"
     if key in list_bundled_keys():
         content = (BUNDLED_DIRECTORY / f"{key}.{extension}").read_bytes()

@@ -14,6 +14,7 @@ from app.models.messages import Message
 from app.schemas.attachments import AttachmentKind
 from app.schemas.messages import MessagePreview, MessageRead
 from app.services.files.attachments import build_attachment_reads, select_attachments_json
+from app.services.files.sticker_urls import rebase_sticker_url
 from app.services.pagination import Row, fetch_rows
 from app.services.scoping import WORKSPACE_ID, WorkspaceKey, is_in_array, select_columns_in_workspace
 
@@ -63,6 +64,8 @@ def build_message_reads(db: DatabaseSession, rows: Sequence[Row], *, workspace_i
     )
     previews = {message.id: build_message_preview(message) for message in messages if message.id in quoted_ids}
     for message, row in zip(messages, rows, strict=False):
+        if row["gif_url"]:
+            message.gif_url = rebase_sticker_url(row["gif_url"])
         if row["reply_to_message_id"]:
             message.reply_to = previews.get(row["reply_to_message_id"])
     return messages[: len(rows)]

@@ -1,11 +1,11 @@
-"""Converts an uploaded image to the two files of a sticker."""
+"""Converts an uploaded image to the two files of a sticker. It runs in the converter process."""
 
 from io import BytesIO
 from typing import IO
 
 from PIL import Image, ImageOps, ImageSequence
 
-from app.services.media.files import ImageTooLargeError
+from app.services.media.files import ImageTooLargeError, StickerFiles
 from app.services.media.images import CAMERA_FORMATS, encode_image, open_image
 
 # WhatsApp's limits for stickers.
@@ -75,10 +75,6 @@ def encode_frames(frames: Frames, image_format: str, **options: object) -> Bytes
     )
 
 
-def encode_gif(frames: Frames) -> BytesIO:
-    return encode_frames(frames, "GIF", disposal=2)
-
-
 def encode_whatsapp_webp(frames: Frames) -> BytesIO:
     """Return the best encoding within WhatsApp's size limit."""
     for step, quality in WEBP_ENCODINGS:
@@ -88,3 +84,8 @@ def encode_whatsapp_webp(frames: Frames) -> BytesIO:
         if output.getbuffer().nbytes <= (MAX_ANIMATED_WEBP_BYTES if is_animated else MAX_STATIC_WEBP_BYTES):
             return output
     raise ImageTooLargeError("the image cannot be compressed to the size limit of a WhatsApp sticker")
+
+
+def encode_sticker(file: IO[bytes]) -> StickerFiles:
+    frames = read_frames(file)
+    return StickerFiles(gif=encode_frames(frames, "GIF", disposal=2), webp=encode_whatsapp_webp(frames))

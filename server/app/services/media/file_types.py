@@ -22,6 +22,22 @@ ZIP_TYPES = {
 TEXT_TYPES = {".txt": "text/plain", ".csv": "text/csv"}
 EXTENSIONS_BY_MIME = {"image/jpeg": ".jpg", "image/png": ".png", "video/mp4": ".mp4", "audio/mp4": ".m4a"}
 
+IMAGE_MIME_TYPES = {"image/jpeg", "image/png", "image/apng", "image/gif", "image/webp", "image/heic", "image/avif"}
+# The demuxer is always named, because FFmpeg's own detection includes playlist formats that open other URLs.
+DEMUXERS_BY_MIME = {
+    "video/mp4": "mp4",
+    "video/quicktime": "mp4",
+    "video/x-m4v": "mp4",
+    "video/3gpp": "mp4",
+    "video/webm": "webm",
+    "audio/mp4": "mp4",
+    "audio/aac": "aac",
+    "audio/amr": "amr",
+    "audio/mpeg": "mp3",
+    "audio/ogg": "ogg",
+    "audio/x-wav": "wav",
+}
+
 
 def detect_mime(file: IO[bytes], name: str) -> str:
     """Return the MIME type of file's content. It is never a type that a browser executes, such as HTML or SVG."""

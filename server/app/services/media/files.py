@@ -1,8 +1,7 @@
 from dataclasses import dataclass
-from typing import IO
+from typing import IO, Literal
 
 from app.core.errors import ApiError
-from app.models.attachments import AttachmentKind
 
 
 class UnreadableFileError(ApiError):
@@ -31,7 +30,8 @@ class FileContent:
 class PreparedFile:
     """A file in the form in which it is stored, with its derived files."""
 
-    kind: AttachmentKind
+    # A value of AttachmentKind, which the converter process does not import.
+    kind: Literal["image", "video", "audio", "document"]
     mime: str
     original: IO[bytes]
     thumbnail: IO[bytes] | None = None
@@ -39,3 +39,12 @@ class PreparedFile:
     width: int | None = None
     height: int | None = None
     duration_ms: int | None = None
+    video_codec: str | None = None
+
+
+@dataclass(frozen=True)
+class StickerFiles:
+    """Each field is named after its file extension."""
+
+    gif: IO[bytes]
+    webp: IO[bytes]

@@ -1,3 +1,5 @@
+"""Converts images. It runs in the converter process."""
+
 from collections.abc import Iterator
 from contextlib import contextmanager
 from io import BytesIO
@@ -6,13 +8,10 @@ from typing import IO
 from PIL import Image, ImageOps
 from pillow_heif import register_heif_opener
 
-from app.models.attachments import AttachmentKind
-from app.schemas.attachments import MEGABYTE
 from app.services.media.files import ImageTooLargeError, PreparedFile, UnreadableFileError
 
 register_heif_opener()
 
-IMAGE_MIME_TYPES = {"image/jpeg", "image/png", "image/apng", "image/gif", "image/webp", "image/heic", "image/avif"}
 DECODER_NAMES = ["JPEG", "PNG", "GIF", "WEBP", "HEIF", "AVIF"]
 MAX_PIXEL_COUNT = 20_000_000
 # Admits the 48 and 50 megapixel photos of phone cameras.
@@ -21,7 +20,7 @@ CAMERA_FORMATS = {"JPEG", "MPO", "HEIF"}
 MAX_SIDE_PIXELS = 3200
 THUMBNAIL_SIDE_PIXELS = 720
 # WhatsApp's limit, which is the lowest of the platforms.
-MAX_PHOTO_BYTES = 5 * MEGABYTE
+MAX_PHOTO_BYTES = 5 * 1024 * 1024
 JPEG_QUALITIES = (85, 60, 30, 10)
 
 
@@ -87,12 +86,12 @@ def prepare_image(file: IO[bytes], mime: str) -> PreparedFile:
     """Keep a GIF or an animated WebP, and convert any other image to a photo that every platform accepts."""
     with open_image(file) as image:
         if mime == "image/gif" or (mime == "image/webp" and getattr(image, "is_animated", False)):
-            return PreparedFile(AttachmentKind.IMAGE, mime, file, width=image.width, height=image.height)
+            return PreparedFile("image", mime, file, width=image.width, height=image.height)
         is_lossless = image.format == "PNG"
         photo = normalize_pixels(image)
         original, stored_mime = encode_photo(photo, is_lossless=is_lossless)
         return PreparedFile(
-            AttachmentKind.IMAGE,
+            "image",
             stored_mime,
             original,
             thumbnail=create_thumbnail(photo),

@@ -1,4 +1,4 @@
-"""Video and audio."""
+"""Converts video and audio. It runs in the converter process."""
 
 from dataclasses import replace
 from io import BytesIO
@@ -8,24 +8,10 @@ from typing import IO
 import av
 from av.container import InputContainer
 
-from app.models.attachments import AttachmentKind
+from app.services.media.file_types import DEMUXERS_BY_MIME
 from app.services.media.files import ImageTooLargeError, PreparedFile, UnreadableFileError
 from app.services.media.images import MAX_PIXEL_COUNT, create_thumbnail
 
-# The demuxer is always named, because FFmpeg's own detection includes playlist formats that open other URLs.
-DEMUXERS_BY_MIME = {
-    "video/mp4": "mp4",
-    "video/quicktime": "mp4",
-    "video/x-m4v": "mp4",
-    "video/3gpp": "mp4",
-    "video/webm": "webm",
-    "audio/mp4": "mp4",
-    "audio/aac": "aac",
-    "audio/amr": "amr",
-    "audio/mpeg": "mp3",
-    "audio/ogg": "ogg",
-    "audio/x-wav": "wav",
-}
 MP4_VIDEO_CODECS = {"h264", "hevc", "mpeg4"}
 MAX_PLAYBACK_COPY_SECONDS = 30 * 60
 PLAYBACK_SAMPLE_RATE = 24_000
@@ -62,12 +48,20 @@ def encode_m4a(container: InputContainer) -> BytesIO | None:
 
 def prepare_video(container: InputContainer, file: IO[bytes], mime: str) -> PreparedFile:
     stream = container.streams.video[0]
+    if not stream.cctx:
+        raise UnreadableFileError("the video stream has an unknown codec")
     if stream.cctx.width * stream.cctx.height > MAX_PIXEL_COUNT:
         raise ImageTooLargeError(f"{stream.cctx.width}x{stream.cctx.height} exceeds {MAX_PIXEL_COUNT} pixels")
     frame = next(container.decode(stream))
     poster = frame.to_image().rotate(frame.rotation, expand=True)
     video = PreparedFile(
-        AttachmentKind.VIDEO, mime, file, thumbnail=create_thumbnail(poster), width=poster.width, height=poster.height
+        "video",
+        mime,
+        file,
+        thumbnail=create_thumbnail(poster),
+        width=poster.width,
+        height=poster.height,
+        video_codec=stream.cctx.name,
     )
     if stream.cctx.name not in MP4_VIDEO_CODECS or mime == "video/3gpp":
         return video
@@ -82,7 +76,7 @@ def prepare_audio(container: InputContainer, file: IO[bytes], mime: str) -> Prep
     # An MP4 or WebM file with only an audio stream has the signature of a video.
     stored_mime = "audio/mp4" if DEMUXERS_BY_MIME[mime] == "mp4" else mime.replace("video/", "audio/")
     playback_copy = encode_m4a(container) if mime == "audio/ogg" else None
-    return PreparedFile(AttachmentKind.AUDIO, stored_mime, file, playback_copy=playback_copy)
+    return PreparedFile("audio", stored_mime, file, playback_copy=playback_copy)
 
 
 def prepare_recording(file: IO[bytes], mime: str) -> PreparedFile:

@@ -8,6 +8,7 @@ from app.models.connections import Platform
 from app.models.delivery import MessagePart
 from app.services.files.attachment_files import read_attachment_file
 from app.services.files.file_urls import build_public_url
+from app.services.files.sticker_urls import rebase_sticker_url
 from app.services.files.stickers import read_sticker_file
 from app.services.media.files import FileContent
 
@@ -27,7 +28,7 @@ def prepare_content(account: senders.Account, part: MessagePart) -> JsonObject:
         sticker = read_sticker_file(workspace_id=part.workspace_id, gif_url=part.gif_url, platform=account.platform)
         return upload_file(account, AttachmentKind.STICKER, sticker)
     if part.gif_url:
-        return senders.build_url_content(AttachmentKind.STICKER, part.gif_url)
+        return senders.build_url_content(AttachmentKind.STICKER, rebase_sticker_url(part.gif_url))
     with open_transaction() as db:
         attachment = db.get_one(Attachment, part.attachment_id)
     if is_whatsapp:
