@@ -11,9 +11,13 @@ from sqlalchemy import make_url
 from app.core.redis import build_redis_key, get_redis
 from dev.environment import SERVER_DIRECTORY, replace_database_name
 
+# A server that was installed without a locale defaults to SQL_ASCII, from which psycopg reads text as bytes.
+CREATE_DATABASE = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
+
 
 def connect_to_server(database_url: str) -> psycopg.Connection[Any]:
-    return psycopg.connect(replace_database_name(database_url, "postgres"), autocommit=True, connect_timeout=5)
+    server_url = replace_database_name(database_url, "postgres")
+    return psycopg.connect(server_url, autocommit=True, connect_timeout=5, client_encoding="utf8")
 
 
 def create_database(database_url: str) -> None:
@@ -21,7 +25,7 @@ def create_database(database_url: str) -> None:
     database_name = str(make_url(database_url).database)
     with connect_to_server(database_url) as connection:
         if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [database_name]).fetchone():
-            connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(database_name)))
+            connection.execute(CREATE_DATABASE.format(sql.Identifier(database_name)))
 
 
 def drop_database(database_url: str) -> None:
