@@ -97,7 +97,7 @@ def find_conflicts(
 def check_conflicts(
     db: DatabaseSession, reservations: Sequence[Reservation], *, member: Member, payload: SessionWrite
 ) -> None:
-    """Raise for the most severe conflict that payload does not override. The caller holds the staff's row locks."""
+    """Raise for the most severe conflict that payload does not override. The caller has locked staff and rooms."""
     conflicts = [item for group in find_conflicts(db, reservations, workspace_id=member.workspace_id) for item in group]
     kinds = {conflict.kind for conflict in conflicts}
     details = {

@@ -1,6 +1,7 @@
-"""Row locks for scheduling.
+"""Locks for scheduling.
 
-To avoid deadlocks, a transaction locks customers, then members, then sessions, then conversations, each in id order.
+To avoid deadlocks, a transaction locks customers, members, rooms, sessions and conversations in that order, and the
+rows of each table in id order.
 """
 
 from collections.abc import Collection, Sequence
@@ -9,6 +10,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement
 from sqlmodel import col, or_, select
 
+from app.core.advisory_locks import acquire_advisory_lock, create_lock_key
 from app.core.database import DatabaseSession
 from app.core.errors import ConflictError, NotFoundError
 from app.models.conversations import Conversation
@@ -48,6 +50,11 @@ def check_members_active(members: Collection[Member]) -> None:
     for member in members:
         if member.removed_at is not None:
             raise NotFoundError(f"Member {member.id} is removed")
+
+
+def lock_rooms(db: DatabaseSession, *, workspace_id: UUID) -> None:
+    """Lock every room of the workspace, because the rooms of a series are unknown until its sessions are locked."""
+    acquire_advisory_lock(db, create_lock_key("rooms", workspace_id))
 
 
 def lock_sessions(db: DatabaseSession, *conditions: ColumnElement[bool], workspace_id: UUID) -> list[Session]:

@@ -25,6 +25,7 @@ from app.services.scheduling.schedule_locks import (
     lock_attendees,
     lock_booking_conversations,
     lock_members,
+    lock_rooms,
     lock_sessions_in_scope,
 )
 from app.services.scheduling.service_catalog import check_services_active
@@ -106,6 +107,8 @@ def update_session(db: DatabaseSession, *, member: Member, session_id: UUID, pay
     workspace_id = member.workspace_id
     lock_attendees(db, payload.booking_changes.add, workspace_id=workspace_id)
     members = lock_staff(db, payload, workspace_id=workspace_id)
+    if payload.location or payload.scope == SeriesScope.FOLLOWING:
+        lock_rooms(db, workspace_id=workspace_id)
     sessions = lock_sessions_in_scope(db, session_id, payload.scope, workspace_id=workspace_id)
     session = sessions[0]
     check_version(session, payload.version)

@@ -25,6 +25,7 @@ from app.services.scheduling.schedule_locks import (
     lock_attendees,
     lock_booking_conversations,
     lock_members,
+    lock_rooms,
     lock_sessions,
     lock_sessions_in_scope,
 )
@@ -71,6 +72,8 @@ def create_session(db: DatabaseSession, *, member: Member, payload: SessionCreat
     periods = list_requested_periods(db, payload, workspace_id=workspace_id)
     lock_attendees(db, payload.bookings, workspace_id=workspace_id)
     check_members_active(lock_members(db, payload.staff_ids, workspace_id=workspace_id))
+    if payload.location:
+        lock_rooms(db, workspace_id=workspace_id)
     reservations = [Reservation(period, payload.staff_ids, payload.location) for period in periods]
     check_conflicts(db, reservations, member=member, payload=payload)
 

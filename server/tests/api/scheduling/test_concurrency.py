@@ -39,6 +39,22 @@ def test_concurrent_sessions_of_one_member_cannot_both_skip_the_overlap_warning(
     assert count_results(responses) == {(201, None): 1, (409, "staff_overlap"): 9}
 
 
+def test_concurrent_sessions_in_one_room_cannot_both_skip_the_room_warning(staff_client, service):
+    locations = ["Studio 1", "studio 1"] * 5
+
+    responses = run_concurrently(lambda location: post_session(staff_client, service, location=location), locations)
+
+    assert count_results(responses) == {(201, None): 1, (409, "room_conflict"): 9}
+
+
+def test_concurrent_moves_into_one_room_cannot_both_skip_the_room_warning(staff_client, create_session):
+    sessions = [get_session(staff_client, create_session().id) for _ in range(8)]
+
+    responses = run_concurrently(lambda session: put_session(staff_client, session, location="Studio 1"), sessions)
+
+    assert count_results(responses) == {(200, None): 1, (409, "room_conflict"): 7}
+
+
 def test_concurrent_repeats_of_a_create_store_one_session(staff_client, service, customer):
     fields = {"clientSessionId": uuid4(), "bookings": [{"customerId": customer.id}]}
 

@@ -1,4 +1,4 @@
-"""A request that changes two conversations locks them in id order, so two such requests cannot deadlock."""
+"""Requests take their locks in one order, and those of two conversations in id order, so they cannot deadlock."""
 
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
@@ -9,10 +9,17 @@ from sqlmodel import select
 
 from app.core.clock import get_current_time
 from app.models.conversations import Conversation
+from app.models.sessions import Session
+from app.services.scheduling.schedule_locks import lock_rooms
 from tests.scheduling import edit_session, post_session
 from tests.waiting import is_blocking_a_transaction, wait_until
 
 FIRST_ID, SECOND_ID = UUID(int=1), UUID(int=2)
+
+
+def try_lock(db, model, record_id):
+    statement = select(model.id).where(model.id == record_id)
+    return db.exec(statement.with_for_update(key_share=True, skip_locked=True)).first() is not None
 
 
 @pytest.fixture
@@ -21,16 +28,12 @@ def is_locked_in_order(db, create_conversation, staff):
     create_conversation(id=FIRST_ID, assignee_id=staff.id, last_message_at=get_current_time() - timedelta(hours=1))
     create_conversation(id=SECOND_ID, assignee_id=staff.id)
 
-    def try_lock(conversation_id):
-        statement = select(Conversation.id).where(Conversation.id == conversation_id)
-        return db.exec(statement.with_for_update(key_share=True, skip_locked=True)).first() is not None
-
     def send_while_locked(send_request):
-        try_lock(FIRST_ID)
+        try_lock(db, Conversation, FIRST_ID)
         with ThreadPoolExecutor() as executor:
             request = executor.submit(send_request)
             wait_until(lambda: is_blocking_a_transaction(db))
-            is_second_unlocked = try_lock(SECOND_ID)
+            is_second_unlocked = try_lock(db, Conversation, SECOND_ID)
             db.rollback()
         request.result().raise_for_status()
         return is_second_unlocked
@@ -56,3 +59,16 @@ def test_session_update_locks_in_order(
     changes = {"cancel": [booking.id], "add": [{"customerId": create_customer().id, "conversationId": FIRST_ID}]}
 
     assert is_locked_in_order(lambda: edit_session(owner_client, session.id, bookingChanges=changes))
+
+
+def test_session_update_locks_the_rooms_before_its_session(db, owner_client, create_session):
+    session = create_session()
+    lock_rooms(db, workspace_id=session.workspace_id)
+
+    with ThreadPoolExecutor() as executor:
+        request = executor.submit(edit_session, owner_client, session.id, location="Studio 1")
+        wait_until(lambda: is_blocking_a_transaction(db))
+        is_session_unlocked = try_lock(db, Session, session.id)
+        db.rollback()
+
+    assert (request.result().status_code, is_session_unlocked) == (200, True)
