@@ -1,7 +1,7 @@
 from datetime import UTC, datetime, timedelta
 from typing import Annotated, ClassVar
 
-from pydantic import AfterValidator, AwareDatetime, ValidationInfo, field_validator
+from pydantic import AfterValidator, AwareDatetime, Field, ValidationInfo, field_validator
 
 from app.schemas.base import Schema
 
@@ -18,6 +18,7 @@ def normalize_instant(value: datetime) -> datetime:
 
 
 Instant = Annotated[AwareDatetime, AfterValidator(normalize_instant)]
+Weekday = Annotated[int, Field(ge=0, le=6, description="0 is Monday.")]
 
 
 class Period(Schema):

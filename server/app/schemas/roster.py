@@ -6,12 +6,11 @@ from pydantic import Field, StringConstraints, model_validator
 
 from app.models.roster import AvailabilityExceptionKind
 from app.schemas.base import Schema
-from app.schemas.periods import Period
+from app.schemas.periods import Period, Weekday
 from app.schemas.sessions import SessionRead
 
 MAX_EXCEPTION_DURATION_DAYS = 366
 
-Weekday = Annotated[int, Field(ge=0, le=6, description="0 is Monday.")]
 WallClockTime = Annotated[str, Field(pattern=r"^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$")]
 
 
@@ -40,7 +39,7 @@ class RosterDayCopy(Schema):
     target_weekdays: set[Weekday] = Field(min_length=1, max_length=7)
 
 
-class AvailabilityExceptionCreate(Period):
+class AvailabilityExceptionWrite(Period):
     max_duration = timedelta(days=MAX_EXCEPTION_DURATION_DAYS)
 
     kind: AvailabilityExceptionKind

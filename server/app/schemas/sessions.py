@@ -15,7 +15,7 @@ from app.schemas.bookings import (
     SeriesScope,
     WaitlistEntryRead,
 )
-from app.schemas.periods import Period
+from app.schemas.periods import Period, Weekday
 from app.schemas.services import ServiceSummary
 
 MAX_OCCURRENCE_COUNT = 104
@@ -31,8 +31,9 @@ SkippedDates = Annotated[list[date], Field(max_length=MAX_OCCURRENCE_COUNT)]
 
 
 class Recurrence(Schema):
-    """Weekly, up to endDate (inclusive) or for count dates. Skipped dates are part of count."""
+    """Weekly from start, up to endDate (inclusive) or for count dates. Skipped dates are part of count."""
 
+    weekdays: set[Weekday] = Field(default=set(), description="Weekdays in addition to that of start.")
     end_date: date | None = None
     count: int | None = Field(default=None, ge=2, le=MAX_OCCURRENCE_COUNT)
 
@@ -58,12 +59,12 @@ class SessionFields(SessionAssignment):
 class SessionWrite(SessionFields):
     override_overlap: bool = Field(default=False, description="Accepts a staff overlap. Owners and admins only.")
     override_room_conflict: bool = False
+    repeat: Recurrence | None = Field(default=None, description="An update adds the dates after start.")
     skipped_dates: SkippedDates = Field(default=[], description="Dates of a series to omit, or to leave unchanged.")
 
 
 class SessionCreate(SessionWrite):
     client_session_id: UUID | None = Field(default=None, description="Repeating it returns the first result.")
-    repeat: Recurrence | None = None
     bookings: list[BookingCreate] = Field(
         default=[], max_length=MAX_BOOKINGS_PER_REQUEST, description="Booked on every date of a series."
     )
@@ -110,6 +111,7 @@ class SessionDetail(SessionRead):
     bookings: list[BookingRead] = Field(description="Active bookings, oldest first.")
     waitlist: list[WaitlistEntryRead]
     following_count: int = Field(description="The number of later scheduled sessions of the series.")
+    following_weekdays: list[Weekday] = Field(description="The distinct weekdays of those sessions, ascending.")
 
 
 class SessionUpdateEvent(EventSchema):

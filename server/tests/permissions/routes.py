@@ -58,7 +58,7 @@ OPERATION_NAMES_BY_LEVEL = {
         create_form delete_form get_form list_form_submissions list_forms update_form
         create_service update_service create_team_channel update_team_channel
         copy_roster_day create_roster_block delete_roster_block update_roster_block
-        create_availability_exception delete_availability_exception
+        create_availability_exception delete_availability_exception update_availability_exception
     """,
     Level.OWNER: "delete_workspace transfer_ownership",
 }

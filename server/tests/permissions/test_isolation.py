@@ -49,6 +49,7 @@ BODIES = {
     "send_template": [TEMPLATE],
     "start_conversation": [{**TEMPLATE, "connectionId": "{connection_id}", "phone": "+6585550117"}],
     "update_attendance": [{"attendance": "checkedIn"}],
+    "update_availability_exception": [{**PERIOD, "kind": "timeOff"}],
     "update_booking": [{"guestCount": 1}],
     "update_canned_response": [{"title": "Hours", "body": "We open at 9."}],
     "update_conversation": [{"assigneeId": "{member_id}", "customerId": "{customer_id}"}],

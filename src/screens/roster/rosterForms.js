@@ -29,7 +29,7 @@ export const dayCopySchema = z
     error: 'Choose at least one day',
   });
 
-/** Returns a schema that parses the form's wall-clock values in `timeZone` into an AvailabilityExceptionCreate. */
+/** Returns a schema that parses the form's wall-clock values in `timeZone` into an AvailabilityExceptionWrite. */
 export function createExceptionSchema(kind, timeZone) {
   return z
     .object({
@@ -38,7 +38,7 @@ export function createExceptionSchema(kind, timeZone) {
       isAllDay: z.boolean(),
       startTime: z.string(),
       endTime: z.string(),
-      note: createTextSchema(limits.AvailabilityExceptionCreate.note),
+      note: createTextSchema(limits.AvailabilityExceptionWrite.note),
     })
     .refine(({ startDate, endDate }) => endDate >= startDate, {
       path: ['endDate'],

@@ -6,7 +6,7 @@ from fastapi import APIRouter
 
 from app.api.dependencies import CurrentAdmin, CurrentMember, DatabaseSession
 from app.models.roster import AvailabilityException, RosterBlock
-from app.schemas.roster import AvailabilityExceptionCreate, RosterBlockWrite, RosterDayCopy, RosterRead
+from app.schemas.roster import AvailabilityExceptionWrite, RosterBlockWrite, RosterDayCopy, RosterRead
 from app.services.scheduling import roster
 
 router = APIRouter(tags=["roster"])
@@ -47,9 +47,17 @@ def delete_roster_block(block_id: UUID, admin: CurrentAdmin, db: DatabaseSession
 
 @router.post("/members/{member_id}/availability-exceptions", status_code=201)
 def create_availability_exception(
-    member_id: UUID, payload: AvailabilityExceptionCreate, admin: CurrentAdmin, db: DatabaseSession
+    member_id: UUID, payload: AvailabilityExceptionWrite, admin: CurrentAdmin, db: DatabaseSession
 ) -> RosterRead:
     roster.create_exception(db, workspace_id=admin.workspace_id, member_id=member_id, payload=payload)
+    return roster.get_roster(db, viewer=admin, member_id=member_id)
+
+
+@router.put("/availability-exceptions/{exception_id}")
+def update_availability_exception(
+    exception_id: UUID, payload: AvailabilityExceptionWrite, admin: CurrentAdmin, db: DatabaseSession
+) -> RosterRead:
+    member_id = roster.update_exception(db, workspace_id=admin.workspace_id, exception_id=exception_id, payload=payload)
     return roster.get_roster(db, viewer=admin, member_id=member_id)
 
 

@@ -37,7 +37,10 @@ def get_session(session_id: UUID, member: CurrentMember, db: DatabaseSession) ->
 def update_session(
     session_id: UUID, payload: SessionUpdate, member: CurrentMember, db: DatabaseSession
 ) -> SessionDetail:
-    """With scope "following", later sessions get the fields that changed. bookingChanges applies to this one only."""
+    """With scope "following", later sessions get the fields that changed. bookingChanges applies to this one only.
+
+    repeat adds later dates to a scheduled session that has no following sessions.
+    """
     session_updates.update_session(db, member=member, session_id=session_id, payload=payload)
     return get_session_detail(db, workspace_id=member.workspace_id, session_id=session_id)
 

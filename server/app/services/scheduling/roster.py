@@ -13,7 +13,7 @@ from app.core.intervals import Interval, get_bounding_interval, is_covered
 from app.models.roster import AvailabilityException, RosterBlock
 from app.models.sessions import Session
 from app.models.workspaces import Member
-from app.schemas.roster import AvailabilityExceptionCreate, RosterBlockWrite, RosterDayCopy, RosterRead
+from app.schemas.roster import AvailabilityExceptionWrite, RosterBlockWrite, RosterDayCopy, RosterRead
 from app.schemas.sessions import SessionRead
 from app.services.events import publish_resource_change
 from app.services.pagination import fetch_rows
@@ -130,10 +130,27 @@ def copy_day(db: DatabaseSession, *, workspace_id: UUID, member_id: UUID, payloa
                 db.add_all(RosterBlock(weekday=weekday, **fields) for weekday in target_weekdays)
 
 
+def check_exception_fits(db: DatabaseSession, exception: AvailabilityException) -> None:
+    exceptions = list_exceptions(db, workspace_id=exception.workspace_id, member_id=exception.member_id)
+    if sum(other.id != exception.id for other in exceptions) >= MAX_EXCEPTION_COUNT:
+        raise RosterLimitError(f"a member has at most {MAX_EXCEPTION_COUNT} upcoming exceptions")
+
+
 def create_exception(
-    db: DatabaseSession, *, workspace_id: UUID, member_id: UUID, payload: AvailabilityExceptionCreate
+    db: DatabaseSession, *, workspace_id: UUID, member_id: UUID, payload: AvailabilityExceptionWrite
 ) -> None:
     with edit_roster(db, workspace_id=workspace_id, member_id=member_id):
-        if len(list_exceptions(db, workspace_id=workspace_id, member_id=member_id)) >= MAX_EXCEPTION_COUNT:
-            raise RosterLimitError(f"a member has at most {MAX_EXCEPTION_COUNT} upcoming exceptions")
-        db.add(AvailabilityException(workspace_id=workspace_id, member_id=member_id, **payload.model_dump()))
+        exception = AvailabilityException(workspace_id=workspace_id, member_id=member_id, **payload.model_dump())
+        check_exception_fits(db, exception)
+        db.add(exception)
+
+
+def update_exception(
+    db: DatabaseSession, *, workspace_id: UUID, exception_id: UUID, payload: AvailabilityExceptionWrite
+) -> UUID:
+    """Replace the exception's fields and return its member_id."""
+    member_id = get_in_workspace(db, AvailabilityException, exception_id, workspace_id=workspace_id).member_id
+    with edit_roster(db, workspace_id=workspace_id, member_id=member_id):
+        exception = get_in_workspace(db, AvailabilityException, exception_id, workspace_id=workspace_id, lock=True)
+        check_exception_fits(db, exception.sqlmodel_update(payload.model_dump()))
+    return member_id

@@ -1,5 +1,7 @@
 """Reads one session with its bookings and waitlist."""
 
+from collections.abc import Sequence
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
@@ -8,6 +10,7 @@ from sqlalchemy.orm import aliased
 from sqlmodel import col, func, select
 
 from app.core.database import DatabaseSession
+from app.core.wall_clock import get_local_date
 from app.models.conversations import Conversation
 from app.models.customers import Customer
 from app.models.sessions import Booking, Session, WaitlistEntry
@@ -16,6 +19,7 @@ from app.schemas.sessions import SessionDetail
 from app.services.pagination import fetch_rows
 from app.services.scheduling.session_queries import IS_ACTIVE_BOOKING, is_later_in_series, list_session_reads
 from app.services.scoping import get_in_workspace, select_columns_in_workspace
+from app.services.team.workspaces import get_time_zone
 
 CustomerConversation = aliased(Conversation)
 LATEST_CONVERSATION_ID = (
@@ -70,13 +74,20 @@ def list_waitlist(db: DatabaseSession, session: Session, *, available_seat_count
     ]
 
 
+def list_weekdays(db: DatabaseSession, instants: Sequence[datetime], *, workspace_id: UUID) -> list[int]:
+    zone = get_time_zone(db, workspace_id)
+    return sorted({get_local_date(instant, zone).weekday() for instant in instants})
+
+
 def get_session_detail(db: DatabaseSession, *, workspace_id: UUID, session_id: UUID) -> SessionDetail:
     session = get_in_workspace(db, Session, session_id, workspace_id=workspace_id)
     [summary] = list_session_reads(db, col(Session.id) == session_id, workspace_id=workspace_id)
+    following_starts = db.exec(select(Session.start).where(is_later_in_series(session))).all()
     return SessionDetail(
         **dict(summary),
         notes=session.notes,
         bookings=list_session_bookings(db, workspace_id=workspace_id, session_id=session_id),
         waitlist=list_waitlist(db, session, available_seat_count=summary.available_seat_count),
-        following_count=db.exec(select(func.count()).where(is_later_in_series(session))).one(),
+        following_count=len(following_starts),
+        following_weekdays=list_weekdays(db, following_starts, workspace_id=workspace_id),
     )

@@ -30,7 +30,7 @@ from app.services.scheduling.schedule_locks import (
 )
 from app.services.scheduling.service_catalog import check_services_active
 from app.services.scheduling.session_queries import publish_session_updates
-from app.services.scheduling.sessions import SHARED_FIELD_NAMES
+from app.services.scheduling.session_series import SHARED_FIELD_NAMES, repeat_session
 from app.services.scheduling.waitlist import announce_freed_seats
 from app.services.scoping import get_many_in_workspace
 from app.services.team.members import list_members
@@ -133,4 +133,5 @@ def update_session(db: DatabaseSession, *, member: Member, session_id: UUID, pay
         for booking in payload.booking_changes.add:
             add_bookings(db, [session], booking, member_id=member.id)
         check_capacity(db, sessions, seat_count=0, error_class=CapacityBelowBookingsError)
-    publish_session_updates(db, sessions)
+    added_sessions = repeat_session(db, session, member=member, payload=payload) if payload.repeat else []
+    publish_session_updates(db, [*sessions, *added_sessions])

@@ -1,11 +1,8 @@
 import pytest
 
 from app.models.sessions import SessionStatus
-from tests.scheduling import (
-    get_error,
-    get_monday_time,
-    post_json,
-)
+from app.services.scheduling import roster
+from tests.scheduling import get_error, get_monday_time, post_json
 
 BLOCK = {"weekday": 0, "startTime": "09:00", "endTime": "12:00", "forBooking": True, "forRostering": False}
 
@@ -17,6 +14,12 @@ def post_block(client, member, **fields):
 def post_time_off(client, member):
     period = {"start": get_monday_time("00:00"), "end": get_monday_time("24:00")}
     return post_json(client, f"/members/{member.id}/availability-exceptions", kind="timeOff", **period)
+
+
+def postpone_time_off(client, exception):
+    """Move exception to the following Monday."""
+    period = {"start": get_monday_time("00:00", 1).isoformat(), "end": get_monday_time("24:00", 1).isoformat()}
+    return client.put(f"/availability-exceptions/{exception['id']}", json={"kind": "timeOff", **period})
 
 
 def list_block_times(response):
@@ -104,6 +107,28 @@ def test_deleting_time_off_clears_its_affected_sessions(admin_client, instructor
     [exception] = post_time_off(admin_client, instructor).json()["exceptions"]
 
     assert list_affected_ids(admin_client.delete(f"/availability-exceptions/{exception['id']}")) == []
+
+
+def test_edited_time_off_lists_the_sessions_of_its_new_dates(admin_client, instructor, create_session):
+    create_session(get_monday_time("10:00"), staff_ids=[instructor.id])
+    session = create_session(get_monday_time("10:00", week_offset=1), staff_ids=[instructor.id])
+    [exception] = post_time_off(admin_client, instructor).json()["exceptions"]
+
+    assert list_affected_ids(postpone_time_off(admin_client, exception)) == [str(session.id)]
+
+
+def test_time_off_cannot_be_added_at_the_limit(admin_client, instructor, monkeypatch):
+    monkeypatch.setattr(roster, "MAX_EXCEPTION_COUNT", 1)
+    post_time_off(admin_client, instructor)
+
+    assert get_error(post_time_off(admin_client, instructor)) == (409, "roster_limit_reached")
+
+
+def test_time_off_can_be_edited_at_the_limit(admin_client, instructor, monkeypatch):
+    monkeypatch.setattr(roster, "MAX_EXCEPTION_COUNT", 1)
+    [exception] = post_time_off(admin_client, instructor).json()["exceptions"]
+
+    assert postpone_time_off(admin_client, exception).status_code == 200
 
 
 def test_weekday_holds_at_most_12_blocks(admin_client, staff, create_roster_block):

@@ -44,8 +44,8 @@ export function ExceptionSheet({ isVisible, onClose, kind, memberId, onChange })
     }
   }
 
-  const submitForm = handleSubmit(async (availabilityExceptionCreate) => {
-    if (await sendChange(createException({ memberId, availabilityExceptionCreate }), `${label} added`)) {
+  const submitForm = handleSubmit(async (availabilityExceptionWrite) => {
+    if (await sendChange(createException({ memberId, availabilityExceptionWrite }), `${label} added`)) {
       reset();
     }
   });
