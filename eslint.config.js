@@ -21,6 +21,10 @@ module.exports = defineConfig([
           'newlines-between': 'never',
         },
       ],
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [{ target: 'src/screens/booking', from: 'src/screens/schedule' }] },
+      ],
       'no-restricted-imports': [
         'error',
         { name: 'lucide-react-native', message: INDEX_IMPORT_MESSAGE },

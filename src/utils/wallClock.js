@@ -24,6 +24,10 @@ export function addDaysToDate(date, dayCount) {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
+export function listDates(startDate, dayCount) {
+  return Array.from({ length: dayCount }, (_, index) => addDaysToDate(startDate, index));
+}
+
 /** Negative if `endDate` is before `startDate`. */
 export function countDaysBetween(startDate, endDate) {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;

@@ -1,7 +1,7 @@
+import { formatDay } from '../../components/sessions/sessionText';
 import { formatCount, getFirstName } from '../../utils/text';
 import { formatInZone, formatTime } from '../../utils/time';
 import { formatWallDate } from '../../utils/wallClock';
-import { formatDay } from '../schedule/sessionText';
 import { groupByDate } from './slots';
 
 // Text for customers names services, never a session's title, which can be private.

@@ -1,5 +1,5 @@
+import { getSessionColor, joinServiceNames } from '../../components/sessions/sessionText';
 import { addDaysToDate, toInstant, toWallDate } from '../../utils/wallClock';
-import { getSessionColor, joinServiceNames } from '../schedule/sessionText';
 
 /** Returns `session` in the shape of the API's OpenSlot, with its `title`. A slot without `sessionId` is a free time. */
 export function toSlot(session) {

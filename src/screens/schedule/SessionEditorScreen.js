@@ -2,11 +2,11 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { OFFLINE_MESSAGE } from '../../components/sessions/scheduleErrors';
 import { useGetCustomerQuery, useGetSessionQuery, useListServicesQuery } from '../../redux/api/generated/endpoints';
 import { SessionSkeleton } from './components/SessionSkeleton';
 import { ExistingSessionEditor } from './editor/ExistingSessionEditor';
 import { NewSessionEditor } from './editor/NewSessionEditor';
-import { OFFLINE_MESSAGE } from './scheduleErrors';
 
 /** Edits `sessionId`, or creates a session from the optional `start`, `staffId`, `customerId` and `conversationId`. */
 export function SessionEditorScreen({ route }) {

@@ -2,6 +2,7 @@ import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
+import { OFFLINE_MESSAGE } from '../../components/sessions/scheduleErrors';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useGetSessionQuery } from '../../redux/api/generated/endpoints';
 import { UnreachedAttendees } from '../notices/UnreachedAttendees';
@@ -10,7 +11,6 @@ import { Attendees } from './detail/Attendees';
 import { CancelSessionButton } from './detail/CancelSessionButton';
 import { SessionSummary } from './detail/SessionSummary';
 import { Waitlist } from './detail/Waitlist';
-import { OFFLINE_MESSAGE } from './scheduleErrors';
 
 export function SessionScreen({ navigation, route }) {
   const { sessionId } = route.params;

@@ -2,8 +2,7 @@ import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import { useState } from 'react';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { DateSheet } from '../../../components/DateSheet';
-import { formatWallDate } from '../../../utils/wallClock';
-import { listDates } from '../../schedule/calendar/dateRanges';
+import { formatWallDate, listDates } from '../../../utils/wallClock';
 import { UPCOMING_DAY_COUNT } from '../hooks/useDayRange';
 
 const SHORTCUT_DAY_COUNT = 7;

@@ -1,5 +1,5 @@
 import { Chip, ChipRow } from '../../../components/Chip';
-import { ServiceDot } from '../../schedule/components/ServiceDot';
+import { ServiceDot } from '../../../components/sessions/ServiceDot';
 
 /** Selects one of `services`, or all of them with an undefined id. */
 export function ServiceChips({ services, selectedId, onSelect }) {

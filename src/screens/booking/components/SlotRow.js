@@ -4,12 +4,12 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { ListRow } from '../../../components/ListRow';
+import { formatHours } from '../../../components/sessions/sessionText';
 import { useMembers, useWorkspace } from '../../../hooks/useWorkspace';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { spacing } from '../../../theme/tokens';
 import { formatCount, getFirstName } from '../../../utils/text';
 import { formatTimeRange } from '../../../utils/time';
-import { formatHours } from '../../schedule/sessionText';
 
 function formatAvailability({ availableSeatCount, staffIds }, members) {
   if (availableSeatCount !== null) {

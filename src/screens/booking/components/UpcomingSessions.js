@@ -1,9 +1,9 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryContent } from '../../../components/QueryContent';
+import { SessionRow } from '../../../components/sessions/SessionRow';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useSessionsInRangeQuery } from '../../../redux/api/sessionsApi';
-import { SessionRow } from '../../schedule/components/SessionRow';
 import { useDayRange } from '../hooks/useDayRange';
 import { DayChips } from './DayChips';
 import { DayList } from './DayList';

@@ -1,6 +1,6 @@
+import { listDates } from '../../../utils/wallClock';
 import { useCalendarSessions } from '../hooks/useCalendarSessions';
 import { DayColumn } from './DayColumn';
-import { listDates } from './dateRanges';
 
 /** The columns of one range. Off screen they are empty, while their sessions load for the next swipe. */
 export function DayColumns({ startDate, span, today, staffId, isOnScreen, startHour, endHour, ...columnProps }) {

@@ -2,8 +2,7 @@ import { View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStyles } from '../../../theme/ThemeProvider';
-import { formatWallDate } from '../../../utils/wallClock';
-import { listDates } from './dateRanges';
+import { formatWallDate, listDates } from '../../../utils/wallClock';
 
 export function DayHeadings({ startDate, span, today, onOpenDay }) {
   const styles = useStyles();

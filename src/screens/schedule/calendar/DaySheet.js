@@ -3,9 +3,9 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { InsetDivider } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { Sheet } from '../../../components/Sheet';
+import { SessionRow } from '../../../components/sessions/SessionRow';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { formatWallDate } from '../../../utils/wallClock';
-import { SessionRow } from '../components/SessionRow';
 import { listDaySegments } from './daySegments';
 
 function DaySessionList({ date, sessions, onOpenSession, onCreateSession }) {

@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { formatOccupancy, formatSeatsTaken, getSessionColor } from '../../../components/sessions/sessionText';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { formatWallDate } from '../../../utils/wallClock';
-import { formatOccupancy, formatSeatsTaken, getSessionColor } from '../sessionText';
 import { MINUTES_PER_HOUR, toOffset } from './geometry';
 
 const GAP = 2;

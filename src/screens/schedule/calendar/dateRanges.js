@@ -6,10 +6,6 @@ const EPOCH_DATE = '1970-01-01';
 
 export const SPANS = Array.from({ length: MAX_SPAN - MIN_SPAN + 1 }, (_, index) => MIN_SPAN + index);
 
-export function listDates(startDate, span) {
-  return Array.from({ length: span }, (_, index) => addDaysToDate(startDate, index));
-}
-
 export function toDayNumber(date) {
   return countDaysBetween(EPOCH_DATE, date);
 }

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { Text } from '../../../components/Text';
+import { SeatTag } from '../../../components/sessions/SeatTag';
+import { formatSeatsTaken } from '../../../components/sessions/sessionText';
 import { createStyles } from '../../../theme/ThemeProvider';
-import { formatSeatsTaken } from '../sessionText';
-import { SeatTag } from './SeatTag';
 
 const MAX_SEGMENT_COUNT = 20;
 

@@ -7,13 +7,13 @@ import { Avatar } from '../../../components/Avatar';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { Tag } from '../../../components/Tag';
+import { formatGuests, getCustomerName } from '../../../components/sessions/sessionText';
+import { useScheduleAction } from '../../../components/sessions/useScheduleRequest';
 import { useMember } from '../../../hooks/useWorkspace';
 import { useUpdateAttendanceMutation } from '../../../redux/api/sessionsApi';
 import { spacing } from '../../../theme/tokens';
 import { PLATFORM_NAMES } from '../../../utils/platforms';
 import { getFirstName } from '../../../utils/text';
-import { useScheduleAction } from '../hooks/useScheduleRequest';
-import { formatGuests, getCustomerName } from '../sessionText';
 
 const ATTENDANCE_LABELS = { checkedIn: 'Checked in', noShow: 'No-show' };
 

@@ -9,15 +9,15 @@ import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { ListRow } from '../../../components/ListRow';
+import { GuestRow } from '../../../components/sessions/GuestRow';
+import { getScheduleErrorMessage } from '../../../components/sessions/scheduleErrors';
+import { useScheduleRequest } from '../../../components/sessions/useScheduleRequest';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { useBookRemainingSessionsMutation } from '../../../redux/api/generated/endpoints';
 import { useUpdateAttendanceMutation, useUpdateBookingMutation } from '../../../redux/api/sessionsApi';
 import { hues } from '../../../theme/tokens';
 import { formatCount } from '../../../utils/text';
 import { formatSeriesResult } from '../../booking/bookingText';
-import { GuestRow } from '../components/GuestRow';
-import { useScheduleRequest } from '../hooks/useScheduleRequest';
-import { getScheduleErrorMessage } from '../scheduleErrors';
 
 /** The content of a booking's sheet. Attendance and guests are saved as they change. */
 export function BookingActions({ session, booking, hasStarted, onMove, onCancel, onOpenScreen }) {

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useConfirm } from '../../../components/Dialog';
 import { Sheet } from '../../../components/Sheet';
+import { formatDay, getCustomerName } from '../../../components/sessions/sessionText';
+import { useScheduleAction } from '../../../components/sessions/useScheduleRequest';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { useCancelBookingMutation, useMoveBookingMutation } from '../../../redux/api/generated/endpoints';
 import { formatTimeRange } from '../../../utils/time';
 import { UpcomingSessions } from '../../booking/components/UpcomingSessions';
 import { ScopeSheet } from '../components/ScopeSheet';
-import { useScheduleAction } from '../hooks/useScheduleRequest';
-import { formatDay, getCustomerName } from '../sessionText';
 import { BookingActions } from './BookingActions';
 
 /** The sheets of one booking. `openSheet` is "actions", "move", "cancelScope" or null. */

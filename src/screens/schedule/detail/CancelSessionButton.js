@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../components/Dialog';
+import { useScheduleAction } from '../../../components/sessions/useScheduleRequest';
 import { useCancelSessionMutation } from '../../../redux/api/generated/endpoints';
 import { formatCount } from '../../../utils/text';
 import { ScopeSheet } from '../components/ScopeSheet';
-import { useScheduleAction } from '../hooks/useScheduleRequest';
 
 export function CancelSessionButton({ session }) {
   const confirm = useConfirm();

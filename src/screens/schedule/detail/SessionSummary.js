@@ -10,11 +10,11 @@ import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
+import { ServiceDot } from '../../../components/sessions/ServiceDot';
+import { formatDay } from '../../../components/sessions/sessionText';
 import { useMember, useWorkspace } from '../../../hooks/useWorkspace';
 import { hues } from '../../../theme/tokens';
 import { formatInZone, formatTimeRange } from '../../../utils/time';
-import { ServiceDot } from '../components/ServiceDot';
-import { formatDay } from '../sessionText';
 
 function formatTimeDetails({ start, end, seriesId }, timeZone) {
   const endDay = formatDay(end, timeZone);

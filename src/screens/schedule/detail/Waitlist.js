@@ -6,11 +6,11 @@ import { useConfirm } from '../../../components/Dialog';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
+import { useScheduleAction } from '../../../components/sessions/useScheduleRequest';
 import { useBookWaitlistEntryMutation, useRemoveWaitlistEntryMutation } from '../../../redux/api/generated/endpoints';
 import { spacing } from '../../../theme/tokens';
 import { formatCount } from '../../../utils/text';
 import { RowCard } from '../components/RowCard';
-import { useScheduleAction } from '../hooks/useScheduleRequest';
 
 function WaitlistRow({ entry }) {
   const confirm = useConfirm();

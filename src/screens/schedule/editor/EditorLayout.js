@@ -1,7 +1,7 @@
 import { Banner } from '../../../components/Banner';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { getScheduleErrorMessage, OFFLINE_MESSAGE } from '../../../components/sessions/scheduleErrors';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { getScheduleErrorMessage, OFFLINE_MESSAGE } from '../scheduleErrors';
 import { ConflictSheet } from './ConflictSheet';
 
 function getProblemMessage(form, error) {

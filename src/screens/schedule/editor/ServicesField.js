@@ -4,10 +4,10 @@ import { useController } from 'react-hook-form';
 import { Banner } from '../../../components/Banner';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { Field } from '../../../components/Field';
+import { ServiceDot } from '../../../components/sessions/ServiceDot';
 import { useIsAdmin } from '../../../hooks/useWorkspace';
 import { applyChanges } from '../../../utils/applyChanges';
 import { toggleItem } from '../../../utils/toggleItem';
-import { ServiceDot } from '../components/ServiceDot';
 import { getServiceChanges } from './sessionForm';
 
 function NoServicesBanner() {

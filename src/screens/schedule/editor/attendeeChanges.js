@@ -1,4 +1,4 @@
-import { getCustomerName } from '../sessionText';
+import { getCustomerName } from '../../../components/sessions/sessionText';
 
 /**
  * The editor holds changes, never the attendee list, so a booking that is made meanwhile appears and survives the save.

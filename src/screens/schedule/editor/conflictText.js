@@ -1,4 +1,4 @@
-import { formatHours } from '../sessionText';
+import { formatHours } from '../../../components/sessions/sessionText';
 
 const UNAVAILABILITY_REASONS = {
   notRostered: 'Not on the roster at this time',

@@ -1,10 +1,10 @@
 import { z } from 'zod';
+import { joinServiceNames } from '../../../components/sessions/sessionText';
 import { MAX_SESSION_DURATION_HOURS } from '../../../redux/api/generated/constants';
 import { limits } from '../../../redux/api/generated/limits';
 import { HOUR_MS, MINUTE_MS } from '../../../utils/time';
 import { createTextSchema } from '../../../utils/validation';
 import { addDaysToDate, countDaysBetween, toWallDate } from '../../../utils/wallClock';
-import { joinServiceNames } from '../sessionText';
 import { addAttendee, NO_ATTENDEE_CHANGES } from './attendeeChanges';
 
 const FIELD_LIMITS = limits.SessionCreate;

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useScheduleRequest } from '../hooks/useScheduleRequest';
+import { useScheduleRequest } from '../../../components/sessions/useScheduleRequest';
 import { isScheduleConflict } from './ConflictSheet';
 
 const INITIAL_OPTIONS = { overrideOverlap: false, overrideRoomConflict: false, skippedDates: [] };

@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { ListRow } from '../../../components/ListRow';
-import { useWorkspace } from '../../../hooks/useWorkspace';
-import { formatHours, getSessionColor } from '../sessionText';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { ListRow } from '../ListRow';
 import { SeatTag } from './SeatTag';
 import { ServiceDot } from './ServiceDot';
+import { formatHours, getSessionColor } from './sessionText';
 
 /** A session in a list of one day. `onSelect` receives the session. */
 export const SessionRow = memo(function SessionRow({ session, onSelect }) {

@@ -1,4 +1,4 @@
-import { Tag } from '../../../components/Tag';
+import { Tag } from '../Tag';
 
 export function SeatTag({ availableSeatCount }) {
   return availableSeatCount > 0 ? (

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
-import { useToast } from '../../../components/Toast';
-import { useIsOnline } from '../../../hooks/useIsOnline';
-import { getScheduleErrorMessage } from '../scheduleErrors';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useToast } from '../Toast';
+import { getScheduleErrorMessage } from './scheduleErrors';
 
 const OFFLINE_RESULT = { error: { code: 'offline' } };
 

@@ -1,6 +1,6 @@
-import { ListRow } from '../../../components/ListRow';
-import { Stepper } from '../../../components/Stepper';
-import { limits } from '../../../redux/api/generated/limits';
+import { limits } from '../../redux/api/generated/limits';
+import { ListRow } from '../ListRow';
+import { Stepper } from '../Stepper';
 
 export const MAX_GUEST_COUNT = limits.BookingCreate.guestCount.maximum;
 
