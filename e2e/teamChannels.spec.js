@@ -28,6 +28,19 @@ test('a mention reaches a colleague live, and reading it clears the counts', asy
   await expect(colleaguePage.getByRole('tab', { name: /unread/ })).toHaveCount(0);
 });
 
+test('a channel opens at the first of more unread messages than a page holds', async ({ owner, openApp }) => {
+  const colleague = await createColleague(owner);
+  const [channel] = (await owner.api.get('/team-channels')).items;
+  for (let index = 1; index <= 70; index += 1) {
+    await owner.api.post(`/team-channels/${channel.id}/messages`, { body: `Update ${index}` });
+  }
+
+  const page = await openGeneralChannel(openApp, colleague);
+
+  await expect(page.getByText('70 new messages')).toBeInViewport();
+  await expect(page.getByText('Update 1', { exact: true })).toBeInViewport();
+});
+
 test('a colleague views a photo and opens a document sent to a channel', async ({ owner, openApp }) => {
   const colleaguePage = await openGeneralChannel(openApp, await createColleague(owner));
   const page = await openGeneralChannel(openApp, owner);

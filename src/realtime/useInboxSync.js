@@ -1,16 +1,10 @@
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { useIsOnline } from '../hooks/useIsOnline';
 import { applyConversation } from '../redux/api/conversationsApi';
 import { refetchFailedLiveQueries, refetchLiveQueries } from '../redux/api/liveQueries';
 import { applyMessage } from '../redux/api/messagesApi';
 import { selectSyncTimestamp, syncCompleted } from '../redux/slices/sync';
-import { MINUTE_MS } from '../utils/time';
 import { useResync, useSocketEvent } from './RealtimeProvider';
-
-/** An event can be lost while the socket stays connected, for example during a Redis outage. */
-export const SYNC_INTERVAL_MS = MINUTE_MS;
+import { usePeriodicSync } from './usePeriodicSync';
 
 async function syncChanges(dispatch, getState, { httpClient }) {
   const { data } = await httpClient.sendRequest({ url: '/sync', params: { since: selectSyncTimestamp(getState()) } });
@@ -26,7 +20,6 @@ async function syncChanges(dispatch, getState, { httpClient }) {
 /** Keeps the cached conversations and threads up to date. */
 export function useInboxSync() {
   const dispatch = useDispatch();
-  const isOnline = useIsOnline();
 
   useSocketEvent('message:new', ({ message }) => dispatch(applyMessage(message)));
   useSocketEvent('message:status', ({ message }) => dispatch(applyMessage(message)));
@@ -34,12 +27,5 @@ export function useInboxSync() {
   // A bulk change, such as unassigning a removed member, is announced without its rows.
   useSocketEvent('resource:change', ({ tags }) => tags.includes('conversations') && dispatch(syncChanges));
   useResync(() => dispatch(syncChanges));
-
-  useEffect(() => {
-    if (!isOnline) {
-      return undefined;
-    }
-    const timer = setInterval(() => AppState.currentState !== 'background' && dispatch(syncChanges), SYNC_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [dispatch, isOnline]);
+  usePeriodicSync(() => dispatch(syncChanges));
 }

@@ -14,7 +14,7 @@ import {
 } from '../testing/renderInbox';
 import { advanceTime } from '../testing/renderScreen';
 import { createPage } from '../testing/team';
-import { SYNC_INTERVAL_MS } from './useInboxSync';
+import { SYNC_INTERVAL_MS } from './usePeriodicSync';
 
 // A row calls buildSnippet once per render.
 jest.mock('../components/chat/snippets', () => {

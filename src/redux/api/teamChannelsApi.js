@@ -4,7 +4,6 @@ import { applyLiveChange, liveQueryOptions, updateCachedQueries } from './liveQu
 import { definePagedQuery } from './pagedQuery';
 import { addPageRange, mergeIntoPages } from './sortedPages';
 
-/** A thread opens at its first unread message only if the first page contains it. */
 const THREAD_PAGE_SIZE = 60;
 
 // Both queries keep their tags, so they are refetched after a reconnection. In between, events update them.

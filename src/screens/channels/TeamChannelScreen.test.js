@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useOutboxSender } from '../../outbox/useOutboxSender';
+import { SYNC_INTERVAL_MS } from '../../realtime/usePeriodicSync';
 import { useResourceChanges } from '../../realtime/useResourceChanges';
 import { createErrorResponse } from '../../testing/fakeApi';
 import { emitSocketConnect, emitSocketEvent } from '../../testing/fakeSocket';
@@ -49,6 +50,43 @@ test('marks the unread messages and reports them as read', async () => {
 
   await waitFor(() => expect(api.listRequests(READ_ROUTE).map(({ body }) => body)).toEqual([{ lastReadSequence: 2 }]));
   expect(screen.getByText('1 new message')).toBeOnTheScreen();
+});
+
+test('loads older pages until it can open at the first unread message', async () => {
+  const pagesByCursor = { second: { ...createThread(20), nextCursor: 'third' }, third: createThread(2, 1) };
+  const newestPage = { ...createThread(...Array.from({ length: 20 }, (_, index) => 40 - index)), nextCursor: 'second' };
+
+  await renderChannel({
+    channel: { lastSequence: 40, lastReadSequence: 1, unreadCount: 22 },
+    responses: { [THREAD_ROUTE]: ({ params }) => pagesByCursor[params.cursor] ?? newestPage },
+  });
+
+  const [divider, firstUnreadMessage] = screen.getAllByText(/^(22 new messages|Message 2)$/);
+  expect(divider).toHaveTextContent('22 new messages');
+  expect(firstUnreadMessage).toHaveTextContent('Message 2');
+});
+
+test('opens with the loaded messages when an older page fails', async () => {
+  const newestPage = { ...createThread(2), nextCursor: 'older' };
+
+  await renderChannel({
+    channel: { lastReadSequence: 0, unreadCount: 2 },
+    responses: {
+      [THREAD_ROUTE]: ({ params }) => (params.cursor ? createErrorResponse(503, 'unavailable') : newestPage),
+    },
+  });
+
+  expect(await screen.findByRole('button', { name: 'Load earlier messages' })).toBeOnTheScreen();
+});
+
+test('shows a new message within the sync interval while the socket is down', async () => {
+  const { api } = await renderChannel();
+  api.responses['GET /team-channels'] = createPage([createTeamChannel({ lastSequence: 3, lastReadSequence: 2 })]);
+  api.responses[THREAD_ROUTE] = createThread(3, 2, 1);
+
+  await act(() => jest.advanceTimersByTimeAsync(SYNC_INTERVAL_MS));
+
+  expect(await screen.findByText('Message 3')).toBeOnTheScreen();
 });
 
 test('shows a live message that mentions the member', async () => {

@@ -1,5 +1,5 @@
 import Hash from 'lucide-react-native/icons/hash';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { MessageActionsSheet } from '../../../components/chat/MessageActionsSheet';
@@ -7,9 +7,8 @@ import { MessageList } from '../../../components/chat/MessageList';
 import { ThreadSkeleton } from '../../../components/chat/ThreadSkeleton';
 import { useCurrentMember } from '../../../hooks/useWorkspace';
 import { useMessagesWithOutbox } from '../../../outbox/useMessagesWithOutbox';
-import { flattenPages } from '../../../redux/api/pagedQuery';
-import { useTeamThreadInfiniteQuery } from '../../../redux/api/teamChannelsApi';
 import { useChannelReadPosition } from '../hooks/useChannelReadPosition';
+import { useTeamThread } from '../hooks/useTeamThread';
 import { ShowActionsContext, TeamMessage } from './TeamMessage';
 
 const getGroupKey = (message) => message.memberId;
@@ -17,18 +16,16 @@ const getGroupKey = (message) => message.memberId;
 /** The messages of a channel, opened at the first unread one. `ref` is that of the MessageList. */
 export function ChannelThread({ ref, channel }) {
   const memberId = useCurrentMember().id;
-  const { currentData, error, isError, isFetching, hasNextPage, fetchNextPage, refetch } = useTeamThreadInfiniteQuery({
-    channelId: channel.id,
-  });
-  const storedMessages = useMemo(() => flattenPages(currentData)?.reverse() ?? [], [currentData]);
+  const { query, messages: storedMessages, unread, isOpening } = useTeamThread(channel);
+  const { currentData, error, isError, isFetching, hasNextPage, fetchNextPage, refetch } = query;
   const getOutboxFields = useCallback(() => ({ memberId }), [memberId]);
   const messages = useMessagesWithOutbox(storedMessages, channel.id, getOutboxFields);
-  const { unread, onViewChange } = useChannelReadPosition(channel, storedMessages);
+  const handleViewChange = useChannelReadPosition(channel, storedMessages);
   // The message stays selected while its sheet slides away.
   const [selection, setSelection] = useState(null);
   const showActions = useCallback((message) => setSelection({ message, isVisible: true }), []);
 
-  if (!currentData && (!error || isFetching)) {
+  if (isOpening || (!currentData && isFetching)) {
     return <ThreadSkeleton />;
   }
   return (
@@ -41,7 +38,7 @@ export function ChannelThread({ ref, channel }) {
         olderPage={hasNextPage ? { load: () => fetchNextPage(), isLoading: isFetching, isError } : undefined}
         initialMessageId={unread?.firstMessageId}
         unread={unread}
-        onViewChange={onViewChange}
+        onViewChange={handleViewChange}
         emptyState={
           currentData ? (
             <EmptyState

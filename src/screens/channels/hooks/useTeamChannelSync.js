@@ -1,6 +1,8 @@
 import { useDispatch } from 'react-redux';
 import { useCurrentMember } from '../../../hooks/useWorkspace';
 import { useSocketEvent } from '../../../realtime/RealtimeProvider';
+import { usePeriodicSync } from '../../../realtime/usePeriodicSync';
+import { refetchSubscribedQueries } from '../../../redux/api/baseApi';
 import { applyChannelRead, applyTeamMessage } from '../../../redux/api/teamChannelsApi';
 
 export function useTeamChannelSync() {
@@ -10,4 +12,5 @@ export function useTeamChannelSync() {
     dispatch(applyTeamMessage(message, { isOwn: message.memberId === memberId })),
   );
   useSocketEvent('channel:read', (event) => dispatch(applyChannelRead(event)));
+  usePeriodicSync(() => dispatch(refetchSubscribedQueries(['teamChannels'])));
 }
