@@ -18,6 +18,20 @@ test('offers to reconnect the account whose token was rejected', async () => {
   expect(navigations).toEqual([{ name: 'ConnectChannel', params }]);
 });
 
+test('explains a disabled account without offering to reconnect it', async () => {
+  await renderConnections(createConnection({ status: 'error', errorReason: 'account_disabled' }));
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Meta has disabled this account/);
+  expect(screen.queryByRole('button', { name: 'Reconnect WhatsApp' })).toBeNull();
+});
+
+test("offers to reconnect before the access ends, with the date in the workspace's zone", async () => {
+  await renderConnections(createConnection({ accessEndsAt: '2027-01-20T20:00:00Z' }));
+
+  expect(await screen.findByText(/access ends on 21 January/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Reconnect WhatsApp' })).toBeVisible();
+});
+
 test('disconnects only after confirmation', async () => {
   const { api, user } = await renderConnections(createConnection());
   await user.press(await screen.findByRole('button', { name: /WhatsApp options/ }));

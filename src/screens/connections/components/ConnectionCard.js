@@ -7,9 +7,11 @@ import { IconButton } from '../../../components/IconButton';
 import { PlatformIcon } from '../../../components/PlatformIcon';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
+import { useWorkspace } from '../../../hooks/useWorkspace';
 import { createStyles, useTheme } from '../../../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE } from '../../../theme/tokens';
 import { PLATFORM_NAMES } from '../../../utils/platforms';
+import { describeProblem } from '../connectionProblems';
 
 const STATUS_TAGS = {
   connected: { label: 'Connected', tone: 'success' },
@@ -21,6 +23,7 @@ export function ConnectionCard({ connection, isEditable, isBusy, onReconnect, on
   const styles = useStyles();
   const { colors } = useTheme();
   const { platform, name, handle, status } = connection;
+  const problem = describeProblem(connection, useWorkspace().timeZone);
   const platformName = PLATFORM_NAMES[platform];
   return (
     <Card isPadded>
@@ -46,10 +49,8 @@ export function ConnectionCard({ connection, isEditable, isBusy, onReconnect, on
           />
         )}
       </View>
-      {status === 'error' && (
-        <Banner message="Meta no longer accepts Foyer's access. Replies can't be sent until it's reconnected." />
-      )}
-      {status === 'error' && isEditable && (
+      {problem && <Banner tone={problem.tone} message={problem.message} />}
+      {problem?.canReconnect && isEditable && (
         <Button label="Reconnect" aria-label={`Reconnect ${platformName}`} onPress={onReconnect} />
       )}
     </Card>
@@ -59,6 +60,6 @@ export function ConnectionCard({ connection, isEditable, isBusy, onReconnect, on
 const useStyles = createStyles(({ spacing }) => ({
   header: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
   text: { flex: 1, gap: 2 },
-  titleRow: { alignItems: 'center', columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
+  titleRow: { alignItems: 'center', columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap', rowGap: 2 },
   trailing: { marginRight: -spacing.sm, width: MIN_TOUCH_SIZE },
 }));

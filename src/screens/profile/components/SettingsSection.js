@@ -13,6 +13,7 @@ import { Section } from '../../../components/Section';
 import { Tag } from '../../../components/Tag';
 import { useListConnectionsQuery } from '../../../redux/api/generated/endpoints';
 import { hues } from '../../../theme/tokens';
+import { needsAttention } from '../../connections/connectionProblems';
 
 const SETTINGS = [
   { route: 'Connections', title: 'Channels', icon: Plug, hue: hues.cyan },
@@ -27,9 +28,9 @@ const SETTINGS = [
 
 export function SettingsSection() {
   const navigation = useNavigation();
-  const errorCount = useListConnectionsQuery().data?.items.filter(({ status }) => status === 'error').length ?? 0;
-  const attentionTag = errorCount > 0 && (
-    <Tag tone="danger" label={`${errorCount} ${errorCount === 1 ? 'needs' : 'need'} attention`} />
+  const problemCount = useListConnectionsQuery().data?.items.filter(needsAttention).length ?? 0;
+  const attentionTag = problemCount > 0 && (
+    <Tag tone="danger" label={`${problemCount} ${problemCount === 1 ? 'needs' : 'need'} attention`} />
   );
   return (
     <Section title="Settings">
