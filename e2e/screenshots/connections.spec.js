@@ -19,6 +19,22 @@ test('channels', async ({ openApp, owner }) => {
   await getButton(page, 'Reconnect WhatsApp').waitFor();
   await captureScreen(page, 'connections');
   await captureNarrowScreen(page, 'connections');
+  await getButton(page, /^Instagram options/).click();
+  await captureScreen(page, 'connections-menu');
+  await getButton(page, 'Disconnect').click();
+  await captureScreen(page, 'connections-disconnect');
+});
+
+test('channel problems', async ({ openApp, owner }) => {
+  const [whatsApp, instagram] = [await connectChannel(owner), await connectChannel(owner, 'instagram')];
+  const items = [
+    { ...instagram, accessEndsAt: new Date(Date.now() + 10 * 86_400_000).toISOString() },
+    { ...whatsApp, status: 'error', errorReason: 'account_disabled' },
+  ];
+  const routes = [[/\/connections$/, (route) => route.fulfill({ json: { items } })]];
+  const page = await openApp(owner, '/settings/channels', { routes });
+  await getButton(page, 'Reconnect Instagram').waitFor();
+  await captureScreen(page, 'connections-problems');
 });
 
 test('connect a channel', async ({ openApp, owner }) => {

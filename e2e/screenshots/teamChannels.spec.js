@@ -6,6 +6,7 @@ test('team channels', async ({ openApp }) => {
   const page = await openApp(await logInToSeed(), '/channels');
   await getButton(page, /^front-desk/).waitFor();
   await captureScreen(page, 'channels');
+  await captureNarrowScreen(page, 'channels');
 
   await getButton(page, 'New channel').click();
   await getField(page, 'Channel name').fill('General');
@@ -15,10 +16,13 @@ test('team channels', async ({ openApp }) => {
 
   await getButton(page, /^front-desk/).click();
   await captureScreen(page, 'channel');
+  await captureNarrowScreen(page, 'channel');
   await getField(page, 'Message').pressSequentially('Yes. @');
   await captureScreen(page, 'channel-mention');
   await getButton(page, 'Channel options').click();
   await captureScreen(page, 'channel-menu');
+  await getButton(page, 'Rename').click();
+  await captureScreen(page, 'channel-rename');
   await getButton(page, 'Close').click();
   await getButton(page, 'Back').click();
 

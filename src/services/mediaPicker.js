@@ -9,7 +9,8 @@ const EXPORT_OPTIONS = { assetRepresentationMode: 'compatible', formatAsMp4: tru
 /**
  * @typedef {object} PickResult
  * @property {import('../utils/files').LocalFile[]} files
- * @property {'permission' | 'permission_unknown' | 'camera_unavailable' | 'others'} [errorCode]
+ * @property {'permission' | 'camera_unavailable' | 'others'} [errorCode]
+ * @property {boolean} [isPossiblyDenied]
  */
 
 /** @returns {PickResult} */
@@ -44,9 +45,7 @@ async function captureWithCamera({ mediaType }) {
   const videoQuality = Platform.OS === 'ios' ? 'medium' : 'low';
   const response = await launchCamera({ ...EXPORT_OPTIONS, mediaType, videoQuality });
   // On iOS a denied camera shows a dark viewfinder, and the library reports only that the user left it.
-  return Platform.OS === 'ios' && response.didCancel
-    ? { files: [], errorCode: 'permission_unknown' }
-    : convertResponse(response);
+  return { ...convertResponse(response), isPossiblyDenied: Platform.OS === 'ios' && Boolean(response.didCancel) };
 }
 
 export const mediaPicker = { captureWithCamera, openSettings: () => Linking.openSettings(), pickFromLibrary };

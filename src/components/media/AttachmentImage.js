@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useDispatch } from 'react-redux';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { fetchFileUrl } from '../../redux/api/attachmentsApi';
@@ -14,6 +15,7 @@ export function AttachmentImage({ attachment, urlField = 'url', contentFit = 'co
   const { files } = useServices();
   const { colors } = useTheme();
   const isOnline = useIsOnline();
+  const isMotionReduced = useReducedMotion();
   // The first URL stays in use when the prop is signed again, so the image does not reload.
   const [uri, setUri] = useState(attachment[urlField]);
   const [failure, setFailure] = useState(null);
@@ -43,6 +45,7 @@ export function AttachmentImage({ attachment, urlField = 'url', contentFit = 'co
       testID="attachment-image"
       source={{ uri, cacheKey: attachment.uri ? undefined : `${attachment.id}.${urlField}` }}
       alt=""
+      autoplay={!isMotionReduced}
       cachePolicy="memory-disk"
       contentFit={contentFit}
       onError={refreshUrl}

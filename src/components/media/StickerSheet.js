@@ -16,6 +16,7 @@ import { StickerImage } from './StickerImage';
 import { useStickerEditing } from './useStickerEditing';
 
 const COLUMN_COUNT = 3;
+const TILE_RADIUS = 18;
 const SKELETON_TILE_COUNT = 9;
 
 function useTileSize() {
@@ -28,7 +29,7 @@ function StickerSkeleton() {
   return (
     <Skeleton style={[styles.grid, styles.skeleton]}>
       {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
-        <SkeletonBlock key={index} width={size} height={size} radius={18} />
+        <SkeletonBlock key={index} width={size} height={size} radius={TILE_RADIUS} />
       ))}
     </Skeleton>
   );
@@ -43,7 +44,7 @@ function StickerGrid({ items, maxUploadBytes, onSelect }) {
   const renderSticker = ({ item: sticker }) => (
     <View>
       <Touchable aria-label={`${sticker.name} sticker`} onPress={() => onSelect(sticker.url)}>
-        <StickerImage url={sticker.url} size={size} label="" />
+        <StickerImage url={sticker.url} size={size} label="" style={sticker.id && styles.upload} />
       </Touchable>
       {isEditing && sticker.isRemovable && (
         <RemoveButton label={`Remove ${sticker.name}`} onPress={() => removeSticker(sticker)} />
@@ -98,6 +99,7 @@ const useStyles = createStyles(() => ({
   actions: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: spacing.lg },
   notice: { marginHorizontal: spacing.lg },
   grid: { gap: spacing.sm, paddingBottom: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  upload: { borderRadius: TILE_RADIUS },
   row: { gap: spacing.sm },
   skeleton: { flexDirection: 'row', flexWrap: 'wrap' },
 }));

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useServices } from '../../services/ServicesContext';
 
 const FAILURE_MESSAGE = "Couldn't open that file. Try again.";
@@ -14,6 +14,7 @@ const DENIAL_MESSAGES = {
 export function useFilePicker() {
   const { files, mediaPicker } = useServices();
   const [notice, setNotice] = useState(null);
+  const wasPossiblyDeniedRef = useRef(false);
 
   const launchers = {
     camera: mediaPicker.captureWithCamera,
@@ -21,11 +22,9 @@ export function useFilePicker() {
     library: mediaPicker.pickFromLibrary,
   };
 
+  const action = { label: 'Open Settings', onPress: () => mediaPicker.openSettings() };
+
   function buildNotice(errorCode, source) {
-    const action = { label: 'Open Settings', onPress: () => mediaPicker.openSettings() };
-    if (errorCode === 'permission_unknown') {
-      return { tone: 'neutral', message: 'If the camera stayed dark, allow it in Settings.', action };
-    }
     if (errorCode === 'permission') {
       return { tone: 'warning', message: DENIAL_MESSAGES[source], action };
     }
@@ -37,7 +36,11 @@ export function useFilePicker() {
     const result = await launchers[source](options).catch(() => ({ files: [], errorCode: 'others' }));
     if (result.errorCode) {
       setNotice(buildNotice(result.errorCode, source));
+    } else if (result.isPossiblyDenied && wasPossiblyDeniedRef.current) {
+      // Leaving the camera once is a change of mind; twice in a row suggests that it does not work.
+      setNotice({ tone: 'neutral', message: 'If the camera stayed dark, allow it in Settings.', action });
     }
+    wasPossiblyDeniedRef.current = result.isPossiblyDenied;
     return result.files;
   }
 
