@@ -68,6 +68,18 @@ test('time off lists its sessions until they are cancelled', async ({ owner, ope
   await expect(getVisibleText(page, '1 session needs cover')).toBeHidden();
 });
 
+test('an admin extends time off', async ({ owner, openApp }) => {
+  const period = { start: `${MONDAY_DATE}T00:00+08:00`, end: '2099-01-06T00:00+08:00' };
+  await owner.api.post(`/members/${owner.id}/availability-exceptions`, { kind: 'timeOff', ...period });
+  const page = await openApp(owner, '/roster');
+  await getButton(page, /^Mon 5 Jan/).click();
+  await pickValue(page, 'Last day', '2099-01-07');
+
+  await getButton(page, 'Save time off').click();
+
+  await expect(getButton(page, /^Mon 5 Jan – Wed 7 Jan/)).toBeVisible();
+});
+
 test('a roster change made offline is refused and can be saved after reconnecting', async ({ owner, openApp }) => {
   const page = await openApp(owner, '/roster');
   await getButton(page, 'Add hours on Tuesday').click();

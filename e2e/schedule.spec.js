@@ -105,6 +105,19 @@ test('a booking made while the editor is open survives the save', async ({ owner
   expect(bookings.map((booking) => booking.customerName)).toEqual(['Sofia Reyes', 'Maya Tan']);
 });
 
+test('a single session becomes a class on three weekdays', async ({ owner, openApp }) => {
+  const page = await openEditor(openApp, owner, await createMondaySession(owner, { location: 'Studio 1' }));
+  await getButton(page, /^Repeat:/).click();
+  await page.getByRole('radio', { name: 'Weekly, a number of times' }).click();
+  await getDialog(page, 'Repeat').waitFor({ state: 'detached' });
+  await page.getByRole('checkbox', { name: 'Wednesday' }).click();
+  await page.getByRole('checkbox', { name: 'Friday' }).click();
+
+  await getButton(page, 'Save').click();
+
+  await expect(getVisibleText(page, 'Repeats on Mondays, Wednesdays and Fridays')).toBeVisible();
+});
+
 test('a concurrent edit is refused until the session is reloaded', async ({ owner, openApp }) => {
   const session = await createMondaySession(owner);
   const page = await openEditor(openApp, owner, session);

@@ -28,6 +28,7 @@ test('roster', async ({ openApp }) => {
   await closeSheet(page);
   await getButton(page, 'Monday hours').click();
   await captureScreen(page, 'roster-day');
+  await captureNarrowScreen(page, 'roster-day');
   await getButton(page, 'Copy to other days').click();
   await page.getByRole('checkbox', { name: 'Thursday' }).click();
   await captureScreen(page, 'roster-copy');
@@ -39,8 +40,12 @@ test('time off', async ({ openApp }) => {
   await getButton(page, 'View').click();
   await captureScreen(page, 'roster-affected-sessions');
   await closeSheet(page);
-  await getButton(page, /^Remove time off/).scrollIntoViewIfNeeded();
+  await getButton(page, /Family wedding/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'roster-exceptions');
+  await captureNarrowScreen(page, 'roster-exceptions');
+  await getButton(page, /Family wedding/).click();
+  await captureScreen(page, 'roster-time-off-edit');
+  await closeSheet(page);
   await getButton(page, 'Add').click();
   await captureScreen(page, 'roster-add');
   await getButton(page, /^Time off/).click();

@@ -2,7 +2,7 @@ import { getButton, getField, setOffline } from '../support/actions';
 import { createColleague } from '../support/api';
 import { receiveConversation } from '../support/conversations';
 import { pickValue } from '../support/datePicker';
-import { addMondayBlock, chooseStaff, createMondaySession } from '../support/schedule';
+import { addMondayBlock, chooseStaff, createMondaySession, getDialog } from '../support/schedule';
 import { captureNarrowScreen, captureScreen, logInToSeed, setTimeOfDay, test } from './capture';
 
 const HALF_HOUR_MS = 30 * 60 * 1000;
@@ -34,6 +34,7 @@ test('calendar', async ({ openApp }) => {
   await captureScreen(page, 'schedule');
   await getButton(page, /^Today, /).click();
   await captureScreen(page, 'schedule-day');
+  await captureNarrowScreen(page, 'schedule-day');
   await closeSheet(page);
   await getButton(page, 'Go to date').click();
   await captureScreen(page, 'schedule-date');
@@ -47,6 +48,16 @@ test('calendar', async ({ openApp }) => {
     await captureScreen(page, `schedule-${span}-days`);
   }
   await captureNarrowScreen(page, 'schedule-9-days');
+});
+
+test('calendar at night', async ({ openApp }) => {
+  const page = await openApp(await logInToSeed('staff'), '/schedule');
+  await setTimeOfDay(page, '00:30');
+  await page.reload();
+  await getButton(page, /places taken$/)
+    .first()
+    .waitFor();
+  await captureScreen(page, 'schedule-night');
 });
 
 test('session', async ({ openApp }) => {
@@ -99,8 +110,11 @@ test('repeat with a conflict', async ({ owner, openApp }) => {
   await chooseStaff(page, colleague.name);
   await getButton(page, /^Repeat:/).click();
   await page.getByRole('radio', { name: 'Weekly, until a date' }).click();
+  await getDialog(page, 'Repeat').waitFor({ state: 'detached' });
+  await page.getByRole('checkbox', { name: 'Friday' }).click();
   await getField(page, 'Notes').scrollIntoViewIfNeeded();
   await captureScreen(page, 'session-editor-repeat');
+  await captureNarrowScreen(page, 'session-editor-repeat');
   await getButton(page, /^Repeat until/).click();
   await captureScreen(page, 'date-picker');
   await getButton(page, 'Cancel').click();
@@ -117,6 +131,7 @@ test('booking from a conversation', async ({ openApp }) => {
   await captureNarrowScreen(page, 'book');
   await closeSheet(page);
   await getButton(page, 'Open slots').click();
+  await captureNarrowScreen(page, 'open-slots');
   await page.getByRole('checkbox').nth(1).click();
   await captureScreen(page, 'open-slots');
   await page
@@ -126,6 +141,7 @@ test('booking from a conversation', async ({ openApp }) => {
   await captureScreen(page, 'open-slots-confirm');
   await closeSheet(page);
   await getButton(page, 'Insert 1 slot').click();
+  await getDialog(page, 'Open slots').waitFor({ state: 'detached' });
   await captureScreen(page, 'open-slots-inserted');
 });
 
@@ -143,6 +159,27 @@ test('check-in', async ({ owner, openApp }) => {
   await getButton(page, 'Edit').click();
   await getButton(page, /^Remove Wolfe/).scrollIntoViewIfNeeded();
   await captureNarrowScreen(page, 'session-editor-attendees');
+});
+
+test('a large session, cancelled', async ({ owner, openApp }) => {
+  const names = Array.from({ length: 40 }, (_, index) => `Runner ${index + 1}`);
+  const customers = await Promise.all(names.map((name) => owner.api.post('/customers', { name })));
+  const bookings = customers.map(({ id }) => ({ customerId: id }));
+  const session = await createMondaySession(owner, { bookings, capacity: 500 });
+  const page = await openApp(owner, `/sessions/${session.id}`);
+  await getButton(page, 'Show all 40').click();
+  await captureScreen(page, 'session-all-attendees');
+  await getButton(getDialog(page, 'Attendees'), /^Runner/)
+    .first()
+    .click();
+  await captureScreen(page, 'session-all-attendees-booking');
+  await closeSheet(page);
+  await closeSheet(page);
+  await getButton(page, 'Cancel session').click();
+  await captureScreen(page, 'session-cancel');
+  await getButton(page.getByRole('alertdialog'), 'Cancel session').click();
+  await page.getByText('This session was cancelled.').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'session-cancelled');
 });
 
 test('open slots without a service', async ({ owner, openApp }) => {

@@ -78,6 +78,7 @@ class SessionUpdate(SessionWrite):
 
 class SeriesPreview(SessionAssignment):
     repeat: Recurrence
+    session_id: UUID | None = Field(default=None, description="The session being edited, which is not an overlap.")
 
 
 class SessionListQuery(Period):

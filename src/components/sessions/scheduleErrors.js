@@ -28,5 +28,8 @@ export function getScheduleErrorMessage(error) {
   if (error.code === 'capacity_below_bookings') {
     return `Capacity can't be less than the ${formatCount(error.details.usedSeatCount, 'place')} already booked.`;
   }
+  if (error.fieldErrors?.serviceIds) {
+    return "A retired service can't be used for new sessions. Choose another.";
+  }
   return getErrorMessage(error, MESSAGES_BY_CODE);
 }

@@ -1,5 +1,7 @@
 import { formatCount } from '../../utils/text';
 import { formatInZone, formatTime } from '../../utils/time';
+import { toWallDate } from '../../utils/wallClock';
+import { formatWeekdays, getWeekday } from '../../utils/weekdays';
 
 export function getSessionColor(session) {
   return session.services[0].colour;
@@ -31,6 +33,11 @@ export function formatHours({ start, end }, timeZone) {
 /** "Fri 15 Jan" */
 export function formatDay(instant, timeZone) {
   return formatInZone(instant, timeZone, 'EEE d MMM');
+}
+
+/** "Mondays and Fridays": the weekdays of the session at `start` and of those that follow it. */
+export function formatSeriesWeekdays({ start, followingWeekdays = [] }, timeZone) {
+  return formatWeekdays([getWeekday(toWallDate(start, timeZone)), ...followingWeekdays]);
 }
 
 export function getCustomerName(booking) {

@@ -1,4 +1,4 @@
-import { formatDay } from '../../components/sessions/sessionText';
+import { formatDay, formatSeriesWeekdays } from '../../components/sessions/sessionText';
 import { formatCount, getFirstName } from '../../utils/text';
 import { formatInZone, formatTime } from '../../utils/time';
 import { formatWallDate } from '../../utils/wallClock';
@@ -38,10 +38,10 @@ export function formatSeriesResult({ bookedCount, fullSessionStarts }, timeZone)
 
 /**
  * Confirms a booking to a customer. `name` is the attendee, who can be the sender's child.
- * `dateCount` and `fullSessionStarts` describe a series.
+ * `dateCount`, `followingWeekdays` and `fullSessionStarts` describe a series.
  */
 export function formatConfirmation(outcome, timeZone) {
-  const { slot, name, guestCount, isWaitlisted, dateCount = 1, fullSessionStarts = [] } = outcome;
+  const { slot, name, guestCount, isWaitlisted, dateCount = 1, followingWeekdays, fullSessionStarts = [] } = outcome;
   // A customer who was created from a bare phone number has no name to use.
   const subject = /\p{L}/u.test(name) ? `${getFirstName(name)} is` : "You're";
   const guests = guestCount > 0 ? `, with ${formatCount(guestCount, 'guest')}` : '';
@@ -50,7 +50,8 @@ export function formatConfirmation(outcome, timeZone) {
     return `${subject} on the waitlist for ${slot.serviceName} on ${time}${guests}. We'll tell you if a place opens.`;
   }
   const fullDates = formatFullDates(fullSessionStarts, timeZone);
-  const weeklyTime = formatInZone(slot.start, timeZone, "EEEE's at' H:mm");
+  const weekdays = formatSeriesWeekdays({ start: slot.start, followingWeekdays }, timeZone);
+  const weeklyTime = `${weekdays} at ${formatTime(slot.start, timeZone)}`;
   const seriesDates = `${formatCount(dateCount, 'session')} from ${formatInZone(slot.start, timeZone, 'd MMM')}`;
   const dates = dateCount > 1 || fullDates ? `${weeklyTime}, ${seriesDates}` : time;
   const exceptions = fullDates && ` Not included, as already full: ${fullDates}.`;

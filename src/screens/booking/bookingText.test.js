@@ -37,6 +37,11 @@ test.each([
     { dateCount: 3, fullSessionStarts: ['2027-01-22T01:30:00Z'] },
     'Maya is booked for Reformer on Fridays at 9:30, 3 sessions from 15 Jan. Not included, as already full: Fri 22 Jan. See you then!',
   ],
+  [
+    'a series on several weekdays',
+    { dateCount: 6, followingWeekdays: [0, 2, 4] },
+    'Maya is booked for Reformer on Mondays, Wednesdays and Fridays at 9:30, 6 sessions from 15 Jan. See you then!',
+  ],
 ])('confirms a booking with %s', (_case, fields, expectedText) => {
   expect(formatConfirmation({ slot, name: 'Maya Tan', guestCount: 0, ...fields }, TIME_ZONE)).toBe(expectedText);
 });

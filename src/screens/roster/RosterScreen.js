@@ -11,7 +11,7 @@ import { Legend } from './components/Legend';
 import { MemberChips } from './components/MemberChips';
 import { RosterNotices } from './components/RosterNotices';
 import { RosterSheets } from './components/RosterSheets';
-import { WeekGrid, WeekGridSkeleton } from './components/WeekGrid';
+import { WeekdayHeadings, WeekGrid, WeekGridSkeleton } from './components/WeekGrid';
 import { useRosterSheets } from './hooks/useRosterSheets';
 
 export function RosterScreen({ route }) {
@@ -35,18 +35,21 @@ export function RosterScreen({ route }) {
       <QueryContent query={query} subject="this roster" skeleton={<WeekGridSkeleton />}>
         {(roster) => (
           <>
+            <RosterNotices roster={roster} sheets={sheets} />
+            <WeekdayHeadings onSelectDay={openDaySheet} />
             <ScrollContent refreshControl={refreshControl}>
-              <RosterNotices roster={roster} sheets={sheets} />
               <WeekGrid
                 blocks={roster.blocks}
-                onSelectDay={openDaySheet}
                 onSelectBlock={(block) =>
                   isAdmin ? sheets.openBlockEditor(block.weekday, block) : openDaySheet(block.weekday)
                 }
                 onAddBlock={isAdmin ? sheets.openBlockEditor : undefined}
               />
               <Legend />
-              <ExceptionList exceptions={roster.exceptions} sheets={sheets} />
+              <ExceptionList
+                exceptions={roster.exceptions}
+                onSelect={isAdmin ? (exception) => sheets.openSheet('exception', { exception }) : undefined}
+              />
             </ScrollContent>
             <RosterSheets key={memberId} memberId={memberId} roster={roster} sheets={sheets} />
           </>

@@ -151,9 +151,46 @@ test('keeps a typed note when the sheet is closed and opened again', async () =>
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Wedding');
 });
 
+test('changes the last day of time off', async () => {
+  const route = 'PUT /availability-exceptions/exception-2';
+  const timeOff = {
+    id: 'exception-2',
+    kind: 'timeOff',
+    start: '2099-01-04T16:00Z',
+    end: '2099-01-05T16:00Z',
+    note: 'Flu',
+  };
+  const { user, pressButton, getBody } = await renderRoster({
+    [`GET ${MEMBER_PATH}/roster`]: { ...emptyRoster, exceptions: [timeOff] },
+    [route]: roster,
+  });
+  await pressButton(/Flu/);
+  await pickValue(user, 'Last day', '2099-01-07');
+
+  await pressButton('Save time off');
+
+  await screen.findByText('Time off saved');
+  expect(getBody(route)).toEqual({
+    kind: 'timeOff',
+    start: '2099-01-04T16:00:00.000Z',
+    end: '2099-01-07T16:00:00.000Z',
+    note: 'Flu',
+  });
+});
+
+test("switches to another day inside a day's sheet", async () => {
+  const { user, pressButton } = await renderRoster();
+  await pressButton('Tuesday hours');
+
+  await user.press(screen.getByRole('radio', { name: 'Monday' }));
+
+  expect(screen.getByText('9:00 – 12:00')).toBeVisible();
+});
+
 test('removes extra availability after confirmation', async () => {
   const { pressButton } = await renderRoster({ 'DELETE /availability-exceptions/exception-1': emptyRoster });
-  await pressButton(/Remove extra availability/);
+  await pressButton(/Extra availability/);
+  await pressButton('Remove extra availability');
 
   await pressButton('Remove');
 

@@ -1,8 +1,5 @@
 import { formatWallTime } from '../../utils/wallClock';
 
-/** Indexed by the API's weekday. */
-export const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
-
 export const BLOCK_USES = {
   booking: {
     label: 'Available for booking',
@@ -18,7 +15,7 @@ export const BLOCK_USES = {
 };
 
 const DEFAULT_HOUR_RANGE = { startHour: 7, endHour: 19 };
-const DEFAULT_BLOCK = { startTime: '09:00', endTime: '17:00' };
+export const DEFAULT_TIMES = { startTime: '09:00', endTime: '17:00' };
 const END_OF_DAY = '24:00';
 
 export function getBlockUse({ forBooking, forRostering }) {
@@ -66,7 +63,7 @@ export function getHourRange(blocks) {
 
 /** Returns the first free period from 9:00 on, for a new block. `dayBlocks` is in time order. */
 export function suggestBlockTimes(dayBlocks) {
-  let { startTime } = DEFAULT_BLOCK;
+  let { startTime } = DEFAULT_TIMES;
   for (const block of dayBlocks) {
     if (block.startTime > startTime) {
       return { startTime, endTime: block.startTime };
@@ -74,9 +71,9 @@ export function suggestBlockTimes(dayBlocks) {
     startTime = block.endTime > startTime ? block.endTime : startTime;
   }
   if (startTime === END_OF_DAY) {
-    return DEFAULT_BLOCK;
+    return DEFAULT_TIMES;
   }
-  const endTime = [DEFAULT_BLOCK.endTime, '21:00', END_OF_DAY].find((time) => time > startTime);
+  const endTime = [DEFAULT_TIMES.endTime, '21:00', END_OF_DAY].find((time) => time > startTime);
   return { startTime, endTime };
 }
 

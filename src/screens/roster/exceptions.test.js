@@ -1,4 +1,4 @@
-import { formatExceptionPeriod } from './exceptions';
+import { formatExceptionPeriod, getExceptionValues } from './exceptions';
 import { createExceptionSchema } from './rosterForms';
 
 const schema = createExceptionSchema('timeOff', 'America/New_York');
@@ -17,6 +17,16 @@ test.each([
   [{ isAllDay: false, endTime: '00:00' }, '2027-03-14T17:00:00.000Z', '2027-03-15T04:00:00.000Z'],
 ])('resolves %j on the day of a clock change', (changes, start, end) => {
   expect(schema.parse({ ...values, ...changes })).toMatchObject({ start, end });
+});
+
+test.each([
+  ['2027-03-14T05:00:00.000Z', '2027-03-16T04:00:00.000Z'],
+  ['2027-03-14T17:00:00.000Z', '2027-03-15T16:30:00.000Z'],
+  ['2027-03-14T17:00:00.000Z', '2027-03-15T04:00:00.000Z'],
+])('keeps %s to %s when it is saved without edits', (start, end) => {
+  const exception = { kind: 'timeOff', start, end, note: 'Wedding' };
+
+  expect(schema.parse(getExceptionValues(exception, 'America/New_York'))).toEqual(exception);
 });
 
 test.each([

@@ -84,6 +84,7 @@ export function ScheduleScreen() {
       <CalendarGrid
         ref={gridRef}
         view={view}
+        calendar={calendar}
         refreshControl={refreshControl}
         onPage={showAdjacentRange}
         onOpenDay={openDay}
@@ -93,7 +94,8 @@ export function ScheduleScreen() {
       <FloatingButton label="New session" onPress={() => openEditorOnDate(startDate)} />
       <DaySheet
         {...daySheet}
-        sessions={calendar.sessions}
+        staffId={staffId}
+        onSelectDate={openDay}
         onClose={() => setDaySheet({ ...daySheet, isVisible: false })}
         onOpenSession={(session) => openSessions([session])}
         onCreateSession={openEditorOnDate}

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { NETWORK_FAILURE } from '../../testing/fakeApi';
 import { emitSocketEvent } from '../../testing/fakeSocket';
@@ -158,6 +159,45 @@ test("opens the day's list from the sessions that do not fit side by side", asyn
   await pressControl(user, /more sessions/);
 
   expect(screen.getAllByText('11:00 – 11:20')).toHaveLength(6);
+});
+
+test("shows the next day's sessions in the day's list", async () => {
+  const { user } = await renderSchedule({ sessions: [createSessionAt(TODAY_START_MS + DAY_MS + 9 * HOUR_MS)] });
+  await pressControl(user, /^Today, /);
+
+  await pressControl(user, 'Next day');
+
+  expect(await screen.findByText('9:00 – 9:20')).toBeVisible();
+});
+
+test("starts a new session on the date of the day's list", async () => {
+  const { user, navigations } = await renderSchedule();
+  await pressControl(user, 'Wednesday 13 January');
+
+  await pressControl(user, 'Add a session');
+
+  expect(navigations).toEqual([{ name: 'SessionEditor', params: { start: '2027-01-13T01:00:00.000Z' } }]);
+});
+
+test('does not call a day empty when its sessions failed to load', async () => {
+  const { user } = await renderSchedule({ responses: { 'GET /sessions': NETWORK_FAILURE } });
+
+  await pressControl(user, /^Today, /);
+
+  expect(await screen.findByText("Couldn't load this day")).toBeVisible();
+});
+
+test.each([
+  [0, 11, 7],
+  [0, 5, 5],
+  [14, 5, 12],
+])('at %d:00 with a session at %d:00 opens at %d:00', async (currentHour, sessionHour, expectedHour) => {
+  jest.setSystemTime(TODAY_START_MS + currentHour * HOUR_MS);
+  await renderSchedule({ sessions: [createSessionAt(TODAY_START_MS + sessionHour * HOUR_MS)] });
+
+  fireEvent(screen.getByTestId('calendar-hours'), 'contentSizeChange');
+
+  expect(ScrollView.prototype.scrollTo.mock.lastCall[0].y).toBe(expectedHour * HOUR_HEIGHT);
 });
 
 test('shows a session that a colleague adds', async () => {

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { limits } from '../../redux/api/generated/limits';
 import { createErrorResponse } from '../../testing/fakeApi';
 import { renderScreen, setOnline } from '../../testing/renderScreen';
 import { createBooking, createSession, pressControl, respondWithSessions } from '../../testing/sessions';
@@ -29,6 +30,12 @@ test('names the end date of a session that crosses midnight', async () => {
   await renderSession({ start: '2027-01-15T15:00:00Z', end: '2027-01-15T17:00:00Z' });
 
   expect(screen.getByText('Ends Sat 16 Jan')).toBeVisible();
+});
+
+test('names every weekday of a series', async () => {
+  await renderSession({ ...SERIES, followingWeekdays: [0] });
+
+  expect(screen.getByText('Repeats on Mondays and Fridays')).toBeVisible();
 });
 
 test('checks an attendee in with one press', async () => {
@@ -106,6 +113,33 @@ test('books a chosen customer', async () => {
   await pressControl(user, 'Confirm booking');
 
   await expectBody(route, { customerId: customer.id, guestCount: 0 });
+});
+
+describe('with the largest capacity booked', () => {
+  const capacity = limits.SessionCreate.capacity.maximum;
+  const bookings = Array.from({ length: capacity }, (_, index) =>
+    createBooking({ id: `booking-${index}`, customerId: `customer-${index}`, customerName: `Runner ${index}` }),
+  );
+
+  test('mounts only the first rows of the whole list', async () => {
+    const { user } = await renderSession({ capacity, bookings });
+
+    await pressControl(user, `Show all ${capacity}`);
+
+    expect(screen.getAllByText(/^Runner/, { includeHiddenElements: true })).toHaveLength(40);
+  });
+
+  test('checks in an attendee who is found by name', async () => {
+    const route = 'PUT /bookings/booking-499/attendance';
+    const fields = { ...STARTED_PERIOD, capacity, bookings };
+    const { user, expectBody } = await renderSession(fields, { [route]: bookings.at(-1) });
+    await pressControl(user, `Show all ${capacity}`);
+    await user.paste(screen.getByLabelText('Search by name'), '499');
+
+    await pressControl(user, 'Check in Runner 499', 'checkbox');
+
+    await expectBody(route, { attendance: 'checkedIn' });
+  });
 });
 
 describe('moving a booking', () => {

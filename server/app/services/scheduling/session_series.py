@@ -88,7 +88,7 @@ def preview_series(db: DatabaseSession, *, workspace_id: UUID, payload: SeriesPr
     get_many_in_workspace(db, Member, payload.staff_ids, workspace_id=workspace_id)
     zone = get_time_zone(db, workspace_id)
     periods = list_occurrences(Interval(payload.start, payload.end), payload.repeat, zone)
-    reservations = [Reservation(period, payload.staff_ids, payload.location) for period in periods]
+    reservations = [Reservation(period, payload.staff_ids, payload.location, payload.session_id) for period in periods]
     return [
         OccurrenceRead(date=get_local_date(start, zone), start=start, end=end, conflicts=conflicts)
         for (start, end), conflicts in zip(

@@ -15,6 +15,7 @@ from tests.scheduling import (
     get_session,
     list_sessions,
     list_starts,
+    post_json,
     post_session,
     put_session,
 )
@@ -121,6 +122,15 @@ def test_conflict_on_an_added_date_saves_nothing(staff_client, session, create_s
 
     assert get_error(response) == (409, "room_conflict")
     assert [item["location"] for item in list_sessions(staff_client)] == ["", "Garden"]
+
+
+def test_preview_does_not_report_the_edited_session_as_a_conflict(staff_client, create_session):
+    session = create_session(location="Garden")
+    fields = session.model_dump(include={"start", "end", "location"})
+
+    response = post_json(staff_client, "/series-previews", **fields, sessionId=session.id, repeat={"count": 2})
+
+    assert [item["conflicts"] for item in response.json()["items"]] == [[], []]
 
 
 def test_skipped_dates_are_not_added(staff_client, session):

@@ -54,7 +54,10 @@ export function BookingForm({ slot, attendee, saveAttendee, conversationId, onDo
   }
 
   function insertConfirmation(outcome) {
-    const text = formatConfirmation({ slot, name: attendee.name, ...outcome }, timeZone);
+    const text = formatConfirmation(
+      { slot, name: attendee.name, followingWeekdays: session?.followingWeekdays, ...outcome },
+      timeZone,
+    );
     dispatch(draftTextInserted({ threadId: conversationId, text }));
   }
 

@@ -4,17 +4,18 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { useConfirm } from '../../../components/Dialog';
 import { OptionRow } from '../../../components/OptionSheet';
+import { ControlledWeekdayField } from '../../../components/WeekdayField';
 import {
   useCreateRosterBlockMutation,
   useDeleteRosterBlockMutation,
   useUpdateRosterBlockMutation,
 } from '../../../redux/api/generated/endpoints';
-import { BLOCK_USES, formatBlockTimes, getBlockFormValues, WEEKDAY_NAMES } from '../blocks';
+import { WEEKDAY_NAMES } from '../../../utils/weekdays';
+import { BLOCK_USES, formatBlockTimes, getBlockFormValues } from '../blocks';
 import { useRosterForm } from '../hooks/useRosterForm';
 import { blockSchema } from '../rosterForms';
 import { BlockSwatch } from './BlockSwatch';
 import { TimeRangeFields } from './TimeRangeFields';
-import { WeekdayField } from './WeekdayField';
 
 /** Edits `block`, or adds one on `weekday` if it is null. */
 export function BlockForm({ memberId, blocks, block, weekday, onChange }) {
@@ -50,7 +51,7 @@ export function BlockForm({ memberId, blocks, block, weekday, onChange }) {
 
   return (
     <>
-      <WeekdayField control={control} name="weekday" label="Day" />
+      <ControlledWeekdayField control={control} name="weekday" label="Day" />
       <TimeRangeFields control={control} />
       <Card>
         {Object.entries(BLOCK_USES).map(([use, { label, description }]) => (

@@ -1,11 +1,12 @@
 import { useWatch } from 'react-hook-form';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { ControlledWeekdayField } from '../../../components/WeekdayField';
 import { useCopyRosterDayMutation } from '../../../redux/api/generated/endpoints';
-import { formatBlockTimes, listDayBlocks, WEEKDAY_NAMES } from '../blocks';
+import { WEEKDAY_NAMES } from '../../../utils/weekdays';
+import { formatBlockTimes, listDayBlocks } from '../blocks';
 import { useRosterForm } from '../hooks/useRosterForm';
 import { dayCopySchema } from '../rosterForms';
-import { WeekdayField } from './WeekdayField';
 
 export function DayCopyForm({ memberId, blocks, weekday, onChange }) {
   const [copyDay] = useCopyRosterDayMutation();
@@ -23,14 +24,14 @@ export function DayCopyForm({ memberId, blocks, weekday, onChange }) {
 
   return (
     <>
-      <WeekdayField
+      <ControlledWeekdayField
         control={control}
         name="sourceWeekday"
         label="Copy from"
         hint={listDayBlocks(blocks, sourceWeekday).map(formatBlockTimes).join(', ')}
         isWeekdayDisabled={(day) => !hasBlocks(day)}
       />
-      <WeekdayField
+      <ControlledWeekdayField
         control={control}
         name="targetWeekdays"
         label="Copy to"

@@ -3,7 +3,8 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStyles, useTheme } from '../../../theme/ThemeProvider';
 import { formatWallTime } from '../../../utils/wallClock';
-import { describeBlockUse, formatBlockTimes, getBlockUse, toHours, WEEKDAY_NAMES } from '../blocks';
+import { WEEKDAY_NAMES } from '../../../utils/weekdays';
+import { describeBlockUse, formatBlockTimes, getBlockUse, toHours } from '../blocks';
 import { BLOCK_APPEARANCES, useBlockFillStyles } from './BlockSwatch';
 
 export const HOUR_HEIGHT = 34;

@@ -1,7 +1,9 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { useIsAdmin } from '../../../hooks/useWorkspace';
+import { spacing } from '../../../theme/tokens';
 import { formatCount } from '../../../utils/text';
 
 export function RosterNotices({ roster, sheets }) {
@@ -11,6 +13,7 @@ export function RosterNotices({ roster, sheets }) {
     <>
       {affectedCount > 0 && (
         <Banner
+          style={styles.notice}
           tone="warning"
           icon={TriangleAlert}
           message={`${formatCount(affectedCount, 'session needs', 'sessions need')} cover`}
@@ -22,6 +25,7 @@ export function RosterNotices({ roster, sheets }) {
       )}
       {roster.blocks.length === 0 && (
         <Banner
+          style={styles.notice}
           tone="accent"
           icon={CalendarClock}
           message={
@@ -35,3 +39,5 @@ export function RosterNotices({ roster, sheets }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ notice: { marginHorizontal: spacing.lg, marginTop: spacing.sm } });

@@ -2,10 +2,12 @@ import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { Sheet } from '../../../components/Sheet';
+import { WeekdayField } from '../../../components/WeekdayField';
 import { useMember } from '../../../hooks/useWorkspace';
 import { hues } from '../../../theme/tokens';
 import { getFirstName } from '../../../utils/text';
-import { listDayBlocks, WEEKDAY_NAMES } from '../blocks';
+import { WEEKDAY_NAMES } from '../../../utils/weekdays';
+import { listDayBlocks } from '../blocks';
 import { EXCEPTION_KINDS } from '../exceptions';
 import { AffectedSessionsSheet } from './AffectedSessionsSheet';
 import { BlockForm } from './BlockForm';
@@ -16,7 +18,7 @@ import { ExceptionSheet } from './ExceptionSheet';
 /** `sheets` is the result of useRosterSheets. */
 export function RosterSheets({ memberId, roster, sheets }) {
   const { blocks } = roster;
-  const { weekday, block, sessions, getSheetProps, openSheet, openBlockEditor, reportChange } = sheets;
+  const { weekday, block, exception, sessions, getSheetProps, openSheet, openBlockEditor, reportChange } = sheets;
   const firstName = getFirstName(useMember(memberId)?.name ?? '');
   const addActions = [
     { label: 'Weekly hours', description: 'Repeat every week', icon: Clock, onPress: () => openBlockEditor(0) },
@@ -34,6 +36,7 @@ export function RosterSheets({ memberId, roster, sheets }) {
     <>
       <ActionSheet {...getSheetProps('add')} title={`Add for ${firstName}`} actions={addActions} />
       <Sheet {...getSheetProps('day')} title={WEEKDAY_NAMES[weekday]}>
+        <WeekdayField label="Day" value={weekday} onChange={(day) => openSheet('day', { weekday: day })} />
         <DayHours
           blocks={listDayBlocks(blocks, weekday)}
           onEdit={(selectedBlock) => openBlockEditor(weekday, selectedBlock)}
@@ -57,6 +60,15 @@ export function RosterSheets({ memberId, roster, sheets }) {
       {Object.keys(EXCEPTION_KINDS).map((kind) => (
         <ExceptionSheet key={kind} {...getSheetProps(kind)} kind={kind} memberId={memberId} onChange={reportChange} />
       ))}
+      {exception && (
+        <ExceptionSheet
+          key={JSON.stringify(exception)}
+          {...getSheetProps('exception')}
+          kind={exception.kind}
+          exception={exception}
+          onChange={reportChange}
+        />
+      )}
       <AffectedSessionsSheet {...getSheetProps('affectedSessions')} sessions={sessions} name={firstName} />
     </>
   );

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useToast } from '../../../components/Toast';
 
-/** Tracks which sheet of the roster is open. Its `weekday`, `block` and `sessions` outlive it, for the closing animation. */
+/** Tracks which sheet of the roster is open. Its parameters outlive it, for the closing animation. */
 export function useRosterSheets(roster) {
   const showToast = useToast();
-  const [state, setState] = useState({ name: null, weekday: 0, block: null, sessions: [] });
+  const [state, setState] = useState({ name: null, weekday: 0, block: null, exception: null, sessions: [] });
   const openSheet = (name, params) => setState((current) => ({ ...current, ...params, name }));
 
   /** Shows the affected sessions if the change added any to them, and otherwise `message`. */
@@ -21,6 +21,7 @@ export function useRosterSheets(roster) {
   return {
     weekday: state.weekday,
     block: state.block,
+    exception: state.exception,
     sessions: state.sessions,
     openSheet,
     openBlockEditor: (weekday, block = null) => openSheet('block', { weekday, block }),

@@ -1,11 +1,10 @@
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useImperativeHandle } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
-import { useWorkspace } from '../../../hooks/useWorkspace';
 import { createStyles } from '../../../theme/ThemeProvider';
 import { spacing } from '../../../theme/tokens';
-import { toZonedDate } from '../../../utils/time';
+import { useOpeningScroll } from '../hooks/useOpeningScroll';
 import { useRangeSwipe } from '../hooks/useRangeSwipe';
 import { useVisibleHours } from '../hooks/useVisibleHours';
 import { DayColumns } from './DayColumns';
@@ -13,24 +12,17 @@ import { DayHeadings } from './DayHeadings';
 import { HourLines } from './HourLines';
 import { RangePages } from './RangePages';
 import { toDayNumber } from './dateRanges';
-import { GRID_HEIGHT, GUTTER_WIDTH, HOUR_HEIGHT } from './geometry';
+import { GRID_HEIGHT, GUTTER_WIDTH } from './geometry';
 
-const LEADING_HOUR_COUNT = 2;
 const IGNORED_PRESSES = { onOpenDay() {}, onOpenSessions() {}, onCreateSession() {} };
 
-function getOpeningHour(timeZone) {
-  return Math.max(0, toZonedDate(Date.now(), timeZone).getHours() - LEADING_HOUR_COUNT);
-}
-
 /** The day columns of `view`, which scroll through the hours and swipe between ranges. `ref` has `scrollToNow()`. */
-export function CalendarGrid({ ref, view, refreshControl, onPage, ...pressHandlers }) {
+export function CalendarGrid({ ref, view, calendar, refreshControl, onPage, ...pressHandlers }) {
   const styles = useStyles();
-  const { timeZone } = useWorkspace();
   const { startDate, span, today, staff } = view;
   const pageWidth = useWindowDimensions().width - GUTTER_WIDTH - spacing.sm;
-  const scrollViewRef = useRef(null);
-  const [openingHour] = useState(() => getOpeningHour(timeZone));
-  const { startHour, endHour, scrollViewProps } = useVisibleHours(openingHour);
+  const openingScroll = useOpeningScroll(view, calendar);
+  const { startHour, endHour, scrollViewProps } = useVisibleHours(openingScroll.initialHour);
   const { gesture, position, isSwiping } = useRangeSwipe({
     dayNumber: toDayNumber(startDate),
     span,
@@ -40,18 +32,8 @@ export function CalendarGrid({ ref, view, refreshControl, onPage, ...pressHandle
   const pageProps = { startDate, span, pageWidth, position };
   // The release that ends a swipe is not a press.
   const { onOpenDay, onOpenSessions, onCreateSession } = isSwiping ? IGNORED_PRESSES : pressHandlers;
-  const hasOpenedRef = useRef(false);
 
-  useImperativeHandle(ref, () => ({
-    scrollToNow: () => scrollViewRef.current.scrollTo({ y: getOpeningHour(timeZone) * HOUR_HEIGHT }),
-  }));
-
-  function handleContentSizeChange() {
-    if (!hasOpenedRef.current) {
-      hasOpenedRef.current = true;
-      scrollViewRef.current.scrollTo({ y: openingHour * HOUR_HEIGHT, animated: false });
-    }
-  }
+  useImperativeHandle(ref, () => ({ scrollToNow: openingScroll.scrollToNow }));
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
@@ -62,12 +44,11 @@ export function CalendarGrid({ ref, view, refreshControl, onPage, ...pressHandle
           </RangePages>
         </View>
         <ScrollView
-          ref={scrollViewRef}
           testID="calendar-hours"
           refreshControl={refreshControl}
           showsVerticalScrollIndicator={false}
-          onContentSizeChange={handleContentSizeChange}
           contentContainerStyle={styles.content}
+          {...openingScroll.scrollViewProps}
           {...scrollViewProps}
         >
           <View style={styles.grid}>

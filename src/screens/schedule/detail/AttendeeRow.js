@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
@@ -16,6 +15,8 @@ import { PLATFORM_NAMES } from '../../../utils/platforms';
 import { getFirstName } from '../../../utils/text';
 
 const ATTENDANCE_LABELS = { checkedIn: 'Checked in', noShow: 'No-show' };
+/** At the default text size. In a narrower window the guest tag would leave no room for the name. */
+const MIN_WIDTH_WITH_TAG = 360;
 
 function formatSource({ source, platform }, bookedBy) {
   if (source === 'form') {
@@ -45,18 +46,21 @@ function CheckInButton({ booking }) {
   );
 }
 
-export function AttendeeRow({ booking, isCheckInOpen, onPress }) {
-  const navigation = useNavigation();
+export function AttendeeRow({ booking, isCheckInOpen, onPress, onOpenConversation }) {
+  const { width, fontScale } = useWindowDimensions();
   const bookedBy = useMember(booking.bookedById);
   const { attendance, contactConversationId: conversationId, guestCount } = booking;
   const name = getCustomerName(booking);
+  const status = ATTENDANCE_LABELS[attendance] ?? formatSource(booking, bookedBy);
+  const guests = guestCount > 0 && formatGuests(guestCount);
+  const hasTag = width >= MIN_WIDTH_WITH_TAG * fontScale;
   return (
     <View style={styles.row}>
       <ListRow
         title={name}
-        subtitle={ATTENDANCE_LABELS[attendance] ?? formatSource(booking, bookedBy)}
+        subtitle={guests && !hasTag ? `${guests} · ${status}` : status}
         leading={<Avatar name={name} />}
-        trailing={guestCount > 0 && <Tag label={formatGuests(guestCount)} />}
+        trailing={guests && hasTag && <Tag label={guests} />}
         hasChevron={false}
         onPress={onPress}
         style={styles.details}
@@ -67,7 +71,7 @@ export function AttendeeRow({ booking, isCheckInOpen, onPress }) {
           label={`Message ${name}`}
           color="accentText"
           size={20}
-          onPress={() => navigation.navigate('Conversation', { conversationId }, { pop: true })}
+          onPress={() => onOpenConversation(conversationId)}
         />
       ) : null}
       {isCheckInOpen && <CheckInButton booking={booking} />}

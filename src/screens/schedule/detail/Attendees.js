@@ -1,10 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Card } from '../../../components/Card';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
+import { getCustomerName } from '../../../components/sessions/sessionText';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { HOUR_MS } from '../../../utils/time';
-import { RowCard } from '../components/RowCard';
+import { AttendeeCard } from '../components/AttendeeCard';
 import { SeatMeter } from '../components/SeatMeter';
 import { AddAttendeeSheets } from './AddAttendeeSheets';
 import { AttendeeRow } from './AttendeeRow';
@@ -14,6 +16,7 @@ import { BookingSheets } from './BookingSheets';
 const CHECK_IN_LEAD_MS = 2 * HOUR_MS;
 
 export function Attendees({ session }) {
+  const navigation = useNavigation();
   const currentTime = useCurrentTime();
   const [isAdding, setIsAdding] = useState(false);
   const [selection, setSelection] = useState({ booking: null, sheet: null });
@@ -30,13 +33,18 @@ export function Attendees({ session }) {
     <Section title="Attendees" action={!isCancelled && addAction}>
       {!isCancelled && <SeatMeter usedSeatCount={session.usedSeatCount} capacity={session.capacity} />}
       {session.bookings.length > 0 ? (
-        <RowCard
+        <AttendeeCard
+          title="Attendees"
           items={session.bookings}
+          getName={getCustomerName}
           renderRow={(booking) => (
             <AttendeeRow
               key={booking.id}
               booking={booking}
               isCheckInOpen={isCheckInOpen}
+              onOpenConversation={(conversationId) =>
+                navigation.navigate('Conversation', { conversationId }, { pop: true })
+              }
               onPress={() => setSelection({ booking, sheet: 'actions' })}
             />
           )}

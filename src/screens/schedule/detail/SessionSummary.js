@@ -11,16 +11,18 @@ import { Section } from '../../../components/Section';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { ServiceDot } from '../../../components/sessions/ServiceDot';
-import { formatDay } from '../../../components/sessions/sessionText';
+import { formatDay, formatSeriesWeekdays } from '../../../components/sessions/sessionText';
 import { useMember, useWorkspace } from '../../../hooks/useWorkspace';
 import { hues } from '../../../theme/tokens';
-import { formatInZone, formatTimeRange } from '../../../utils/time';
+import { formatTimeRange } from '../../../utils/time';
 
-function formatTimeDetails({ start, end, seriesId }, timeZone) {
+function formatTimeDetails(session, timeZone) {
+  const { start, end, seriesId, followingCount } = session;
   const endDay = formatDay(end, timeZone);
   return [
     endDay !== formatDay(start, timeZone) && `Ends ${endDay}`,
-    seriesId && `Repeats every ${formatInZone(start, timeZone, 'EEEE')}`,
+    seriesId &&
+      (followingCount > 0 ? `Repeats on ${formatSeriesWeekdays(session, timeZone)}` : 'No later dates in this series'),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -10,7 +10,7 @@ import { useScheduleAction } from '../../../components/sessions/useScheduleReque
 import { useBookWaitlistEntryMutation, useRemoveWaitlistEntryMutation } from '../../../redux/api/generated/endpoints';
 import { spacing } from '../../../theme/tokens';
 import { formatCount } from '../../../utils/text';
-import { RowCard } from '../components/RowCard';
+import { AttendeeCard } from '../components/AttendeeCard';
 
 function WaitlistRow({ entry }) {
   const confirm = useConfirm();
@@ -60,7 +60,12 @@ function WaitlistRow({ entry }) {
 export function Waitlist({ session }) {
   return (
     <Section title="Waitlist">
-      <RowCard items={session.waitlist} renderRow={(entry) => <WaitlistRow key={entry.id} entry={entry} />} />
+      <AttendeeCard
+        title="Waitlist"
+        getName={(entry) => entry.customerName}
+        items={session.waitlist}
+        renderRow={(entry) => <WaitlistRow key={entry.id} entry={entry} />}
+      />
     </Section>
   );
 }

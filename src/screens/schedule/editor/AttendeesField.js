@@ -11,7 +11,7 @@ import { MAX_GUEST_COUNT } from '../../../components/sessions/GuestRow';
 import { spacing } from '../../../theme/tokens';
 import { formatCount } from '../../../utils/text';
 import { CustomerPickerSheet } from '../../customers/components/CustomerPickerSheet';
-import { RowCard } from '../components/RowCard';
+import { AttendeeCard } from '../components/AttendeeCard';
 import { SeatMeter } from '../components/SeatMeter';
 import { addAttendee, countSeats, listAttendees, removeAttendee, setGuestCount } from './attendeeChanges';
 import { parseCapacity } from './sessionForm';
@@ -50,8 +50,10 @@ export function AttendeesField({ control, bookings }) {
         <Banner message={`Session full: ${usedSeatCount} places are needed. Raise the capacity or remove someone.`} />
       )}
       {attendees.length > 0 && (
-        <RowCard
+        <AttendeeCard
+          title="Attendees"
           items={attendees}
+          getName={(attendee) => attendee.name}
           renderRow={(attendee) => (
             <AttendeeEditorRow
               key={attendee.customerId}

@@ -2,7 +2,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Tag } from '../../../components/Tag';
 import { useMember, useWorkspace } from '../../../hooks/useWorkspace';
 import { formatWallDate } from '../../../utils/wallClock';
-import { RowCard } from '../components/RowCard';
+import { RowCard } from './RowCard';
 import { formatConflictReason, isUnavailability } from './conflictText';
 
 function ConflictRow({ conflict }) {

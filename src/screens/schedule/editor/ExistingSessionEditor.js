@@ -12,6 +12,7 @@ import { ScopeSheet } from '../components/ScopeSheet';
 import { EditorLayout } from './EditorLayout';
 import { SessionFields } from './SessionFields';
 import { toBookingChanges } from './attendeeChanges';
+import { countOccurrences, isRepeatable, toRecurrence } from './recurrence';
 import { createSessionSchema, getSessionValues, toSessionFields } from './sessionForm';
 import { useSessionSave } from './useSessionSave';
 
@@ -46,10 +47,12 @@ export function ExistingSessionEditor({ services, session, refetchSession }) {
 
   function saveValues(values, scope) {
     const bookingChanges = toBookingChanges(values.attendeeChanges, session.bookings);
-    const fields = { ...toSessionFields(values), version: values.version, scope, bookingChanges };
+    const repeat = isRepeatable(session) ? toRecurrence(values, timeZone) : null;
+    const fields = { ...toSessionFields(values), version: values.version, scope, bookingChanges, repeat };
+    const editedCount = scope === 'following' ? session.followingCount + 1 : 1;
     return sessionSave.save({
       startRequest: (options) => updateSession({ sessionId: session.id, sessionUpdate: { ...fields, ...options } }),
-      dateCount: scope === 'following' ? session.followingCount + 1 : 1,
+      dateCount: repeat ? countOccurrences(values, timeZone) : editedCount,
       onSaved: handleSaved,
     });
   }

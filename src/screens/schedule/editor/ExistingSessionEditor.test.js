@@ -102,6 +102,22 @@ test('changes only this date when only its attendees were edited', async () => {
   await expectLastBody({ scope: 'this', bookingChanges: { cancel: ['booking-1'] } });
 });
 
+test('makes a single session repeat', async () => {
+  const { user, expectLastBody } = await renderEditor();
+  await pressControl(user, /^Repeat:/);
+  await pressControl(user, 'Weekly, until a date', 'radio');
+
+  await pressControl(user, 'Save');
+
+  await expectLastBody({ scope: 'this', repeat: { endDate: '2027-03-05' } });
+});
+
+test('offers no repeat for a session that has following ones', async () => {
+  await renderEditor({ followingCount: 3 });
+
+  expect(screen.queryByRole('button', { name: /^Repeat/ })).toBeNull();
+});
+
 test('asks before discarding edits', async () => {
   const { user } = await renderEditor();
   await user.paste(screen.getByLabelText('Title'), 'Reformer Plus');

@@ -14,13 +14,8 @@ import { toSlot } from '../../booking/slots';
 import { EditorLayout } from './EditorLayout';
 import { SessionFields } from './SessionFields';
 import { toBookingChanges } from './attendeeChanges';
-import {
-  countOccurrences,
-  createSessionSchema,
-  getNewSessionValues,
-  toRecurrence,
-  toSessionFields,
-} from './sessionForm';
+import { countOccurrences, toRecurrence } from './recurrence';
+import { createSessionSchema, getNewSessionValues, toSessionFields } from './sessionForm';
 import { useSessionSave } from './useSessionSave';
 
 /** With `conversationId`, the booking of `customer` links to that conversation and is confirmed in its composer. */
@@ -32,7 +27,7 @@ export function NewSessionEditor({ services, start, staffId, customer, conversat
   const [createSession] = useCreateSessionMutation();
   // A save that is repeated after a lost response returns the first session.
   const [clientSessionId] = useState(randomUUID);
-  const [defaultValues] = useState(() => getNewSessionValues({ start, staffId, customer, timeZone }));
+  const [defaultValues] = useState(() => getNewSessionValues({ start, staffId, customer }));
   const form = useForm({ resolver: zodResolver(createSessionSchema(timeZone)), defaultValues });
   const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
   const sessionSave = useSessionSave();
@@ -42,7 +37,14 @@ export function NewSessionEditor({ services, start, staffId, customer, conversat
     showToast({ message: dateCount > 1 ? `${dateCount} sessions created` : 'Session created' });
     const booking = session.bookings.find((item) => item.conversationId);
     if (booking) {
-      const outcome = { slot: toSlot(session), name: booking.customerName, guestCount: booking.guestCount, dateCount };
+      const { customerName: name, guestCount } = booking;
+      const outcome = {
+        slot: toSlot(session),
+        name,
+        guestCount,
+        dateCount,
+        followingWeekdays: session.followingWeekdays,
+      };
       dispatch(draftTextInserted({ threadId: conversationId, text: formatConfirmation(outcome, timeZone) }));
       navigation.goBack();
     } else {
@@ -54,7 +56,7 @@ export function NewSessionEditor({ services, start, staffId, customer, conversat
     const bookings = toBookingChanges(values.attendeeChanges, []).add.map((booking) =>
       booking.customerId === customer?.id ? { ...booking, conversationId } : booking,
     );
-    const fields = { ...toSessionFields(values), clientSessionId, bookings, repeat: toRecurrence(values) };
+    const fields = { ...toSessionFields(values), clientSessionId, bookings, repeat: toRecurrence(values, timeZone) };
     return sessionSave.save({
       startRequest: (options) => createSession({ sessionCreate: { ...fields, ...options } }),
       dateCount: countOccurrences(values, timeZone),

@@ -137,6 +137,26 @@ test('repeats a timed-out save with the same client id', async () => {
   expect(listBodies()[1].clientSessionId).toBe(listBodies()[0].clientSessionId);
 });
 
+test('repeats on the chosen weekdays', async () => {
+  const { user, expectLastBody } = await renderEditor();
+  await chooseWeeklyRepeat(user);
+  await pressControl(user, 'Monday', 'checkbox');
+  await pressControl(user, 'Wednesday', 'checkbox');
+
+  await pressControl(user, 'Save');
+
+  await expectLastBody({ repeat: { count: 8, weekdays: [0, 2] } });
+});
+
+test('keeps the weekday of the start selected', async () => {
+  const { user } = await renderEditor();
+  await chooseWeeklyRepeat(user);
+
+  await pressControl(user, 'Friday', 'checkbox');
+
+  expect(screen.getByRole('checkbox', { name: 'Friday' })).toBeChecked();
+});
+
 test('lists the failing dates of a repeat before saving', async () => {
   const conflict = { kind: 'timeOff', date: '2027-01-22', memberId: members.staff.id };
   const occurrences = [

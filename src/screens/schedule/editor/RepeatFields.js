@@ -5,13 +5,16 @@ import { Banner } from '../../../components/Banner';
 import { DateField } from '../../../components/DateTimeField';
 import { SelectField } from '../../../components/SelectField';
 import { ControlledTextField } from '../../../components/TextField';
+import { WeekdayField } from '../../../components/WeekdayField';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { useSeriesOccurrencesQuery } from '../../../redux/api/sessionsApi';
 import { formatCount } from '../../../utils/text';
 import { formatWallDate, toWallDate } from '../../../utils/wallClock';
+import { getWeekday, WEEKDAY_NAMES } from '../../../utils/weekdays';
 import { ConflictList } from './ConflictList';
-import { countOccurrences, findPeriodError, toRecurrence } from './sessionForm';
+import { countOccurrences, getRepeatEndDate, toRecurrence } from './recurrence';
+import { findPeriodError } from './sessionForm';
 
 const REPEAT_OPTIONS = [
   { value: 'never', label: "Doesn't repeat" },
@@ -19,14 +22,14 @@ const REPEAT_OPTIONS = [
   { value: 'date', label: 'Weekly, until a date' },
 ];
 
-function SeriesPreview({ control }) {
+function SeriesPreview({ control, sessionId }) {
   const { timeZone } = useWorkspace();
   const values = useWatch({ control });
   const location = useDebouncedValue(values.location);
   const { start, end, staffIds } = values;
   const isValid = !findPeriodError(values) && countOccurrences(values, timeZone) > 1;
   const { currentData } = useSeriesOccurrencesQuery(
-    isValid ? { start, end, staffIds, location, repeat: toRecurrence(values) } : skipToken,
+    isValid ? { start, end, staffIds, location, sessionId, repeat: toRecurrence(values, timeZone) } : skipToken,
   );
   if (!currentData) {
     return null;
@@ -46,6 +49,20 @@ function SeriesPreview({ control }) {
   );
 }
 
+function RepeatWeekdaysField({ control }) {
+  const { timeZone } = useWorkspace();
+  const { field } = useController({ control, name: 'repeatWeekdays' });
+  const startWeekday = getWeekday(toWallDate(useWatch({ control, name: 'start' }), timeZone));
+  return (
+    <WeekdayField
+      label="Repeat on"
+      hint={`The start date is a ${WEEKDAY_NAMES[startWeekday]}, so that day stays on.`}
+      value={[startWeekday, ...field.value]}
+      onChange={(weekdays) => field.onChange(weekdays.filter((weekday) => weekday !== startWeekday))}
+    />
+  );
+}
+
 function EndDateField({ control }) {
   const { timeZone } = useWorkspace();
   const { field, fieldState } = useController({ control, name: 'repeatEndDate' });
@@ -53,7 +70,7 @@ function EndDateField({ control }) {
   return (
     <DateField
       label="Repeat until"
-      value={field.value}
+      value={getRepeatEndDate({ start, repeatEndDate: field.value }, timeZone)}
       minimumDate={toWallDate(start, timeZone)}
       error={fieldState.error?.message}
       onChange={field.onChange}
@@ -61,17 +78,26 @@ function EndDateField({ control }) {
   );
 }
 
-/** The weekly repeat of a new session, with the dates that would fail. */
-export function RepeatFields({ control }) {
+/** The weekly repeat, with the dates that would fail. `session` is undefined for a new session. */
+export function RepeatFields({ control, session }) {
   const repeatMode = useWatch({ control, name: 'repeatMode' });
+  const isRepeating = repeatMode !== 'never';
   return (
     <>
-      <SelectField control={control} name="repeatMode" label="Repeat" icon={Repeat} options={REPEAT_OPTIONS} />
+      <SelectField
+        control={control}
+        name="repeatMode"
+        label={session?.seriesId ? 'Repeat after this date' : 'Repeat'}
+        icon={Repeat}
+        hint={isRepeating && session?.bookings.length > 0 ? 'The new dates start without attendees.' : undefined}
+        options={REPEAT_OPTIONS}
+      />
+      {isRepeating && <RepeatWeekdaysField control={control} />}
       {repeatMode === 'count' && (
-        <ControlledTextField control={control} name="repeatCount" label="Number of weeks" inputMode="numeric" />
+        <ControlledTextField control={control} name="repeatCount" label="Number of sessions" inputMode="numeric" />
       )}
       {repeatMode === 'date' && <EndDateField control={control} />}
-      {repeatMode !== 'never' && <SeriesPreview control={control} />}
+      {isRepeating && <SeriesPreview control={control} sessionId={session?.id} />}
     </>
   );
 }

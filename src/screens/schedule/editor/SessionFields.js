@@ -7,6 +7,7 @@ import { PeriodFields } from './PeriodFields';
 import { RepeatFields } from './RepeatFields';
 import { ServicesField } from './ServicesField';
 import { StaffField } from './StaffField';
+import { isRepeatable } from './recurrence';
 
 /** `session` is undefined for a new session. */
 export function SessionFields({ form, services, session }) {
@@ -27,7 +28,7 @@ export function SessionFields({ form, services, session }) {
         onSubmitEditing={() => form.setFocus('capacity')}
       />
       <ControlledTextField control={control} name="capacity" label="Capacity" icon={UsersRound} inputMode="numeric" />
-      {!session && <RepeatFields control={control} />}
+      {(!session || isRepeatable(session)) && <RepeatFields control={control} session={session} />}
       <AttendeesField control={control} bookings={session?.bookings ?? []} />
       <ControlledTextField control={control} name="notes" label="Notes" hint="Only your team sees these." multiline />
     </ScrollContent>

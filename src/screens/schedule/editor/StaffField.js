@@ -11,7 +11,7 @@ import { Sheet } from '../../../components/Sheet';
 import { MembersContext, useWorkspace } from '../../../hooks/useWorkspace';
 import { useListStaffAvailabilityQuery } from '../../../redux/api/generated/endpoints';
 import { toggleItem } from '../../../utils/toggleItem';
-import { RowCard } from '../components/RowCard';
+import { RowCard } from './RowCard';
 import { formatConflictReason } from './conflictText';
 import { findPeriodError } from './sessionForm';
 

@@ -4,30 +4,14 @@ import { MAX_SESSION_DURATION_HOURS } from '../../../redux/api/generated/constan
 import { limits } from '../../../redux/api/generated/limits';
 import { HOUR_MS, MINUTE_MS } from '../../../utils/time';
 import { createTextSchema } from '../../../utils/validation';
-import { addDaysToDate, countDaysBetween, toWallDate } from '../../../utils/wallClock';
 import { addAttendee, NO_ATTENDEE_CHANGES } from './attendeeChanges';
+import { formatCountError, parseCount } from './counts';
+import { countOccurrences, DEFAULT_REPEAT_VALUES, REPEAT_ERRORS } from './recurrence';
 
 const FIELD_LIMITS = limits.SessionCreate;
-const REPEAT_LIMITS = limits.Recurrence.count;
-const DAYS_PER_WEEK = 7;
 const DEFAULT_DURATION_MS = HOUR_MS;
 const START_STEP_MS = 30 * MINUTE_MS;
 const DEFAULT_GROUP_CAPACITY = 10;
-const DEFAULT_REPEAT_COUNT = 8;
-
-const formatRange = ({ minimum, maximum }) => `Enter a number from ${minimum} to ${maximum}`;
-
-/** The field name and the message for each repeat mode that has a limit. */
-const REPEAT_ERRORS = {
-  count: ['repeatCount', formatRange(REPEAT_LIMITS)],
-  date: ['repeatEndDate', `Choose a date 1 to ${REPEAT_LIMITS.maximum - 1} weeks after the start`],
-};
-
-/** Returns NaN unless `text` is a whole number within the limits. */
-function parseCount(text, { minimum, maximum }) {
-  const count = /^\d+$/.test(text.trim()) ? Number(text) : NaN;
-  return count >= minimum && count <= maximum ? count : NaN;
-}
 
 export function parseCapacity(text) {
   return parseCount(text, FIELD_LIMITS.capacity);
@@ -50,19 +34,6 @@ export function findPeriodError(period) {
   return isTooLong ? `A session can last up to ${MAX_SESSION_DURATION_HOURS} hours` : undefined;
 }
 
-/** Returns the number of weekly dates, or NaN if the repeat fields are outside their limits. */
-export function countOccurrences({ start, repeatMode, repeatCount, repeatEndDate }, timeZone) {
-  if (repeatMode === 'date') {
-    const dayCount = countDaysBetween(toWallDate(start, timeZone), repeatEndDate);
-    return parseCount(String(Math.floor(dayCount / DAYS_PER_WEEK) + 1), REPEAT_LIMITS);
-  }
-  return repeatMode === 'count' ? parseCount(repeatCount, REPEAT_LIMITS) : 1;
-}
-
-export function toRecurrence({ repeatMode, repeatCount, repeatEndDate }) {
-  return { never: null, count: { count: Number(repeatCount) }, date: { endDate: repeatEndDate } }[repeatMode];
-}
-
 export function createSessionSchema(timeZone) {
   const { serviceIds, staffIds } = FIELD_LIMITS;
   return z
@@ -74,7 +45,7 @@ export function createSessionSchema(timeZone) {
         .max(serviceIds.maxItems, `Choose up to ${serviceIds.maxItems} services`),
       staffIds: z.array(z.string()).max(staffIds.maxItems, `Choose up to ${staffIds.maxItems} people`),
       location: createTextSchema(FIELD_LIMITS.location),
-      capacity: z.string().refine((text) => parseCapacity(text) > 0, formatRange(FIELD_LIMITS.capacity)),
+      capacity: z.string().refine((text) => parseCapacity(text) > 0, formatCountError(FIELD_LIMITS.capacity)),
       notes: createTextSchema(FIELD_LIMITS.notes),
     })
     .superRefine((values, context) => {
@@ -90,7 +61,7 @@ export function createSessionSchema(timeZone) {
 }
 
 /** The form values of a new session. A session for one `customer` starts with one seat, so it is not offered. */
-export function getNewSessionValues({ start: requestedStart, staffId, customer, timeZone }) {
+export function getNewSessionValues({ start: requestedStart, staffId, customer }) {
   const startTime = Date.parse(requestedStart) || Math.ceil(Date.now() / START_STEP_MS) * START_STEP_MS;
   const start = new Date(startTime).toISOString();
   return {
@@ -103,9 +74,7 @@ export function getNewSessionValues({ start: requestedStart, staffId, customer, 
     capacity: String(customer ? 1 : DEFAULT_GROUP_CAPACITY),
     notes: '',
     attendeeChanges: customer ? addAttendee(NO_ATTENDEE_CHANGES, customer) : NO_ATTENDEE_CHANGES,
-    repeatMode: 'never',
-    repeatCount: String(DEFAULT_REPEAT_COUNT),
-    repeatEndDate: addDaysToDate(toWallDate(start, timeZone), (DEFAULT_REPEAT_COUNT - 1) * DAYS_PER_WEEK),
+    ...DEFAULT_REPEAT_VALUES,
   };
 }
 
@@ -121,8 +90,8 @@ export function getSessionValues(session) {
     capacity: String(session.capacity),
     notes,
     attendeeChanges: NO_ATTENDEE_CHANGES,
-    repeatMode: 'never',
     version,
+    ...DEFAULT_REPEAT_VALUES,
   };
 }
 

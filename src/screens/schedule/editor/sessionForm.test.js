@@ -5,12 +5,12 @@ const TIME_ZONE = 'Asia/Singapore';
 const SERVICES = [reformer, massage];
 
 function createValues(fields) {
-  const values = getNewSessionValues({ start: '2027-01-15T01:30:00Z', timeZone: TIME_ZONE });
+  const values = getNewSessionValues({ start: '2027-01-15T01:30:00Z' });
   return { ...values, ...getServiceChanges(values, [reformer.id], SERVICES), ...fields };
 }
 
 test.each([undefined, 'not a time'])('starts at the next half hour when the requested start is %s', (start) => {
-  expect(getNewSessionValues({ start, timeZone: TIME_ZONE }).start).toBe('2027-01-12T03:00:00.000Z');
+  expect(getNewSessionValues({ start }).start).toBe('2027-01-12T03:00:00.000Z');
 });
 
 test('keeps a title and an end that the user set when the services change', () => {

@@ -1,22 +1,21 @@
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { Field } from '../../../components/Field';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
-import { createStyles } from '../../../theme/ThemeProvider';
-import { MIN_TOUCH_SIZE } from '../../../theme/tokens';
-import { toggleItem } from '../../../utils/toggleItem';
-import { WEEKDAY_NAMES } from '../blocks';
+import { createStyles } from '../theme/ThemeProvider';
+import { MIN_TOUCH_SIZE } from '../theme/tokens';
+import { toggleItem } from '../utils/toggleItem';
+import { WEEKDAY_NAMES } from '../utils/weekdays';
+import { Field } from './Field';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
-/** Binds the react-hook-form field `name` to a weekday or, if its value is an array, to several. */
-export function WeekdayField({ control, name, label, hint, isWeekdayDisabled = () => false }) {
+/** Chooses a weekday or, if `value` is an array, several. */
+export function WeekdayField({ label, value, onChange, hint, error, isWeekdayDisabled = () => false }) {
   const styles = useStyles();
-  const { field, fieldState } = useController({ control, name });
-  const isMultiple = Array.isArray(field.value);
-  const selectedWeekdays = isMultiple ? field.value : [field.value];
+  const isMultiple = Array.isArray(value);
+  const selectedWeekdays = isMultiple ? value : [value];
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field label={label} hint={hint} error={error}>
       <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} style={styles.row}>
         {WEEKDAY_NAMES.map((weekdayName, weekday) => {
           const isSelected = selectedWeekdays.includes(weekday) && !isWeekdayDisabled(weekday);
@@ -27,7 +26,7 @@ export function WeekdayField({ control, name, label, hint, isWeekdayDisabled = (
               aria-label={weekdayName}
               aria-checked={isSelected}
               disabled={isWeekdayDisabled(weekday)}
-              onPress={() => field.onChange(isMultiple ? toggleItem(field.value, weekday) : weekday)}
+              onPress={() => onChange(isMultiple ? toggleItem(value, weekday) : weekday)}
               style={styles.target}
             >
               <View style={[styles.day, isSelected && styles.selected]}>
@@ -41,6 +40,12 @@ export function WeekdayField({ control, name, label, hint, isWeekdayDisabled = (
       </View>
     </Field>
   );
+}
+
+/** Binds the react-hook-form field `name`. */
+export function ControlledWeekdayField({ control, name, ...props }) {
+  const { field, fieldState } = useController({ control, name });
+  return <WeekdayField value={field.value} onChange={field.onChange} error={fieldState.error?.message} {...props} />;
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
