@@ -90,6 +90,16 @@ def build_messaging_body(platform: Platform, content: JsonObject, options: SendO
     return body
 
 
+def send_read_receipt(account: Account, *, recipient_id: str, message_id: str) -> None:
+    """WhatsApp marks the messages up to message_id as read, and the other platforms the whole thread."""
+    body: JsonObject = (
+        {"messaging_product": "whatsapp", "status": "read", "message_id": message_id}
+        if account.platform == Platform.WHATSAPP
+        else {"recipient": {"id": recipient_id}, "sender_action": "mark_seen"}
+    )
+    call_graph("POST", f"{account.external_id}/messages", access_token=account.access_token, json=body)
+
+
 def send_content(account: Account, content: JsonObject, options: SendOptions) -> str:
     """Send one message and return its id."""
     is_whatsapp = account.platform == Platform.WHATSAPP

@@ -17,6 +17,7 @@ from app.services.files.stickers import check_gif_url
 from app.services.inbox.thread_pages import get_thread_message
 from app.services.inbox.threads import add_message, find_client_message, get_entry_time
 from app.services.outbound import delivery
+from app.services.outbound.read_receipts import enqueue_read_receipt
 from app.services.outbound.reply_windows import check_reply_window
 from app.services.scoping import get_in_workspace
 
@@ -90,6 +91,8 @@ def send_message(
         attachment_ids, platform = payload.attachment_ids, conversation.platform
         link_attachments(db, member=member, attachment_ids=attachment_ids, message_id=message.id, platform=platform)
     delivery.queue_message(db, conversation=conversation, message=message, template=template)
+    if member and conversation.needs_reply and scheduled_at is None:
+        enqueue_read_receipt(db, message)
     return message
 
 

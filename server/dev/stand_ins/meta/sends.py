@@ -8,6 +8,7 @@ from app.models.connections import Platform
 from dev.stand_ins.meta.faults import apply_faults
 from dev.stand_ins.meta.messenger_sends import accept_messenger_send
 from dev.stand_ins.meta.payloads import GraphPayload
+from dev.stand_ins.meta.state import edit_account
 from dev.stand_ins.meta.tokens import CurrentGrant
 from dev.stand_ins.meta.webhooks import deliver_webhooks
 from dev.stand_ins.meta.whatsapp_sends import accept_whatsapp_send
@@ -21,6 +22,8 @@ router = APIRouter()
 def send_message(node_id: str, request: GraphPayload, grant: CurrentGrant, tasks: BackgroundTasks) -> Response:
     account = grant.get_account(node_id)
     if request.body.get("status") == "read" or "sender_action" in request.body:
+        with edit_account(account.id) as account:
+            account.read_receipts.append(request.body)
         return JSONResponse({"success": True})
     fault = apply_faults(account.id, "send")
     if account.platform == Platform.WHATSAPP:

@@ -92,6 +92,7 @@ class Account(Schema):
     templates: list[Template] = Field(default_factory=list)
     faults: list[Fault] = Field(default_factory=list)
     sent_messages: list[SentMessage] = Field(default_factory=list)
+    read_receipts: list[JsonObject] = Field(default_factory=list)
     pending_webhooks: list[JsonObject] = Field(default_factory=list)
 
     @property
