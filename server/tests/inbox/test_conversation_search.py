@@ -117,6 +117,26 @@ def test_query_syntax_is_treated_as_text(staff_client, conversation, add_message
     assert search_ids(staff_client, query) == []
 
 
+def test_search_finds_the_name_of_a_delivered_document(
+    staff_client, open_conversation, upload_attachment, post_reply, run_tasks
+):
+    attachment = upload_attachment(staff_client, b"%PDF-1.7", "March_invoice.pdf")
+    post_reply(open_conversation()[1], "Here it is", attachmentIds=[attachment["id"]])
+    run_tasks()
+
+    [item] = search_inbox(staff_client, "invoice")["items"]
+
+    assert item["matchedMessage"]["excerpt"] == "March_invoice.pdf"
+
+
+def test_search_finds_the_name_of_a_received_document(staff_client, open_conversation):
+    media = {"content": b"%PDF-1.7", "mime_type": "application/pdf", "filename": "Referral.pdf"}
+
+    _, conversation_id = open_conversation(media=media)
+
+    assert search_ids(staff_client, "referral") == [conversation_id]
+
+
 def test_excerpt_of_a_late_match_starts_at_a_word_before_it():
     body = "Good morning everyone, I was wondering whether there is parking nearby"
 

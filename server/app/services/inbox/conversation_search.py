@@ -13,6 +13,7 @@ from app.core.search import match_search_query, normalize_text, tokenize_text
 from app.models.conversations import Conversation
 from app.schemas.conversations import MessageMatch
 from app.services.inbox.conversation_reads import create_inbox_query, get_sort_key
+from app.services.inbox.file_name_search import fetch_file_names
 from app.services.inbox.message_reads import MAX_PREVIEW_LENGTH
 from app.services.inbox.message_search import fetch_newest_matches, fetch_text_page
 from app.services.pagination import PageRequest, Row, encode_cursor, fetch_rows
@@ -25,9 +26,14 @@ EXCERPT_LEAD_LENGTH = 16
 MAX_VISIBLE_MATCH_INDEX = 24
 
 
+def find_first_token(text: str, query: str) -> int:
+    """Return the offset of the first token of query in the normalized text, or -1."""
+    return normalize_text(text).find(tokenize_text(query, is_query=True)[0])
+
+
 def build_excerpt(body: str, query: str) -> str:
     """Return the part of body that starts shortly before the first token of query."""
-    offset = normalize_text(body).find(tokenize_text(query, is_query=True)[0])
+    offset = find_first_token(body, query)
     match_index = bisect_left(range(len(body)), offset, key=lambda index: len(normalize_text(body[:index])))
     if match_index <= MAX_VISIBLE_MATCH_INDEX:
         return body[:MAX_PREVIEW_LENGTH]
@@ -58,9 +64,15 @@ def find_message_matches(
     db: DatabaseSession, conversation_ids: list[UUID], *, query: str, workspace_id: UUID
 ) -> dict[UUID, MessageMatch]:
     """Return the newest matching message by conversation id."""
+    rows = fetch_newest_matches(db, conversation_ids, query=query, workspace_id=workspace_id)
+    file_names = fetch_file_names(db, [row["id"] for row in rows if find_first_token(row["body"], query) < 0])
     return {
-        row["conversation_id"]: MessageMatch.model_validate({**row, "excerpt": build_excerpt(row["body"], query)})
-        for row in fetch_newest_matches(db, conversation_ids, query=query, workspace_id=workspace_id)
+        row["conversation_id"]: MessageMatch(
+            id=row["id"],
+            created_at=row["created_at"],
+            excerpt=build_excerpt(file_names.get(row["id"]) or row["body"], query),
+        )
+        for row in rows
     }
 
 

@@ -14,6 +14,7 @@ from app.schemas.messages import MessageNewEvent, MessageRead, MessageStatusEven
 from app.services.events import publish_to_workspace
 from app.services.inbox.conversation_notifications import notify_inbound_message
 from app.services.inbox.conversation_reads import get_conversation_read
+from app.services.inbox.file_name_search import index_file_names
 from app.services.inbox.message_reads import THREAD_ORDER, build_message_preview, build_message_reads, select_messages
 from app.services.pagination import Row, fetch_rows
 from app.services.scoping import WORKSPACE_ID, is_in_array, select_columns_in_workspace
@@ -85,6 +86,7 @@ class ThreadChanges:
         messages = self.refresh_messages()
         conversation = get_conversation_read(self.db, self.conversation.id, workspace_id=workspace_id)
         for message in messages:
+            index_file_names(self.db, message)
             event_class = MessageNewEvent if message.id in self.new_message_ids else MessageStatusEvent
             publish_to_workspace(self.db, workspace_id, event_class(message=message))
         publish_to_workspace(self.db, workspace_id, ConversationUpdateEvent(conversation=conversation))
