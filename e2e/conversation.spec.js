@@ -1,4 +1,5 @@
 import { getButton, getField, getVisibleText, setOffline } from './support/actions';
+import { createColleague } from './support/api';
 import { attachPhotos, receiveConversation, sendText } from './support/conversations';
 import { expect, test } from './support/fixtures';
 import { listSentMessages, markRead, receiveMessage } from './support/meta';
@@ -132,4 +133,45 @@ test('restores the scroll position on another device', async ({ owner, openApp }
 
   await expect(secondPage.getByText('Question 15', { exact: true })).toBeInViewport();
   await expect(getButton(secondPage, 'Jump to latest')).toBeVisible();
+});
+
+test("removes a deleted note from a colleague's open thread", async ({ owner, openApp }) => {
+  const { conversation, path } = await receiveConversation(owner);
+  await owner.api.post(`/conversations/${conversation.id}/notes`, { body: 'Owes us for two classes' });
+  const colleaguePage = await openApp(await createColleague(owner), path);
+  await getVisibleText(colleaguePage, 'Owes us for two classes').waitFor();
+  const page = await openApp(owner, path);
+
+  await getVisibleText(page, 'Owes us for two classes').click({ delay: 800 });
+  await getButton(page, 'Delete').click();
+  await getButton(page, 'Delete note').click();
+
+  await expect(getVisibleText(colleaguePage, 'Owes us for two classes')).toBeHidden();
+});
+
+test('sends a template that was queued offline once', async ({ owner, openApp }) => {
+  const { channel, path } = await receiveConversation(owner, { secondsAgo: 200_000 });
+  const page = await openApp(owner, path);
+  await getButton(page, 'Choose a template').click();
+  await getButton(page, /^Say hello/).click();
+  await setOffline(page, true);
+  await getButton(page, 'Send template').dblclick();
+  await getVisibleText(page, 'Queued').waitFor();
+
+  await setOffline(page, false);
+
+  await getStatus(page, 'Delivered').waitFor();
+  expect(await listSentTexts(channel)).toEqual(['Hello! Is now a good time to chat?']);
+});
+
+test('opens at the first of more unread messages than a page holds', async ({ owner, openApp }) => {
+  const { channel, conversation, path } = await receiveConversation(owner);
+  for (let index = 1; index < 60; index += 1) {
+    await receiveMessage(channel, { name: 'Maya Tan', text: `Message ${index}` });
+  }
+  await expect.poll(() => owner.api.get(`/conversations/${conversation.id}`)).toMatchObject({ unreadCount: 60 });
+
+  const page = await openApp(owner, path);
+
+  await expect(getVisibleText(page, '60 new messages')).toBeInViewport();
 });

@@ -55,6 +55,29 @@ test('conversation and its sheets', async ({ openApp }) => {
   await captureScreen(page, 'conversation-note');
 });
 
+test('deleting a note', async ({ openApp }) => {
+  const page = await openSeededConversation(openApp, 'Maya');
+  await getVisibleText(page, /^Knee injury/).click({ delay: 800 });
+  await captureScreen(page, 'conversation-note-actions');
+  await getButton(page, 'Delete').click();
+  await captureScreen(page, 'conversation-delete-note');
+});
+
+test('template with a link button', async ({ owner, openApp }) => {
+  const { channel, path } = await receiveConversation(owner, { secondsAgo: 200_000 });
+  const page = await openApp(owner, path);
+  await getButton(page, 'Choose a template').click();
+  await getButton(page, /^Invoice ready/).waitFor();
+  await captureNarrowScreen(page, 'templates');
+  await getButton(page, /^Invoice ready/).click();
+  await getField(page, 'Link for “Pay now”').fill('A17');
+  await captureScreen(page, 'template-link');
+  await injectFault(channel, { kind: 'error', operation: 'template', code: 190 });
+  await getButton(page, 'Send template').click();
+  await getButton(page, 'Reconnect').waitFor();
+  await captureScreen(page, 'conversation-disconnected');
+});
+
 test('closed reply window', async ({ openApp }) => {
   const page = await openSeededConversation(openApp, 'Priya');
   await captureScreen(page, 'conversation-closed-window');

@@ -23,6 +23,13 @@ function sendReply(dispatch, { id, destination, body, attachmentIds, gifUrl, rep
   });
 }
 
+function sendTemplate(dispatch, { id, destination, template }) {
+  return postToConversation(dispatch, messagesApi.endpoints.sendTemplate, {
+    conversationId: destination.id,
+    templateMessageCreate: { clientMessageId: id, ...template },
+  });
+}
+
 function sendNote(dispatch, { id, destination, body, mentions }) {
   return postToConversation(dispatch, messagesApi.endpoints.createInternalNote, {
     conversationId: destination.id,
@@ -38,4 +45,9 @@ function sendToTeamChannel(dispatch, { id, destination, body, attachmentIds, men
  * One `(dispatch, entry) => Promise<{ error? }>` function per destination type, called once the files are uploaded.
  * Each writes the accepted message to its thread's cache, so the bubble stays when the entry is removed.
  */
-export const DESTINATIONS = { reply: sendReply, note: sendNote, teamChannel: sendToTeamChannel };
+export const DESTINATIONS = {
+  reply: sendReply,
+  template: sendTemplate,
+  note: sendNote,
+  teamChannel: sendToTeamChannel,
+};

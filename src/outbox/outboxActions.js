@@ -26,6 +26,23 @@ export const queueDraft =
     );
   };
 
+/** Queues a TemplateMessageCreate behind the conversation's replies. `body` is the text that its bubble shows. */
+export function queueTemplate({ conversationId, templateMessage: { clientMessageId, ...template }, body }) {
+  return messageQueued({
+    id: clientMessageId,
+    threadId: conversationId,
+    destination: { type: 'template', id: conversationId },
+    template,
+    body,
+    files: [],
+    gifUrl: null,
+    replyTo: null,
+    mentions: [],
+    scheduledAt: null,
+    createdAt: new Date().toISOString(),
+  });
+}
+
 /** Removes an entry and its files. A running upload is aborted, but a posted message still arrives. */
 export const removeEntry =
   (entry) =>

@@ -3,6 +3,10 @@ export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
 }
 
+export function capitalize(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 export function getFirstName(name) {
   return name.trim().split(/\s+/)[0];
 }

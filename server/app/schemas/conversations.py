@@ -60,6 +60,10 @@ class ReadCursorRead(Schema):
     scroll_message_id: UUID | None = None
 
 
+class ReadPositionRead(ReadCursorRead):
+    first_unread_message_id: UUID | None = Field(description="The oldest message that the team's unread count covers.")
+
+
 class ReadCursorUpdate(Schema):
     """An omitted last_read_message_id keeps its value. A null scroll_message_id means the end of the thread."""
 

@@ -4,6 +4,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, StringConstraints
 
 from app.core.text import collapse_whitespace
+from app.integrations.meta.templates import UnsupportedFeature
 from app.schemas.base import Schema
 
 MAX_PARAMETER_COUNT = 50
@@ -15,6 +16,14 @@ class TemplateParameterRead(Schema):
     name: str
 
 
+class LinkParameterRead(Schema):
+    """A button whose URL is url_prefix followed by the value of key."""
+
+    key: str
+    label: str
+    url_prefix: str
+
+
 class TemplateRead(Schema):
     id: str
     name: str
@@ -24,7 +33,9 @@ class TemplateRead(Schema):
     footer: str
     buttons: list[str]
     parameters: list[TemplateParameterRead]
+    link_parameters: list[LinkParameterRead]
     is_supported: bool
+    unsupported_feature: UnsupportedFeature | None
 
 
 class TemplateValue(Schema):

@@ -2,9 +2,14 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from app.integrations.meta.templates import Template, parse_template
+from app.integrations.meta.templates import Template, UnsupportedFeature, parse_template
 
 BODY = {"type": "BODY", "text": "Hello"}
+
+
+def parse_with_component(component, **fields):
+    item = {"id": "1", "name": "name", "language": "en", "status": "APPROVED", "components": [BODY, component]}
+    return parse_template(item | fields)
 
 
 @given(st.permutations(range(1, 13)))
@@ -31,18 +36,32 @@ def test_header_and_body_are_numbered_separately():
     assert template.render_text({"header_1": "A", "body_1": "B"}) == "A\n\nB B\n\nBye"
 
 
+@pytest.mark.parametrize(("placeholder", "name_field"), [("{{1}}", {}), ("{{code}}", {"parameter_name": "code"})])
+def test_link_value_is_encoded_and_sent_with_the_index_of_its_button(placeholder, name_field):
+    buttons = [
+        {"type": "QUICK_REPLY", "text": "Later"},
+        {"type": "URL", "text": "Pay", "url": f"https://a.example/{placeholder}"},
+    ]
+
+    send_object = parse_with_component({"type": "BUTTONS", "buttons": buttons}).build_send_object({"button_1": "é?a=1"})
+
+    parameters = [{"type": "text", "text": "%C3%A9?a=1", **name_field}]
+    assert send_object["components"] == [{"type": "button", "sub_type": "url", "index": "1", "parameters": parameters}]
+
+
 @pytest.mark.parametrize(
-    ("component", "is_supported"),
+    ("component", "expected_feature"),
     [
-        ({"type": "HEADER", "format": "TEXT", "text": "Hi"}, True),
-        ({"type": "HEADER", "format": "IMAGE"}, False),
-        ({"type": "BUTTONS", "buttons": [{"type": "URL", "text": "Open", "url": "https://oak.example"}]}, True),
-        ({"type": "BUTTONS", "buttons": [{"type": "URL", "text": "Open", "url": "https://oak.example/{{1}}"}]}, False),
-        ({"type": "BUTTONS", "buttons": [{"type": "COPY_CODE"}]}, False),
-        ({"type": "CAROUSEL", "cards": []}, False),
+        ({"type": "HEADER", "format": "TEXT", "text": "Hi"}, None),
+        ({"type": "HEADER", "format": "IMAGE"}, UnsupportedFeature.MEDIA_HEADER),
+        ({"type": "BUTTONS", "buttons": [{"type": "URL", "text": "Open", "url": "https://oak.example"}]}, None),
+        ({"type": "BUTTONS", "buttons": [{"type": "COPY_CODE"}]}, UnsupportedFeature.OTHER),
+        ({"type": "CAROUSEL", "cards": []}, UnsupportedFeature.OTHER),
     ],
 )
-def test_template_is_supported_if_it_needs_only_text(component, is_supported):
-    item = {"id": "1", "name": "name", "language": "en", "status": "APPROVED", "components": [BODY, component]}
+def test_template_is_supported_if_it_needs_only_text(component, expected_feature):
+    assert parse_with_component(component).unsupported_feature == expected_feature
 
-    assert parse_template(item).is_supported == is_supported
+
+def test_authentication_template_is_unsupported():
+    assert parse_with_component(BODY, category="AUTHENTICATION").unsupported_feature == UnsupportedFeature.ONE_TIME_CODE

@@ -9,16 +9,17 @@ function isQuotable({ direction, status }) {
   return direction !== 'internal' && status !== 'queued' && status !== 'failed';
 }
 
-export function MessageActionsSheet({ isVisible, onClose, message, onQuote }) {
+/** `onDelete(message)` is given if the server has the message and the member can delete it. */
+export function MessageActionsSheet({ isVisible, onClose, message, onQuote, onDelete }) {
   const deleteEntry = useDeleteEntry();
   const actions = [
     onQuote && isQuotable(message) && { label: 'Reply', icon: Reply, onPress: () => onQuote(message) },
     useCopyAction(message.body),
-    message.outboxEntry && {
+    (message.outboxEntry || onDelete) && {
       label: 'Delete',
       icon: Trash,
       isDestructive: true,
-      onPress: () => deleteEntry(message.outboxEntry),
+      onPress: () => (message.outboxEntry ? deleteEntry(message.outboxEntry) : onDelete(message)),
     },
   ];
   return (

@@ -13,9 +13,14 @@ export const applyMessage = (message) =>
     ),
   );
 
-/** Returns the messages newest first. A cancelled scheduled message is hidden, but stays cached for its revision. */
+/** A deleted message leaves a placeholder only if both sides had it. */
+function isHidden({ deletedAt, scheduledAt, direction, status }) {
+  return Boolean(deletedAt) && (Boolean(scheduledAt) || direction === 'internal' || status === 'failed');
+}
+
+/** Returns the messages newest first. A hidden message stays cached for its revision. */
 export function flattenThread(data) {
-  return flattenPages(data)?.filter((message) => !(message.deletedAt && message.scheduledAt));
+  return flattenPages(data)?.filter((message) => !isHidden(message));
 }
 
 export const messagesApi = generatedApi
@@ -23,8 +28,10 @@ export const messagesApi = generatedApi
     endpoints: {
       cancelScheduledMessage: createLiveMutationOptions(applyMessage),
       createInternalNote: createLiveMutationOptions(applyMessage),
+      deleteMessage: createLiveMutationOptions(applyMessage),
       retryMessage: createLiveMutationOptions(applyMessage),
       sendMessage: createLiveMutationOptions(applyMessage),
+      sendTemplate: createLiveMutationOptions(applyMessage),
     },
   })
   .injectEndpoints({
@@ -56,4 +63,9 @@ export const prefetchThread =
     }
   };
 
-export const { useCancelScheduledMessageMutation, useRetryMessageMutation, useThreadInfiniteQuery } = messagesApi;
+export const {
+  useCancelScheduledMessageMutation,
+  useDeleteMessageMutation,
+  useRetryMessageMutation,
+  useThreadInfiniteQuery,
+} = messagesApi;

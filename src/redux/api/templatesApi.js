@@ -6,7 +6,6 @@ import { definePagedQuery } from './pagedQuery';
 const templatesApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
-      sendTemplate: createLiveMutationOptions(applyMessage),
       startConversation: createLiveMutationOptions(applyMessage),
     },
   })
@@ -18,4 +17,4 @@ const templatesApi = generatedApi
     }),
   });
 
-export const { useSendTemplateMutation, useStartConversationMutation, useTemplatesInfiniteQuery } = templatesApi;
+export const { useStartConversationMutation, useTemplatesInfiniteQuery } = templatesApi;

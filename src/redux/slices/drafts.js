@@ -66,7 +66,10 @@ export const draftsSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder.addCase(messageQueued, (state, { payload: entry }) => {
-      delete state.byThreadId[entry.threadId];
+      // A template is written in its own form.
+      if (!entry.template) {
+        delete state.byThreadId[entry.threadId];
+      }
     }),
   selectors: {
     selectDraft: getDraft,

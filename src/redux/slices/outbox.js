@@ -10,6 +10,7 @@ const MAX_FAILURE_COUNT = 3;
  * @property {string} threadId Entries with the same threadId are sent in order.
  * @property {{ type: string, id: string }} destination `type` is a key of src/outbox/destinations.js.
  * @property {string} body
+ * @property {object} [template] The name, language and values of a template message.
  * @property {object[]} files Picked files, copied to the outbox directory.
  * @property {string[]} attachmentIds The ids of the leading files that are already uploaded.
  * @property {number} uploadPercent The progress of the file being uploaded.
@@ -39,7 +40,9 @@ export const outboxSlice = createSlice({
   initialState: { entries: [] },
   reducers: {
     messageQueued(state, { payload: entry }) {
-      state.entries.push({ ...entry, ...INITIAL_PROGRESS });
+      if (!state.entries.some(({ id }) => id === entry.id)) {
+        state.entries.push({ ...entry, ...INITIAL_PROGRESS });
+      }
     },
     entryRemoved(state, { payload: { id } }) {
       state.entries = state.entries.filter((entry) => entry.id !== id);

@@ -10,6 +10,8 @@ export function getFailureReasons(platform) {
     content_rejected: `${name} refused this message`,
     controlled_by_other_app: 'Another app is handling this conversation',
     media_rejected: `${name} refused an attachment`,
+    meta_token_rejected: `${name} is disconnected`,
+    meta_unavailable: `${name} didn't respond`,
     not_found: 'An attachment or the quoted message is no longer available',
     partly_sent: 'Only part of this was sent. Retry sends the rest',
     platform_unavailable: `${name} didn't respond`,
@@ -17,6 +19,8 @@ export function getFailureReasons(platform) {
     recipient_unavailable: "This person can't receive your messages",
     reply_window_closed: 'The time to reply is over',
     template_rejected: `${name} refused this template`,
+    template_too_long: `What you filled in is too long for ${name}`,
+    template_unavailable: `${name} no longer allows this template`,
     unconfirmed: `${name} didn't confirm this. It may have been delivered`,
   };
 }

@@ -18,13 +18,13 @@ export function createAnchor(messageId, latestMessages) {
  * `latestMessages` are oldest first. Returns `{ anchor, unread }`.
  */
 export function getOpeningPosition({ latestMessages, readCursor, teamUnreadCount, targetMessageId }) {
-  const { lastReadMessageId, scrollMessageId } = readCursor ?? {};
+  const { lastReadMessageId, scrollMessageId, firstUnreadMessageId } = readCursor ?? {};
   const count = countUnreadMessages(latestMessages, { lastReadMessageId, teamUnreadCount });
-  // Undefined if there are more unread messages than loaded ones; the thread then opens at the last one read.
-  const firstMessageId = count > 0 ? latestMessages.filter(isInbound).at(-count)?.id : undefined;
-  const unreadAnchorId = count > 0 ? (firstMessageId ?? lastReadMessageId) : undefined;
+  // The server's id covers more unread messages than are loaded.
+  const firstMessageId =
+    count > 0 ? (latestMessages.filter(isInbound).at(-count)?.id ?? firstUnreadMessageId) : undefined;
   return {
-    anchor: createAnchor(targetMessageId ?? scrollMessageId ?? unreadAnchorId ?? undefined, latestMessages),
+    anchor: createAnchor(targetMessageId ?? scrollMessageId ?? firstMessageId ?? undefined, latestMessages),
     unread: { firstMessageId, count },
   };
 }

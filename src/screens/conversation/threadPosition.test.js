@@ -81,14 +81,14 @@ test('opens at the saved scroll position without marking later messages as read'
   expect(api.listRequests(READ_ROUTE)).toEqual([]);
 });
 
-test('opens at the last read message if the unread messages fill more than a page', async () => {
+test('opens at the new messages line if the unread messages fill more than a page', async () => {
   await renderConversation({
     conversation: { unreadCount: 839 },
-    readCursor: { lastReadMessageId: 'm110' },
+    readCursor: { firstUnreadMessageId: 'm111' },
     responses: { [THREAD_ROUTE]: answerThread },
   });
 
-  expect(await screen.findByText('Message 111')).toBeOnTheScreen();
+  expect(await screen.findByText('839 new messages')).toBeOnTheScreen();
 });
 
 test('saves the scroll position once scrolling pauses', async () => {

@@ -1,16 +1,15 @@
+import { useDispatch } from 'react-redux';
 import { Sheet } from '../../components/Sheet';
-import { useSendTemplateMutation } from '../../redux/api/templatesApi';
+import { queueTemplate } from '../../outbox/outboxActions';
 import { TemplateComposer } from './components/TemplateComposer';
 
-export function TemplateSheet({ isVisible, onClose, conversation }) {
-  const [sendTemplate] = useSendTemplateMutation();
+export function TemplateSheet({ isVisible, onClose, conversation, onQueue }) {
+  const dispatch = useDispatch();
 
-  async function handleSend(templateMessageCreate) {
-    const result = await sendTemplate({ conversationId: conversation.id, templateMessageCreate });
-    if (result.data) {
-      onClose();
-    }
-    return result;
+  function handleSend(templateMessage, body) {
+    dispatch(queueTemplate({ conversationId: conversation.id, templateMessage, body }));
+    onClose();
+    onQueue();
   }
 
   return (

@@ -3,23 +3,12 @@ import { createConnection } from '../../testing/connections';
 import { createErrorResponse, TIMEOUT_FAILURE } from '../../testing/fakeApi';
 import { renderScreen } from '../../testing/renderScreen';
 import { createPage } from '../../testing/team';
+import { createTemplate, fillTemplate, TEMPLATES_ROUTE } from '../../testing/templates';
 import { StartConversationSheet } from './StartConversationSheet';
 import { TemplateSheet } from './TemplateSheet';
 
-const TEMPLATES_ROUTE = 'GET /connections/connection-1/templates';
-const SEND_ROUTE = 'POST /conversations/conversation-1/template-messages';
 const START_ROUTE = 'POST /customers/customer-1/template-messages';
-const template = {
-  id: '1',
-  name: 'follow_up',
-  language: 'en',
-  header: '',
-  body: 'Hi {{1}}, about {{2}}.',
-  footer: '',
-  buttons: [],
-  parameters: ['1', '2'].map((name) => ({ key: `body_${name}`, component: 'body', name })),
-  isSupported: true,
-};
+const template = createTemplate();
 const conversation = { id: 'conversation-1', connectionId: 'connection-1', customerName: 'Maya Tan' };
 const customer = { id: 'customer-1', name: 'Maya Tan', phones: ['+651', '+652'], displayPhones: ['+65 1', '+65 2'] };
 
@@ -33,11 +22,6 @@ function renderSheet(Sheet, props, responses) {
   });
 }
 
-async function fillTemplate(user, text) {
-  await user.press(await screen.findByRole('button', { name: /Follow up/ }));
-  await user.paste(screen.getByLabelText('Blank 2'), text);
-}
-
 const pressSend = (user) => user.press(screen.getByRole('button', { name: 'Send template' }));
 
 test("previews the typed value after the customer's first name", async () => {
@@ -49,25 +33,48 @@ test("previews the typed value after the customer's first name", async () => {
 });
 
 test('sends nothing while a value is blank', async () => {
-  const { api, user } = await renderSheet(TemplateSheet, { conversation });
+  const { api, user } = await renderSheet(StartConversationSheet, { customer });
   await fillTemplate(user, ' ');
 
   await pressSend(user);
 
   expect(await screen.findByText('Fill this in')).toBeVisible();
-  expect(api.listRequests(SEND_ROUTE)).toHaveLength(0);
+  expect(api.listRequests(START_ROUTE)).toHaveLength(0);
 });
 
-test('repeats a timed-out send with the same clientMessageId', async () => {
-  const { api, user } = await renderSheet(TemplateSheet, { conversation }, { [SEND_ROUTE]: TIMEOUT_FAILURE });
+test('repeats a timed-out first message with the same clientMessageId', async () => {
+  const { api, user } = await renderSheet(StartConversationSheet, { customer }, { [START_ROUTE]: TIMEOUT_FAILURE });
   await fillTemplate(user, 'Friday');
   await pressSend(user);
   await screen.findByText('That took too long. Try again.');
 
   await pressSend(user);
 
-  const [firstRequest, secondRequest] = api.listRequests(SEND_ROUTE);
+  const [firstRequest, secondRequest] = api.listRequests(START_ROUTE);
   expect(secondRequest.body).toEqual(firstRequest.body);
+});
+
+test('sends the value of a link button', async () => {
+  const linkParameters = [{ key: 'button_0', label: 'Pay now', urlPrefix: 'https://oak.example/pay/' }];
+  const responses = {
+    [TEMPLATES_ROUTE]: createPage([createTemplate({ linkParameters })]),
+    [START_ROUTE]: { id: 'message-1' },
+  };
+  const { api, user } = await renderSheet(StartConversationSheet, { customer }, responses);
+  await fillTemplate(user, 'Friday');
+  await user.paste(screen.getByLabelText('Link for “Pay now”'), 'A17');
+
+  await pressSend(user);
+
+  expect(api.listRequests(START_ROUTE)[0].body.values).toContainEqual({ key: 'button_0', text: 'A17' });
+});
+
+test('says why a template with a media header is unavailable', async () => {
+  const items = [createTemplate({ isSupported: false, unsupportedFeature: 'mediaHeader' })];
+
+  await renderSheet(TemplateSheet, { conversation }, { [TEMPLATES_ROUTE]: createPage(items) });
+
+  expect(await screen.findByText(/can't send a template with a photo, video or file/)).toBeVisible();
 });
 
 test('loads the next page of templates', async () => {

@@ -1,3 +1,5 @@
+import { capitalize } from '../../utils/text';
+
 const PLACEHOLDER_PATTERN = /\{\{(\w+)\}\}/;
 const GREETING_PATTERN = /^(?:hi|hello|hey|dear) \{\{(\w+)\}\}/i;
 
@@ -14,11 +16,10 @@ export const TEMPLATE_ERROR_MESSAGES = {
 
 /** "first_name" becomes "First name". */
 export function formatIdentifier(identifier) {
-  const words = identifier.replaceAll('_', ' ');
-  return words.charAt(0).toUpperCase() + words.slice(1);
+  return capitalize(identifier.replaceAll('_', ' '));
 }
 
-export function getParameterLabel({ component, name }) {
+function getParameterLabel({ component, name }) {
   if (/^\d+$/.test(name)) {
     return component === 'header' ? 'Heading' : `Blank ${name}`;
   }
@@ -37,14 +38,34 @@ export function listSegments(template, component, values = {}) {
   });
 }
 
-export function formatTemplateBody(template) {
-  return listSegments(template, 'body')
+export function formatComponent(template, component, values) {
+  return listSegments(template, component, values)
     .map((segment) => segment.text)
     .join('');
+}
+
+export function formatTemplate(template, values) {
+  const sections = ['header', 'body', 'footer'].map((component) => formatComponent(template, component, values));
+  return sections.filter(Boolean).join('\n\n');
+}
+
+/** Returns the `key` and the TextField props of each value that a send needs. */
+export function listFields({ parameters, linkParameters = [] }) {
+  return [
+    ...parameters.map((parameter) => ({ key: parameter.key, label: getParameterLabel(parameter) })),
+    ...linkParameters.map(({ key, label, urlPrefix }) => ({
+      key,
+      label: `Link for “${label}”`,
+      hint: `The part after ${urlPrefix}`,
+      autoCapitalize: 'none',
+      autoCorrect: false,
+      keyboardType: 'url',
+    })),
+  ];
 }
 
 /** Returns the form values by parameter key, with `firstName` in the parameter that follows a greeting. */
 export function getInitialValues(template, firstName) {
   const greetingKey = `body_${template.body.match(GREETING_PATTERN)?.[1]}`;
-  return Object.fromEntries(template.parameters.map(({ key }) => [key, key === greetingKey ? firstName : '']));
+  return Object.fromEntries(listFields(template).map(({ key }) => [key, key === greetingKey ? firstName : '']));
 }

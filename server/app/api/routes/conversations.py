@@ -16,6 +16,7 @@ from app.schemas.conversations import (
     InboxSummary,
     ReadCursorRead,
     ReadCursorUpdate,
+    ReadPositionRead,
 )
 from app.services.inbox import conversation_reads, conversations, inbox, read_state
 from app.services.inbox.inbox import ConversationFilters
@@ -79,8 +80,8 @@ def mark_conversation_unread(conversation_id: UUID, member: CurrentMember, db: D
 
 
 @router.get("/{conversation_id}/read-cursor")
-def get_read_cursor(conversation_id: UUID, member: CurrentMember, db: DatabaseSession) -> ReadCursorRead:
-    return read_state.get_read_cursor(db, member=member, conversation_id=conversation_id)
+def get_read_cursor(conversation_id: UUID, member: CurrentMember, db: DatabaseSession) -> ReadPositionRead:
+    return read_state.get_read_position(db, member=member, conversation_id=conversation_id)
 
 
 @router.put("/{conversation_id}/read-cursor")

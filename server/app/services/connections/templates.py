@@ -18,7 +18,7 @@ from app.services.connections.connection_checks import use_access_token
 from app.services.customers.customers import get_customer
 from app.services.inbound.contacts import get_or_create_whatsapp_conversation
 from app.services.inbox.message_reads import get_message_read
-from app.services.inbox.threads import lock_conversation, save_conversation_change
+from app.services.inbox.threads import find_client_message, lock_conversation, save_conversation_change
 from app.services.outbound.sending import send_message
 from app.services.pagination import PageRequest
 from app.services.scoping import get_in_workspace
@@ -66,14 +66,16 @@ def fetch_sendable_template(connection: ChannelConnection, *, name: str, languag
         matches = templates.search_templates(str(connection.business_account_id), access_token=access_token, name=name)
     template = next((item for item in matches if (item.name, item.language) == (name, language)), None)
     if template is None or template.status != templates.APPROVED_STATUS or not template.is_supported:
-        raise TemplateUnavailableError(f"template {name} ({language}) is missing, not approved or not text-only")
+        raise TemplateUnavailableError(f"template {name} ({language}) is missing, not approved or not supported")
     return template
 
 
 def prepare_template(connection: ChannelConnection, payload: TemplateMessageCreate) -> RenderedTemplate:
     template = fetch_sendable_template(connection, name=payload.name, language=payload.language)
     values = {value.key: value.text for value in payload.values}
-    expected_keys = {parameter.key for parameter in template.parameters}
+    expected_keys = {parameter.key for parameter in template.parameters} | {
+        link.key for link in template.link_parameters
+    }
     if set(values) != expected_keys or not all(values.values()):
         raise InvalidFieldError("values", f"must have non-empty text for exactly these keys: {sorted(expected_keys)}")
     for component, max_length in MAX_COMPONENT_LENGTHS.items():
@@ -96,6 +98,9 @@ def send_template(*, member: Member, conversation_id: UUID, payload: TemplateMes
     workspace_id = member.workspace_id
     with open_transaction() as db:
         conversation = get_in_workspace(db, Conversation, conversation_id, workspace_id=workspace_id)
+        # A repeated request must succeed even if Meta is unreachable or has since paused the template.
+        if existing_message := find_client_message(db, conversation, payload.client_message_id):
+            return get_message_read(db, existing_message)
         connection = get_whatsapp_connection(db, conversation.connection_id, workspace_id=workspace_id)
     rendered = prepare_template(connection, payload)
     with open_transaction() as db:

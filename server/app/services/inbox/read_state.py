@@ -1,15 +1,16 @@
 """The team's unread count and each member's own position in a thread."""
 
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, literal, tuple_
+from sqlalchemy import Select, func, literal, tuple_
 from sqlmodel import col
 
 from app.core.database import DatabaseSession
 from app.models.conversations import Conversation, ReadCursor
 from app.models.messages import Direction, Message
 from app.models.workspaces import Member
-from app.schemas.conversations import ConversationRead, ReadCursorRead, ReadCursorUpdate
+from app.schemas.conversations import ConversationRead, ReadCursorRead, ReadCursorUpdate, ReadPositionRead
 from app.services.inbox.conversation_reads import get_conversation_read
 from app.services.inbox.message_reads import THREAD_ORDER
 from app.services.inbox.thread_changes import IS_AUTOMATIC_MESSAGE, find_last_message, track_thread_changes
@@ -41,10 +42,14 @@ def advance_read_cursor(db: DatabaseSession, cursor: ReadCursor, message: Messag
         cursor.last_read_message_id = message.id
 
 
-def count_inbound_messages(db: DatabaseSession, conversation: Conversation, *, after: Message | None) -> int:
-    statement = select_columns_in_workspace(Message, conversation.workspace_id, func.count().label("count")).where(
+def select_inbound_messages(conversation: Conversation, column: Any) -> Select[Any]:
+    return select_columns_in_workspace(Message, conversation.workspace_id, column).where(
         col(Message.conversation_id) == conversation.id, col(Message.direction) == Direction.IN
     )
+
+
+def count_inbound_messages(db: DatabaseSession, conversation: Conversation, *, after: Message | None) -> int:
+    statement = select_inbound_messages(conversation, func.count().label("count"))
     if after:
         statement = statement.where(tuple_(*THREAD_ORDER) > tuple_(literal(after.created_at), literal(after.sequence)))
     return int(fetch_rows(db, statement)[0]["count"])
@@ -77,9 +82,18 @@ def mark_unread(db: DatabaseSession, *, member: Member, conversation_id: UUID) -
     return set_unread_count(db, conversation, conversation.unread_count or max(unanswered_count, 1))
 
 
-def get_read_cursor(db: DatabaseSession, *, member: Member, conversation_id: UUID) -> ReadCursorRead:
+def find_first_unread_id(db: DatabaseSession, conversation: Conversation) -> UUID | None:
+    if conversation.unread_count == 0:
+        return None
+    statement = select_inbound_messages(conversation, Message.id).order_by(*(column.desc() for column in THREAD_ORDER))
+    message_id: UUID | None = db.connection().scalar(statement.offset(conversation.unread_count - 1).limit(1))
+    return message_id
+
+
+def get_read_position(db: DatabaseSession, *, member: Member, conversation_id: UUID) -> ReadPositionRead:
     conversation = get_in_workspace(db, Conversation, conversation_id, workspace_id=member.workspace_id)
-    return ReadCursorRead.model_validate(find_read_cursor(db, member=member, conversation=conversation) or {})
+    cursor = ReadCursorRead.model_validate(find_read_cursor(db, member=member, conversation=conversation) or {})
+    return ReadPositionRead(**dict(cursor), first_unread_message_id=find_first_unread_id(db, conversation))
 
 
 def update_read_cursor(

@@ -35,6 +35,20 @@ def build_sample_templates() -> list[Template]:
             ],
         ),
         Template(name="say_hello", components=[{"type": "BODY", "text": "Hello! Is now a good time to chat?"}]),
+        Template(
+            name="invoice_ready",
+            components=[
+                {"type": "BODY", "text": "Hi {{1}}, your invoice is ready."},
+                {
+                    "type": "BUTTONS",
+                    "buttons": [{"type": "URL", "text": "Pay now", "url": "https://oak.example/pay/{{1}}"}],
+                },
+            ],
+        ),
+        Template(
+            name="timetable",
+            components=[{"type": "HEADER", "format": "IMAGE"}, {"type": "BODY", "text": "Here is our new timetable."}],
+        ),
         Template(name="new_term", status="REJECTED", components=[{"type": "BODY", "text": "New term, new you."}]),
     ]
 
@@ -64,10 +78,18 @@ def render_component(template: Template, text: str, parameters: list[JsonObject]
     return rendered_text
 
 
+def check_link_parameters(template: Template, sent_components: list[JsonObject]) -> None:
+    buttons = [button for component in template.components for button in component.get("buttons", [])]
+    expected_indexes = {index for index, button in enumerate(buttons) if "{{" in button.get("url", "")}
+    sent_indexes = {int(component["index"]) for component in sent_components if component.get("sub_type") == "url"}
+    check_parameter(sent_indexes == expected_indexes, "A URL button requires a parameter", code=131008)
+
+
 def render_sent_template(account: Account, content: JsonObject) -> str:
     template = find_template(account, content.get("name", ""), content.get("language", {}).get("code", ""))
     if template is None or template.status != "APPROVED":
         raise SimulatedGraphError(132001, "Template name does not exist in the translation", status=404)
+    check_link_parameters(template, content.get("components", []))
     parameters = {component["type"].upper(): component["parameters"] for component in content.get("components", [])}
     return "\n\n".join(
         render_component(template, component["text"], parameters.get(component["type"], []))

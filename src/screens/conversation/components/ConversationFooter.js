@@ -34,6 +34,7 @@ export function ConversationFooter({ conversation, block, isWritingNote, onWriti
         isVisible={isTemplateSheetVisible}
         onClose={() => setIsTemplateSheetVisible(false)}
         conversation={conversation}
+        onQueue={onQueue}
       />
     </>
   );

@@ -9,6 +9,7 @@ import { ChatHeader, ChatTitle } from '../../../components/chat/ChatHeader';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { MIN_TOUCH_SIZE } from '../../../theme/tokens';
 import { PLATFORM_NAMES } from '../../../utils/platforms';
+import { capitalize } from '../../../utils/text';
 import { LinkCustomerSheet } from '../../customers/components/LinkCustomerSheet';
 import { describeReplyWindow } from '../replyWindow';
 import { AssigneePicker } from './AssigneePicker';
@@ -23,7 +24,11 @@ export function ConversationHeader({ conversation }) {
   const [isLinkSheetVisible, setIsLinkSheetVisible] = useState(false);
   const { customerId, displayName, platform } = conversation;
   const { width, fontScale } = useWindowDimensions();
-  const platformPrefix = width / fontScale >= MIN_WIDTH_FOR_PLATFORM_NAME ? `${PLATFORM_NAMES[platform]} · ` : '';
+  const windowText = describeReplyWindow(conversation, currentTime);
+  const subtitle =
+    width / fontScale >= MIN_WIDTH_FOR_PLATFORM_NAME
+      ? `${PLATFORM_NAMES[platform]} · ${windowText}`
+      : capitalize(windowText);
   const showLinkSheet = () => setIsLinkSheetVisible(true);
   const openCustomer = () => navigation.navigate('Customer', { customerId });
 
@@ -36,7 +41,7 @@ export function ConversationHeader({ conversation }) {
           style={styles.customer}
         >
           <Avatar name={displayName} platform={platform} />
-          <ChatTitle title={displayName} subtitle={platformPrefix + describeReplyWindow(conversation, currentTime)} />
+          <ChatTitle title={displayName} subtitle={subtitle} />
         </Touchable>
         <AssigneePicker conversation={conversation} />
         <ConversationMenu conversation={conversation} onOpenCustomer={openCustomer} onLinkCustomer={showLinkSheet} />

@@ -15,6 +15,7 @@ import { formatDateTime, formatTime } from '../../../utils/time';
 import { ThreadContext } from '../ThreadContext';
 import { getFailureReasons } from '../failureReasons';
 import { useCancelScheduledMessage } from '../hooks/useCancelScheduledMessage';
+import { useMessageDeletion } from '../hooks/useMessageDeletion';
 
 const STATUS_ICONS = {
   queued: { icon: Clock, label: 'Sending' },
@@ -27,6 +28,7 @@ const STATUS_ICONS = {
 function FailureCaption({ message, reasonsByCode }) {
   const showResult = useResultToast();
   const [retryMessage, { isLoading }] = useRetryMessageMutation();
+  const { canDelete, deleteMessage } = useMessageDeletion();
 
   const handleRetry = () =>
     showResult(retryMessage({ conversationId: message.conversationId, messageId: message.id }), {
@@ -39,7 +41,10 @@ function FailureCaption({ message, reasonsByCode }) {
       color="danger"
       parts={[reasonsByCode[message.failureCode] ?? 'Not delivered']}
       status={{ icon: CircleAlert }}
-      actions={[{ label: 'Retry', onPress: handleRetry, disabled: isLoading }]}
+      actions={[
+        { label: 'Retry', onPress: handleRetry, disabled: isLoading },
+        ...(canDelete(message) ? [{ label: 'Delete', onPress: () => deleteMessage(message) }] : []),
+      ]}
     />
   );
 }

@@ -1,7 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileText from 'lucide-react-native/icons/file-text';
-import Lock from 'lucide-react-native/icons/lock';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -47,7 +47,7 @@ export function ReplyComposer({ conversation, onQueue, onAddNote, onChooseTempla
   const extraActions = [
     { label: 'Saved reply', icon: MessageSquareText, hue: hues.teal, onPress: () => setOpenSheet('savedReply') },
     platform === 'whatsapp' && { label: 'Template', icon: FileText, hue: hues.green, onPress: onChooseTemplate },
-    { label: 'Team note', icon: Lock, hue: hues.amber, onPress: onAddNote },
+    { label: 'Team note', icon: NotebookPen, hue: hues.amber, onPress: onAddNote },
     isSendable && {
       label: 'Send later',
       icon: CalendarClock,

@@ -7,6 +7,7 @@ import { MessageList } from '../../../components/chat/MessageList';
 import { ThreadSkeleton } from '../../../components/chat/ThreadSkeleton';
 import { useMessagesWithOutbox } from '../../../outbox/useMessagesWithOutbox';
 import { ThreadContext } from '../ThreadContext';
+import { useMessageDeletion } from '../hooks/useMessageDeletion';
 import { useReadPosition } from '../hooks/useReadPosition';
 import { useThread } from '../hooks/useThread';
 import { ThreadMessage } from './ThreadMessage';
@@ -42,6 +43,7 @@ export function Thread({ ref, conversation, targetMessageId, onQuote }) {
   const [highlightedMessageId, setHighlightedMessageId] = useState(targetMessageId);
   // The message stays selected while its sheet slides away.
   const [selection, setSelection] = useState(null);
+  const { canDelete, deleteMessage } = useMessageDeletion();
   const listKey = `${thread.anchorMessageId} ${thread.isAround}`;
   const handleViewChange = useReadPosition({
     conversationId,
@@ -116,6 +118,7 @@ export function Thread({ ref, conversation, targetMessageId, onQuote }) {
           {...selection}
           onClose={() => setSelection({ ...selection, isVisible: false })}
           onQuote={onQuote}
+          onDelete={canDelete(selection.message) ? deleteMessage : undefined}
         />
       )}
     </ThreadContext>

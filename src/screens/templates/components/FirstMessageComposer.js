@@ -14,11 +14,11 @@ export function FirstMessageComposer({ customer, connections, onSent }) {
 
   async function handleSend(message) {
     const firstMessageCreate = { ...message, connectionId, phone };
-    const result = await startConversation({ customerId: customer.id, firstMessageCreate });
-    if (result.data) {
-      onSent(result.data);
+    const { data, error } = await startConversation({ customerId: customer.id, firstMessageCreate });
+    if (data) {
+      onSent(data);
     }
-    return result;
+    return error;
   }
 
   return (

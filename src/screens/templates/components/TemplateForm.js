@@ -11,14 +11,20 @@ import { ControlledTextField } from '../../../components/TextField';
 import { limits } from '../../../redux/api/generated/limits';
 import { getErrorMessage } from '../../../utils/errorMessages';
 import { createTextSchema } from '../../../utils/validation';
-import { formatIdentifier, getInitialValues, getParameterLabel, TEMPLATE_ERROR_MESSAGES } from '../templateText';
+import {
+  formatIdentifier,
+  formatTemplate,
+  getInitialValues,
+  listFields,
+  TEMPLATE_ERROR_MESSAGES,
+} from '../templateText';
 import { TemplatePreview } from './TemplatePreview';
 
 const valueSchema = createTextSchema({ ...limits.TemplateValue.text, minLength: 1 }, 'Fill this in');
 
-/** `onSend` takes a TemplateMessageCreate and resolves to `{ error? }`. */
+/** `onSend` takes a TemplateMessageCreate and its rendered text, and can resolve to an error to show. */
 export function TemplateForm({ template, firstName, onSend, onBack }) {
-  // One id for every attempt, so that repeating a request whose response was lost sends nothing twice.
+  // One id for every attempt, so that neither a double tap nor repeating a request whose response was lost sends twice.
   const [clientMessageId] = useState(randomUUID);
   const [error, setError] = useState(null);
   const { control, formState, handleSubmit, setFocus } = useForm({
@@ -26,11 +32,12 @@ export function TemplateForm({ template, firstName, onSend, onBack }) {
     defaultValues: getInitialValues(template, firstName),
   });
   const values = useWatch({ control });
+  const fields = listFields(template);
 
   const submitForm = handleSubmit(async (validValues) => {
     const { name, language } = template;
     const entries = Object.entries(validValues).map(([key, text]) => ({ key, text }));
-    setError((await onSend({ clientMessageId, name, language, values: entries })).error);
+    setError(await onSend({ clientMessageId, name, language, values: entries }, formatTemplate(template, validValues)));
   });
 
   return (
@@ -41,17 +48,17 @@ export function TemplateForm({ template, firstName, onSend, onBack }) {
       >
         <TemplatePreview template={template} values={values} />
       </Section>
-      {template.parameters.map((parameter, index) => {
-        const nextParameter = template.parameters[index + 1];
+      {fields.map(({ key, ...fieldProps }, index) => {
+        const nextKey = fields[index + 1]?.key;
         return (
           <ControlledTextField
-            key={parameter.key}
+            key={key}
             control={control}
-            name={parameter.key}
-            label={getParameterLabel(parameter)}
-            returnKeyType={nextParameter ? 'next' : 'done'}
-            submitBehavior={nextParameter ? 'submit' : 'blurAndSubmit'}
-            onSubmitEditing={() => nextParameter && setFocus(nextParameter.key)}
+            name={key}
+            returnKeyType={nextKey ? 'next' : 'done'}
+            submitBehavior={nextKey ? 'submit' : 'blurAndSubmit'}
+            onSubmitEditing={() => nextKey && setFocus(nextKey)}
+            {...fieldProps}
           />
         );
       })}

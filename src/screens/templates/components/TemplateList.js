@@ -1,3 +1,4 @@
+import Ban from 'lucide-react-native/icons/ban';
 import FileText from 'lucide-react-native/icons/file-text';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -7,10 +8,21 @@ import { ListRow } from '../../../components/ListRow';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { flattenPages } from '../../../redux/api/pagedQuery';
 import { useTemplatesInfiniteQuery } from '../../../redux/api/templatesApi';
+import { hues } from '../../../theme/tokens';
 import { getErrorMessage } from '../../../utils/errorMessages';
-import { formatIdentifier, formatTemplateBody, TEMPLATE_ERROR_MESSAGES } from '../templateText';
+import { formatComponent, formatIdentifier, TEMPLATE_ERROR_MESSAGES } from '../templateText';
 
-const UNSUPPORTED_MESSAGE = "Needs a picture, file or button value, so it can't be sent from Foyer.";
+const UNSUPPORTED_MESSAGES = {
+  mediaHeader: "Foyer can't send a template with a photo, video or file. Make a text-only copy in WhatsApp Manager.",
+  oneTimeCode: "Foyer can't send one-time codes.",
+  other: 'Foyer can send only text with reply, call and link buttons. Make a simpler copy in WhatsApp Manager.',
+};
+
+function getRowProps(template, onSelect) {
+  return template.isSupported
+    ? { icon: FileText, subtitle: formatComponent(template, 'body'), onPress: () => onSelect(template) }
+    : { icon: Ban, hue: hues.amber, subtitle: UNSUPPORTED_MESSAGES[template.unsupportedFeature], subtitleLineCount: 4 };
+}
 
 function getTitle(template, templates) {
   const hasTranslations = templates.some(({ id, name }) => name === template.name && id !== template.id);
@@ -41,13 +53,7 @@ export function TemplateList({ connectionId, onSelect }) {
       {templates?.length > 0 && (
         <Card>
           {templates.map((template) => (
-            <ListRow
-              key={template.id}
-              icon={FileText}
-              title={getTitle(template, templates)}
-              subtitle={template.isSupported ? formatTemplateBody(template) : UNSUPPORTED_MESSAGE}
-              onPress={template.isSupported ? () => onSelect(template) : undefined}
-            />
+            <ListRow key={template.id} title={getTitle(template, templates)} {...getRowProps(template, onSelect)} />
           ))}
         </Card>
       )}
