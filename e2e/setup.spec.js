@@ -12,6 +12,9 @@ const ADMIN_PATHS = [
   '/customers/import',
   '/settings/ai-voice',
   '/settings/automatic-messages',
+  '/settings/channels',
+  '/settings/services',
+  '/team',
   '/workspace',
 ];
 
@@ -30,6 +33,7 @@ test('the first service is added from the session editor, which keeps its input'
 
   await getButton(page, 'Add a service').click();
   await getField(page, 'Name').fill('Reformer');
+  await page.getByRole('radio', { name: /^Public/ }).click();
   await getButton(page, 'Save service').click();
 
   await expect(page.getByRole('checkbox', { name: 'Reformer' })).toBeVisible();

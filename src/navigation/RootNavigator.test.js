@@ -50,6 +50,7 @@ const CASES = {
   SignIn: ['Welcome to Foyer'],
   Team: ['Noor Aziz'],
   TeamChannel: ['Message 1', { channelId: 'channel-1' }],
+  UnreachedCustomers: ['Nobody is left to contact'],
   WorkspaceSettings: ['Delete workspace'],
   Workspaces: ['Oak Studio'],
 };

@@ -4,6 +4,7 @@ export const workspace = {
   timeZone: 'Asia/Singapore',
   country: 'SG',
   aiVoice: '',
+  version: 1,
 };
 
 export const members = {

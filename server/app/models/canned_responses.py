@@ -8,3 +8,4 @@ class CannedResponse(WorkspaceRecord, table=True):
 
     title: str
     body: str
+    version: int = 1

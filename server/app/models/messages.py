@@ -27,6 +27,7 @@ class MessageKind(StrEnum):
     UNSUPPORTED = "unsupported"
     INTERNAL_NOTE = "internalNote"
     BOOKING_EVENT = "bookingEvent"
+    OPT_OUT_EVENT = "optOutEvent"
 
 
 class MessageStatus(StrEnum):

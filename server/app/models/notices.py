@@ -49,7 +49,7 @@ class NoticeSettings(WorkspaceRecord, table=True):
 
 
 class CustomerNotice(WorkspaceRecord, table=True):
-    """An automatic message that is due for one booking. Lock the booking's customer before changing it."""
+    """An automatic message that is due for one booking. Lock the booking's customer before sending it."""
 
     __tablename__ = "customer_notices"
     __table_args__ = (
@@ -67,3 +67,19 @@ class CustomerNotice(WorkspaceRecord, table=True):
     announced_session_id: UUID | None = None
     announced_start: datetime | None = None
     message_id: UUID | None = Field(default=None, foreign_key="messages.id", ondelete="SET NULL", index=True)
+
+
+class OptOutReply(WorkspaceRecord, table=True):
+    """The latest STOP or START of a conversation. Lock the conversation before changing it."""
+
+    __tablename__ = "opt_out_replies"
+    __table_args__ = (
+        UniqueConstraint("conversation_id"),
+        Index("ix_opt_out_replies_pending", "id", postgresql_where=text("is_pending")),
+    )
+
+    conversation_id: UUID = Field(foreign_key="conversations.id", ondelete="CASCADE")
+    is_opted_out: bool
+    sent_at: datetime
+    # True until the customers' records have been updated.
+    is_pending: bool

@@ -44,6 +44,7 @@ class Service(WorkspaceRecord, table=True):
     colour: str
     is_public: bool = False
     is_retired: bool = False
+    version: int = 1
 
 
 class SessionSeries(WorkspaceRecord, table=True):

@@ -31,6 +31,7 @@ class Workspace(Record, table=True):
     country: str
     ai_voice: str = ""
     ai_sample_phrases: str = ""
+    version: int = 1
     deleted_at: datetime | None = None
 
 

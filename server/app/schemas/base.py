@@ -1,6 +1,6 @@
 from typing import Annotated, Any, ClassVar, Generic, TypeVar
 
-from pydantic import AfterValidator, BaseModel, ConfigDict, EmailStr, StringConstraints
+from pydantic import AfterValidator, BaseModel, ConfigDict, EmailStr, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
 ItemT = TypeVar("ItemT")
@@ -18,6 +18,10 @@ class Schema(BaseModel):
         from_attributes=True,
         json_schema_serialization_defaults_required=True,
     )
+
+
+class VersionedUpdate(Schema):
+    version: int | None = Field(default=None, ge=1, description="The version that was read. Omit it to overwrite.")
 
 
 class EventSchema(Schema):

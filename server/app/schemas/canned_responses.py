@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import StringConstraints
 
-from app.schemas.base import Name, Schema
+from app.schemas.base import Name, Schema, VersionedUpdate
 
 
 class CannedResponseWrite(Schema):
@@ -11,7 +11,12 @@ class CannedResponseWrite(Schema):
     body: Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=2000)]
 
 
+class CannedResponseUpdate(CannedResponseWrite, VersionedUpdate):
+    pass
+
+
 class CannedResponseRead(Schema):
     id: UUID
     title: str
     body: str
+    version: int

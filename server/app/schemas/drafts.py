@@ -2,7 +2,7 @@ from typing import Annotated, Self
 
 from pydantic import Field, StringConstraints, model_validator
 
-from app.schemas.base import Schema
+from app.schemas.base import Schema, VersionedUpdate
 
 MAX_AI_VOICE_LENGTH = 1000
 
@@ -13,7 +13,7 @@ class DraftRead(Schema):
     draft: str
 
 
-class AiVoiceUpdate(Schema):
+class AiVoiceUpdate(VersionedUpdate):
     """tone and sample_phrases share one length limit."""
 
     tone: VoiceText
@@ -29,4 +29,5 @@ class AiVoiceUpdate(Schema):
 class AiVoiceRead(Schema):
     tone: str
     sample_phrases: str
+    version: int
     is_draft_configured: bool = Field(description="Whether the operator has set up a draft provider.")

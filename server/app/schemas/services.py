@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from app.schemas.base import Name, Schema
+from app.schemas.base import Name, Schema, VersionedUpdate
 
 DurationMinutes = Annotated[int, Field(ge=5, le=720)]
 Colour = Annotated[str, Field(pattern=r"^#[0-9A-Fa-f]{6}$")]
@@ -16,7 +16,7 @@ class ServiceCreate(Schema):
     is_public: bool = False
 
 
-class ServiceUpdate(Schema):
+class ServiceUpdate(VersionedUpdate):
     """An omitted or null field keeps its value."""
 
     name: Name | None = None
@@ -36,3 +36,4 @@ class ServiceRead(ServiceSummary):
     duration_min: int
     is_public: bool
     is_retired: bool
+    version: int

@@ -8,7 +8,7 @@ import phonenumbers
 from pydantic import AfterValidator
 
 from app.models.workspaces import Role
-from app.schemas.base import Name, Schema
+from app.schemas.base import Name, Schema, VersionedUpdate
 
 get_time_zone_names = cache(available_timezones)
 
@@ -35,6 +35,10 @@ class WorkspaceCreate(Schema):
     country: Country
 
 
+class WorkspaceUpdate(WorkspaceCreate, VersionedUpdate):
+    pass
+
+
 class WorkspaceSummary(Schema):
     id: UUID
     name: str
@@ -48,6 +52,7 @@ class WorkspaceRead(Schema):
     country: str
     ai_voice: str
     created_at: datetime
+    version: int
 
 
 class WorkspaceDeletion(Schema):

@@ -20,3 +20,10 @@ def check_version(record: VersionedRecord, expected_version: int) -> None:
     if record.version != expected_version:
         name = type(record).__name__
         raise VersionConflictError(f"version is {expected_version}, but {name} {record.id} is at {record.version}")
+
+
+def increment_version(record: VersionedRecord, expected_version: int | None) -> None:
+    """Record a change, after check_version unless expected_version is None. The caller holds the record's row lock."""
+    if expected_version is not None:
+        check_version(record, expected_version)
+    record.version += 1

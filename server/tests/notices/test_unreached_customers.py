@@ -126,3 +126,19 @@ def test_existing_customer_is_confirmed_only_with_the_forms_consent(
     submit_form(booking_form, create_session(), consent=consent)
 
     assert len(send_notices_after(minutes=3)) == expected_message_count
+
+
+def test_list_is_paged_by_start_and_name(
+    session, create_session, create_customer, schedule_actions, send_notices_after, create_client, staff
+):
+    later_session = create_session(session.end)
+    for name, booked_session in [("Ana", later_session), ("Zoe", session), ("Ben", session)]:
+        schedule_actions.book_session(booked_session, create_customer(name=name, phones=[]))
+    send_notices_after(minutes=3)
+    client = create_client(staff)
+
+    first_page = client.get("/unreached-customers", params={"limit": 2}).json()
+    last_page = client.get("/unreached-customers", params={"cursor": first_page["nextCursor"]}).json()
+
+    names = [[item["customerName"] for item in page["items"]] for page in (first_page, last_page)]
+    assert names == [["Ben", "Zoe"], ["Ana"]]

@@ -1,5 +1,4 @@
 import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import { useDeviceDispatch } from '../../redux/DeviceStoreProvider';
 import { passwordResetEnded } from '../../redux/slices/auth';
 import { PasswordForm } from '../profile/components/PasswordForm';
@@ -9,12 +8,7 @@ export function PasswordResetScreen() {
   const endReset = () => dispatch(passwordResetEnded());
   return (
     <Screen>
-      <ScreenHeader
-        title="Choose a password"
-        action={{ label: 'Skip', onPress: endReset }}
-        offlineMessage="You're offline"
-      />
-      <PasswordForm onSaved={endReset} />
+      <PasswordForm title="Choose a password" emptyAction={{ label: 'Skip', onPress: endReset }} onSaved={endReset} />
     </Screen>
   );
 }

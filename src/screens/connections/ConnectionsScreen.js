@@ -13,7 +13,6 @@ import { Section } from '../../components/Section';
 import { CardSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useIsAdmin } from '../../hooks/useWorkspace';
 import { useListConnectionsQuery } from '../../redux/api/generated/endpoints';
 import { PLATFORM_NAMES, PLATFORMS } from '../../utils/platforms';
 import { ConnectionCard } from './components/ConnectionCard';
@@ -21,7 +20,6 @@ import { PLATFORM_GUIDES } from './connectionText';
 import { useDisconnect } from './hooks/useDisconnect';
 
 export function ConnectionsScreen({ navigation }) {
-  const isAdmin = useIsAdmin();
   const query = useListConnectionsQuery();
   const refreshControl = usePullToRefresh(query.refetch);
   const { disconnect, pendingConnectionId } = useDisconnect();
@@ -43,29 +41,24 @@ export function ConnectionsScreen({ navigation }) {
           <ConnectionCard
             key={connection.id}
             connection={connection}
-            isEditable={isAdmin}
             isBusy={connection.id === pendingConnectionId}
             onReconnect={() => reconnect(connection)}
             onOpenMenu={() => setMenu({ isVisible: true, connection })}
           />
         ))}
-        {isAdmin ? (
-          <Section title="Add a channel">
-            <Card>
-              {PLATFORMS.map((platform) => (
-                <ListRow
-                  key={platform}
-                  leading={<PlatformIcon platform={platform} />}
-                  title={`Connect ${PLATFORM_NAMES[platform]}`}
-                  subtitle={PLATFORM_GUIDES[platform].summary}
-                  onPress={() => navigation.navigate('ConnectChannel', { platform })}
-                />
-              ))}
-            </Card>
-          </Section>
-        ) : (
-          <Text color="textSecondary">Only an owner or admin can change channels.</Text>
-        )}
+        <Section title="Add a channel">
+          <Card>
+            {PLATFORMS.map((platform) => (
+              <ListRow
+                key={platform}
+                leading={<PlatformIcon platform={platform} />}
+                title={`Connect ${PLATFORM_NAMES[platform]}`}
+                subtitle={PLATFORM_GUIDES[platform].summary}
+                onPress={() => navigation.navigate('ConnectChannel', { platform })}
+              />
+            ))}
+          </Card>
+        </Section>
       </ScrollContent>
     );
   }

@@ -5,22 +5,19 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { CardSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import {
-  useGetNoticeSettingsQuery,
-  useListConnectionsQuery,
-  useListUnreachedCustomersQuery,
-} from '../../redux/api/generated/endpoints';
+import { useGetNoticeSettingsQuery, useListConnectionsQuery } from '../../redux/api/generated/endpoints';
 import { NoWhatsAppState } from '../connections/components/NoWhatsAppState';
 import { filterWhatsAppConnections } from '../connections/connectionText';
 import { NoticeSettingsForm } from './components/NoticeSettingsForm';
 import { UnreachedSection } from './components/UnreachedSection';
+import { useUnreachedCustomers } from './hooks/useUnreachedCustomers';
 
 export function CustomerNoticesScreen({ navigation }) {
   const settingsQuery = useGetNoticeSettingsQuery();
   const connectionsQuery = useListConnectionsQuery();
-  const unreachedQuery = useListUnreachedCustomersQuery();
+  const unreachedCustomers = useUnreachedCustomers();
   const refreshControl = usePullToRefresh(() => {
-    unreachedQuery.refetch();
+    unreachedCustomers.query.refetch();
     return settingsQuery.refetch();
   });
 
@@ -33,7 +30,7 @@ export function CustomerNoticesScreen({ navigation }) {
         <Text color="textSecondary">
           Foyer can message customers on WhatsApp about their bookings. Each message shows in their conversation.
         </Text>
-        <UnreachedSection query={unreachedQuery} showsSession />
+        <UnreachedSection {...unreachedCustomers} />
         <NoticeSettingsForm settings={settings} connections={connections} />
       </ScrollContent>
     );

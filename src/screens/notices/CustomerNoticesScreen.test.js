@@ -4,11 +4,24 @@ import { createErrorResponse } from '../../testing/fakeApi';
 import { renderScreen } from '../../testing/renderScreen';
 import { createPage } from '../../testing/team';
 import { CustomerNoticesScreen } from './CustomerNoticesScreen';
+import { UnreachedCustomersScreen } from './UnreachedCustomersScreen';
 
 function createSettings({ status = 'notSubmitted', ...fields } = {}) {
   const kinds = ['confirmation', 'reminder', 'move', 'cancellation'];
   const templates = kinds.map((kind) => ({ kind, status, exampleText: 'Hi Maya' }));
   return { connectionId: null, enabledKinds: [], reminderLeadHours: 24, templates, ...fields };
+}
+
+function createUnreached(index = 0) {
+  return {
+    customerId: `customer-${index}`,
+    customerName: `Customer ${index}`,
+    sessionTitle: 'Barre',
+    sessionStart: '2027-01-15T01:30:00Z',
+    kind: 'move',
+    reason: 'noPhone',
+    conversationId: null,
+  };
 }
 
 function renderNotices(responses) {
@@ -53,18 +66,30 @@ test('leads to Channels when WhatsApp is not connected', async () => {
 });
 
 test('opens the record of a customer who could not be reached', async () => {
-  const item = {
-    customerId: 'customer-1',
-    customerName: 'Liam Walsh',
-    sessionTitle: 'Barre',
-    sessionStart: '2027-01-15T01:30:00Z',
-    kind: 'move',
-    reason: 'noPhone',
-    conversationId: null,
-  };
-  const { navigations, user } = await renderNotices({ 'GET /unreached-customers': createPage([item]) });
+  const { navigations, user } = await renderNotices({ 'GET /unreached-customers': createPage([createUnreached()]) });
 
   await user.press(await screen.findByText(/Barre, Fri 15 Jan, 9:30\s+Not told of the new time: no phone number/));
 
-  expect(navigations).toEqual([{ name: 'Customer', params: { customerId: 'customer-1' } }]);
+  expect(navigations).toEqual([{ name: 'Customer', params: { customerId: 'customer-0' } }]);
+});
+
+test('leads to the whole list when more than five customers could not be reached', async () => {
+  const items = Array.from({ length: 6 }, (item, index) => createUnreached(index));
+  const { navigations, user } = await renderNotices({ 'GET /unreached-customers': createPage(items) });
+
+  await user.press(await screen.findByRole('button', { name: 'See all' }));
+
+  expect(navigations).toEqual([{ name: 'UnreachedCustomers', params: {} }]);
+});
+
+test('loads the next page of the unreached customers of a session', async () => {
+  const respondWithPage = ({ params }) =>
+    params.cursor ? createPage([createUnreached(1)]) : { items: [createUnreached(0)], nextCursor: 'next' };
+
+  await renderScreen(UnreachedCustomersScreen, {
+    params: { sessionId: 'session-1' },
+    responses: { 'GET /sessions/session-1/unreached-customers': respondWithPage },
+  });
+
+  expect(await screen.findByText('Customer 1')).toBeVisible();
 });

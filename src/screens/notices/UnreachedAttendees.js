@@ -1,6 +1,6 @@
-import { useListUnreachedAttendeesQuery } from '../../redux/api/generated/endpoints';
 import { UnreachedSection } from './components/UnreachedSection';
+import { useUnreachedCustomers } from './hooks/useUnreachedCustomers';
 
 export function UnreachedAttendees({ sessionId }) {
-  return <UnreachedSection query={useListUnreachedAttendeesQuery({ sessionId })} />;
+  return <UnreachedSection sessionId={sessionId} {...useUnreachedCustomers(sessionId)} />;
 }

@@ -20,11 +20,11 @@ const MISSED_NOTICES = {
 };
 
 const UNREACHABLE_REASONS = {
-  channelDisconnected: 'WhatsApp was disconnected',
+  channelDisconnected: 'WhatsApp is disconnected',
   noPhone: 'no phone number',
   notDelivered: "the message wasn't delivered",
   optedOut: 'opted out of automatic messages',
-  templateNotApproved: "the template wasn't approved",
+  templateNotApproved: "the wording isn't approved yet",
 };
 
 export function describeMissedNotice({ kind, reason }) {

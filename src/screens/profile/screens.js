@@ -9,6 +9,6 @@ export const profileScreens = {
   Account: { component: AccountScreen, path: 'account' },
   Password: { component: PasswordScreen, path: 'account/password' },
   Preferences: { component: PreferencesScreen, path: 'preferences' },
-  Team: { component: TeamScreen, path: 'team' },
+  Team: { component: restrictToAdmins(TeamScreen), path: 'team' },
   WorkspaceSettings: { component: restrictToAdmins(WorkspaceSettingsScreen), path: 'workspace' },
 };

@@ -12,10 +12,15 @@ export function ServiceEditorScreen({ route }) {
   const service = services?.find(({ id }) => id === serviceId);
   const title = serviceId ? 'Edit service' : 'New service';
 
+  async function refetchService() {
+    const { data, error } = await query.refetch();
+    return { data: data?.items.find(({ id }) => id === serviceId), error };
+  }
+
   return (
     <Screen>
       {services && (service || !serviceId) ? (
-        <ServiceForm title={title} service={service} services={services} />
+        <ServiceForm title={title} service={service} services={services} refetch={refetchService} />
       ) : (
         <>
           <ScreenHeader title={title} />

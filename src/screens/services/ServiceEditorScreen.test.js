@@ -5,7 +5,7 @@ import { createPage } from '../../testing/team';
 import { hues } from '../../theme/tokens';
 import { ServiceEditorScreen } from './ServiceEditorScreen';
 
-const service = { id: 'service-1', name: 'Reformer', durationMin: 45, colour: hues.cyan, isPublic: false };
+const service = { id: 'service-1', name: 'Reformer', durationMin: 45, colour: hues.cyan, isPublic: false, version: 1 };
 const UPDATE_ROUTE = `PATCH /services/${service.id}`;
 
 async function renderEditor({ serviceId, createResponse = service } = {}) {
@@ -21,10 +21,11 @@ async function renderEditor({ serviceId, createResponse = service } = {}) {
 
 async function saveNewService(user) {
   await user.paste(screen.getByLabelText('Name'), 'Barre');
+  await user.press(screen.getByRole('radio', { name: /Private/ }));
   await user.press(screen.getByRole('button', { name: 'Save service' }));
 }
 
-test('creates a private service in an unused color by default', async () => {
+test('creates a service in an unused color', async () => {
   const { api, user } = await renderEditor();
 
   await saveNewService(user);
@@ -38,10 +39,19 @@ test('creates a private service in an unused color by default', async () => {
   });
 });
 
+test('requires a choice between public and private for a new service', async () => {
+  const { user } = await renderEditor();
+  await user.paste(screen.getByLabelText('Name'), 'Barre');
+
+  await user.press(screen.getByRole('button', { name: 'Save service' }));
+
+  expect(await screen.findByText('Choose Public or Private')).toBeVisible();
+});
+
 test('saves a changed color and visibility', async () => {
   const { api, user } = await renderEditor({ serviceId: service.id });
   await user.press(screen.getByRole('radio', { name: 'pink' }));
-  await user.press(screen.getByRole('switch', { name: /Public/ }));
+  await user.press(screen.getByRole('radio', { name: /Public/ }));
 
   await user.press(screen.getByRole('button', { name: 'Save service' }));
 
@@ -68,6 +78,22 @@ test.each([
 
   expect(await screen.findByText(expectedMessage)).toBeVisible();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Barre');
+});
+
+test("keeps a colleague's change and the user's own after a conflict", async () => {
+  const { api, user } = await renderEditor({ serviceId: service.id });
+  await user.paste(screen.getByLabelText('Duration in minutes'), '50');
+  api.responses['GET /services'] = createPage([{ ...service, name: 'Tower', version: 2 }]);
+  api.responses[UPDATE_ROUTE] = ({ body }) =>
+    body.version === 2 ? body : createErrorResponse(409, 'version_conflict');
+  await user.press(screen.getByRole('button', { name: 'Save service' }));
+
+  await user.press(await screen.findByRole('button', { name: 'Reload' }));
+  await screen.findByDisplayValue('Tower');
+  await user.press(screen.getByRole('button', { name: 'Save service' }));
+
+  await screen.findByText('Service saved');
+  expect(api.listRequests(UPDATE_ROUTE)[1].body).toMatchObject({ name: 'Tower', durationMin: 50 });
 });
 
 test('retires a service after confirmation', async () => {

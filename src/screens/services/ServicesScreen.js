@@ -10,7 +10,6 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
 import { CardSkeleton } from '../../components/Skeleton';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useIsAdmin } from '../../hooks/useWorkspace';
 import { useListServicesQuery } from '../../redux/api/generated/endpoints';
 
 const GROUPS = [
@@ -33,14 +32,13 @@ const GROUPS = [
 
 export function ServicesScreen() {
   const navigation = useNavigation();
-  const isAdmin = useIsAdmin();
   const query = useListServicesQuery();
   const refreshControl = usePullToRefresh(query.refetch);
   const openEditor = (serviceId) => navigation.navigate('ServiceEditor', { serviceId });
 
   return (
     <Screen>
-      <ScreenHeader title="Services" action={isAdmin && { label: 'Add', onPress: () => openEditor() }} />
+      <ScreenHeader title="Services" action={{ label: 'Add', onPress: () => openEditor() }} />
       <QueryContent query={query} subject="your services" skeleton={<CardSkeleton />}>
         {({ items }) => (
           <ScrollContent refreshControl={refreshControl}>
@@ -49,14 +47,14 @@ export function ServicesScreen() {
                 icon={Shapes}
                 title="No services yet"
                 message="Services are the classes and appointments you offer. Every session has at least one."
-                action={isAdmin && { label: 'Add a service', onPress: () => openEditor() }}
+                action={{ label: 'Add a service', onPress: () => openEditor() }}
               />
             )}
             {GROUPS.map(({ includesService, ...group }) => (
               <ServiceGroup
                 key={group.title}
                 services={items.filter(includesService)}
-                onSelect={isAdmin ? openEditor : undefined}
+                onSelect={openEditor}
                 {...group}
               />
             ))}
@@ -81,7 +79,7 @@ function ServiceGroup({ title, footer, services, onSelect }) {
             hue={service.colour}
             title={service.name}
             subtitle={`${service.durationMin} min`}
-            onPress={onSelect && (() => onSelect(service.id))}
+            onPress={() => onSelect(service.id)}
           />
         ))}
       </Card>

@@ -20,15 +20,17 @@ export const serviceSchema = z.object({
     .transform(Number)
     .refine((minuteCount) => minuteCount >= minimum && minuteCount <= maximum, DURATION_MESSAGE),
   colour: z.string(),
-  isPublic: z.boolean(),
+  isPublic: z.boolean('Choose Public or Private'),
+  version: z.number().optional(),
 });
 
-/** Without `service`, returns the values of a new one, in a color that `services` do not use yet. */
-export function getServiceFormValues(service, services) {
-  if (service) {
-    const { name, durationMin, colour, isPublic } = service;
-    return { name, durationMin: String(durationMin), colour, isPublic };
-  }
+export function toFormValues({ name, durationMin, colour, isPublic, version }) {
+  return { name, durationMin: String(durationMin), colour, isPublic, version };
+}
+
+/** Returns the values of a new service, in a color that `services` do not use yet. */
+export function getNewServiceValues(services) {
   const unusedHue = Object.values(hues).find((hue) => services.every(({ colour }) => colour !== hue));
-  return { name: '', durationMin: '60', colour: unusedHue ?? hues.cyan, isPublic: false };
+  // No default for isPublic: true can disclose a confidential appointment, and false leaves forms empty.
+  return { name: '', durationMin: '60', colour: unusedHue ?? hues.cyan, isPublic: null };
 }

@@ -12,6 +12,7 @@ import { Text } from '../../components/Text';
 import { ControlledTextField } from '../../components/TextField';
 import { useToast } from '../../components/Toast';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { useVersionConflict } from '../../hooks/useVersionConflict';
 import { useGetAiVoiceQuery, useUpdateAiVoiceMutation } from '../../redux/api/generated/endpoints';
 import { limits } from '../../redux/api/generated/limits';
 import { getErrorMessage } from '../../utils/errorMessages';
@@ -22,8 +23,10 @@ const NOT_CONFIGURED_MESSAGE = "AI drafts aren't set up yet. Ask whoever runs yo
 
 const countCharacters = ({ tone, samplePhrases }) => tone.trim().length + samplePhrases.trim().length;
 
+const toFormValues = ({ tone, samplePhrases, version }) => ({ tone, samplePhrases, version });
+
 const voiceSchema = z
-  .object({ tone: z.string().trim(), samplePhrases: z.string().trim() })
+  .object({ tone: z.string().trim(), samplePhrases: z.string().trim(), version: z.number().optional() })
   .refine((voice) => countCharacters(voice) <= MAX_LENGTH, {
     path: ['samplePhrases'],
     error: `Keep the tone and phrases to ${MAX_LENGTH_TEXT} characters together`,
@@ -44,7 +47,7 @@ export function AiVoiceScreen() {
   return (
     <Screen>
       {query.currentData ? (
-        <AiVoiceForm voice={query.currentData} />
+        <AiVoiceForm voice={query.currentData} refetch={query.refetch} />
       ) : (
         <>
           <ScreenHeader title="AI voice" />
@@ -55,33 +58,43 @@ export function AiVoiceScreen() {
   );
 }
 
-function AiVoiceForm({ voice: { tone, samplePhrases, isDraftConfigured } }) {
+function AiVoiceForm({ voice, refetch }) {
   const showToast = useToast();
-  const [updateAiVoice, { error, isLoading }] = useUpdateAiVoiceMutation();
-  const { control, formState, handleSubmit, reset } = useForm({
-    resolver: zodResolver(voiceSchema),
-    values: { tone, samplePhrases },
-    resetOptions: { keepDirtyValues: true },
-  });
+  const [updateAiVoice, { error, isLoading, reset: clearError }] = useUpdateAiVoiceMutation();
+  const form = useForm({ resolver: zodResolver(voiceSchema), defaultValues: toFormValues(voice) });
+  const { control } = form;
   const characterCount = countCharacters(useWatch({ control }));
-  useUnsavedChangesGuard(formState.isDirty);
+  const conflictBanner = useVersionConflict({
+    form,
+    record: voice,
+    toValues: toFormValues,
+    refetch,
+    error,
+    clearError,
+  });
+  useUnsavedChangesGuard(form.formState.isDirty);
 
-  const submitForm = handleSubmit(async (aiVoiceUpdate) => {
-    if ((await updateAiVoice({ aiVoiceUpdate })).data) {
-      reset(aiVoiceUpdate, { keepDirtyValues: false });
+  const submitForm = form.handleSubmit(async (aiVoiceUpdate) => {
+    const { data } = await updateAiVoice({ aiVoiceUpdate });
+    if (data) {
+      form.reset(toFormValues(data));
       showToast({ message: 'AI voice saved' });
     }
   });
 
   return (
     <>
-      <ScreenHeader title="AI voice" action={{ label: 'Save', isBusy: isLoading, onPress: submitForm }} />
-      <Banner isFullWidth message={error && getErrorMessage(error)} />
+      <ScreenHeader
+        title="AI voice"
+        action={{ label: 'Save', isBusy: isLoading, onPress: submitForm }}
+        offlineMessage="You're offline. Reconnect to save."
+      />
+      <Banner isFullWidth message={error && getErrorMessage(error)} {...conflictBanner} />
       <ScrollContent>
         <Text color="textSecondary">
           Tell “Draft with AI” how your business talks. Your team reads and edits every draft before it is sent.
         </Text>
-        {!isDraftConfigured && <Banner tone="warning" icon={Info} message={NOT_CONFIGURED_MESSAGE} />}
+        {!voice.isDraftConfigured && <Banner tone="warning" icon={Info} message={NOT_CONFIGURED_MESSAGE} />}
         <ControlledTextField
           control={control}
           name="tone"

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { NETWORK_FAILURE } from '../../testing/fakeApi';
+import { createErrorResponse, NETWORK_FAILURE } from '../../testing/fakeApi';
 import { renderScreen } from '../../testing/renderScreen';
 import { AiVoiceScreen } from './AiVoiceScreen';
 
-const VOICE = { tone: 'Warm.', samplePhrases: '', isDraftConfigured: true };
+const VOICE = { tone: 'Warm.', samplePhrases: '', isDraftConfigured: true, version: 1 };
 
 async function savePhrases(samplePhrases, responses) {
   const result = await renderScreen(AiVoiceScreen, { responses: { 'GET /ai-voice': VOICE, ...responses } });
@@ -16,7 +16,11 @@ test('saves the tone and the sample phrases', async () => {
   const { api } = await savePhrases('See you soon!', { 'PUT /ai-voice': VOICE });
 
   await screen.findByText('AI voice saved');
-  expect(api.listRequests('PUT /ai-voice')[0].body).toEqual({ tone: 'Warm.', samplePhrases: 'See you soon!' });
+  expect(api.listRequests('PUT /ai-voice')[0].body).toEqual({
+    tone: 'Warm.',
+    samplePhrases: 'See you soon!',
+    version: 1,
+  });
 });
 
 test('refuses more than 1,000 characters across both fields', async () => {
@@ -31,6 +35,16 @@ test('keeps the typed text when saving fails', async () => {
 
   await screen.findByText(/Can't reach Foyer/);
   expect(screen.getByLabelText('Sample phrases')).toHaveDisplayValue('See you soon!');
+});
+
+test("shows a colleague's change after a conflict and a reload", async () => {
+  const { api, user } = await savePhrases('Hi!', { 'PUT /ai-voice': createErrorResponse(409, 'version_conflict') });
+  api.responses['GET /ai-voice'] = { ...VOICE, tone: 'Formal.', version: 2 };
+
+  await user.press(await screen.findByRole('button', { name: 'Reload' }));
+
+  expect(await screen.findByDisplayValue('Formal.')).toBeVisible();
+  expect(screen.getByLabelText('Sample phrases')).toHaveDisplayValue('Hi!');
 });
 
 test('says when the server has no draft provider', async () => {

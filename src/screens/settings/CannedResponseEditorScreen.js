@@ -15,9 +15,11 @@ import { Text } from '../../components/Text';
 import { ControlledTextField } from '../../components/TextField';
 import { useToast } from '../../components/Toast';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { useVersionConflict } from '../../hooks/useVersionConflict';
 import {
   useCreateCannedResponseMutation,
   useDeleteCannedResponseMutation,
+  useListCannedResponsesQuery,
   useUpdateCannedResponseMutation,
 } from '../../redux/api/generated/endpoints';
 import { limits } from '../../redux/api/generated/limits';
@@ -31,21 +33,37 @@ const ERROR_MESSAGES = { canned_response_limit_reached: "There's no room for mor
 const responseSchema = z.object({
   title: createTextSchema(limits.CannedResponseWrite.title, 'Enter a title'),
   body: createTextSchema(limits.CannedResponseWrite.body, 'Enter the reply'),
+  version: z.number().optional(),
 });
+
+const toFormValues = ({ title = '', body = '', version } = {}) => ({ title, body, version });
 
 /** Edits `route.params.response`, or creates a saved reply without it. */
 export function CannedResponseEditorScreen({ navigation, route }) {
-  const { id: responseId, title = '', body = '' } = route.params?.response ?? {};
+  const openedResponse = route.params?.response;
+  const responseId = openedResponse?.id;
+  // A reply that a colleague deletes stays in the editor, so that its text can be copied.
+  const findResponse = (page) => page?.items.find(({ id }) => id === responseId) ?? openedResponse;
+  const query = useListCannedResponsesQuery(undefined, { skip: !responseId });
+  const response = findResponse(query.currentData);
   const confirm = useConfirm();
   const showToast = useToast();
   const [createResponse, creation] = useCreateCannedResponseMutation();
   const [updateResponse, update] = useUpdateCannedResponseMutation();
   const [deleteResponse, deletion] = useDeleteCannedResponseMutation();
-  const form = useForm({ resolver: zodResolver(responseSchema), defaultValues: { title, body } });
+  const form = useForm({ resolver: zodResolver(responseSchema), defaultValues: toFormValues(response) });
   const typedBody = useWatch({ control: form.control, name: 'body' });
   const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
-  const [saveResponse, saving] = responseId ? [updateResponse, update] : [createResponse, creation];
+  const saving = responseId ? update : creation;
   const error = saving.error ?? deletion.error;
+  const conflictBanner = useVersionConflict({
+    form,
+    record: response,
+    toValues: toFormValues,
+    refetch: () => query.refetch().then((result) => ({ ...result, data: findResponse(result.data) })),
+    error,
+    clearError: update.reset,
+  });
 
   async function leaveAfterRequest(request, message) {
     if (!(await request).error) {
@@ -55,12 +73,15 @@ export function CannedResponseEditorScreen({ navigation, route }) {
     }
   }
 
-  const submitForm = form.handleSubmit((cannedResponseWrite) =>
-    leaveAfterRequest(saveResponse({ responseId, cannedResponseWrite }), 'Reply saved'),
-  );
+  const submitForm = form.handleSubmit((values) => {
+    const request = responseId
+      ? updateResponse({ responseId, cannedResponseUpdate: values })
+      : createResponse({ cannedResponseWrite: values });
+    return leaveAfterRequest(request, 'Reply saved');
+  });
 
   async function confirmDeletion() {
-    const message = `“${title}” will be deleted for the whole team.`;
+    const message = `“${response.title}” will be deleted for the whole team.`;
     if (await confirm({ title: 'Delete this reply?', message, confirmLabel: 'Delete', isDestructive: true })) {
       await leaveAfterRequest(deleteResponse({ responseId }), 'Reply deleted');
     }
@@ -75,8 +96,9 @@ export function CannedResponseEditorScreen({ navigation, route }) {
       <ScreenHeader
         title={responseId ? 'Edit saved reply' : 'New saved reply'}
         action={{ label: 'Save', isBusy: saving.isLoading, onPress: submitForm }}
+        offlineMessage="You're offline. Reconnect to save."
       />
-      <Banner isFullWidth message={error && getErrorMessage(error, ERROR_MESSAGES)} />
+      <Banner isFullWidth message={error && getErrorMessage(error, ERROR_MESSAGES)} {...conflictBanner} />
       <ScrollContent>
         <ControlledTextField
           control={form.control}

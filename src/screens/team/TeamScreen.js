@@ -9,7 +9,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
 import { Tag } from '../../components/Tag';
-import { useCurrentMember, useIsAdmin, useMembers } from '../../hooks/useWorkspace';
+import { useCurrentMember, useMembers } from '../../hooks/useWorkspace';
 import { ROLE_NAMES } from '../../utils/roles';
 import { formatCount } from '../../utils/text';
 import { InviteSheet } from './components/InviteSheet';
@@ -19,13 +19,12 @@ import { PendingInvitations } from './components/PendingInvitations';
 export function TeamScreen() {
   const members = useMembers();
   const currentMember = useCurrentMember();
-  const isAdmin = useIsAdmin();
   const [isInviting, setIsInviting] = useState(false);
   const [memberSheet, setMemberSheet] = useState({ isVisible: false });
 
   function renderMember({ id, name, email, role }) {
     const isCurrentMember = id === currentMember.id;
-    const isEditable = isAdmin && !isCurrentMember && role !== 'owner';
+    const isEditable = !isCurrentMember && role !== 'owner';
     return (
       <ListRow
         key={id}
@@ -46,8 +45,8 @@ export function TeamScreen() {
         <Section title={formatCount(members.length, 'member')}>
           <Card>{members.map(renderMember)}</Card>
         </Section>
-        {isAdmin && <PendingInvitations />}
-        {isAdmin && <Button label="Invite a teammate" icon={UserRoundPlus} onPress={() => setIsInviting(true)} />}
+        <PendingInvitations />
+        <Button label="Invite a teammate" icon={UserRoundPlus} onPress={() => setIsInviting(true)} />
       </ScrollContent>
       <InviteSheet isVisible={isInviting} onClose={() => setIsInviting(false)} />
       <MemberSheet {...memberSheet} onClose={() => setMemberSheet({ ...memberSheet, isVisible: false })} />

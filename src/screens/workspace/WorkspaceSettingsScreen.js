@@ -2,31 +2,48 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { z } from 'zod';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
+import { useToast } from '../../components/Toast';
 import { WorkspaceFields, workspaceSchema } from '../../components/WorkspaceFields';
-import { useResultToast } from '../../hooks/useResultToast';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { useVersionConflict } from '../../hooks/useVersionConflict';
 import { useCurrentMember, useWorkspace } from '../../hooks/useWorkspace';
-import { useUpdateWorkspaceMutation } from '../../redux/api/generated/endpoints';
+import { useGetCurrentWorkspaceQuery, useUpdateWorkspaceMutation } from '../../redux/api/generated/endpoints';
+import { getErrorMessage } from '../../utils/errorMessages';
 import { DeleteWorkspaceSheet } from './components/DeleteWorkspaceSheet';
 
+const detailsSchema = workspaceSchema.extend({ version: z.number().optional() });
+
+const toFormValues = ({ name, timeZone, country, version }) => ({ name, timeZone, country, version });
+
 export function WorkspaceSettingsScreen({ navigation }) {
-  const { name, timeZone, country } = useWorkspace();
+  const workspace = useWorkspace();
+  const { refetch } = useGetCurrentWorkspaceQuery();
   const isOwner = useCurrentMember().role === 'owner';
-  const showResult = useResultToast();
-  const [updateWorkspace, { isLoading }] = useUpdateWorkspaceMutation();
+  const showToast = useToast();
+  const [updateWorkspace, { error, isLoading, reset: clearError }] = useUpdateWorkspaceMutation();
   const [isDeleting, setIsDeleting] = useState(false);
-  const form = useForm({ resolver: zodResolver(workspaceSchema), defaultValues: { name, timeZone, country } });
+  const form = useForm({ resolver: zodResolver(detailsSchema), defaultValues: toFormValues(workspace) });
   const { isDirty, dirtyFields } = form.formState;
   const allowLeaving = useUnsavedChangesGuard(isDirty);
+  const conflictBanner = useVersionConflict({
+    form,
+    record: workspace,
+    toValues: toFormValues,
+    refetch,
+    error,
+    clearError,
+  });
 
-  const saveWorkspace = form.handleSubmit(async (workspaceCreate) => {
-    if (await showResult(updateWorkspace({ workspaceCreate }), { successMessage: 'Business details saved' })) {
+  const saveWorkspace = form.handleSubmit(async (workspaceUpdate) => {
+    if ((await updateWorkspace({ workspaceUpdate })).data) {
+      showToast({ message: 'Business details saved' });
       allowLeaving();
       navigation.goBack();
     }
@@ -37,7 +54,9 @@ export function WorkspaceSettingsScreen({ navigation }) {
       <ScreenHeader
         title="Business details"
         action={{ label: 'Save', disabled: !isDirty, isBusy: isLoading, onPress: saveWorkspace }}
+        offlineMessage="You're offline. Reconnect to save."
       />
+      <Banner isFullWidth message={error && getErrorMessage(error)} {...conflictBanner} />
       <ScrollContent>
         <WorkspaceFields form={form} />
         {dirtyFields.timeZone && (

@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from app.api.dependencies import CurrentMember, DatabaseSession
 from app.schemas.base import Page
-from app.schemas.canned_responses import CannedResponseRead, CannedResponseWrite
+from app.schemas.canned_responses import CannedResponseRead, CannedResponseUpdate, CannedResponseWrite
 from app.services.inbox import canned_responses
 
 router = APIRouter(prefix="/canned-responses", tags=[canned_responses.RESOURCE_TAG])
@@ -26,7 +26,7 @@ def create_canned_response(
 
 @router.put("/{response_id}")
 def update_canned_response(
-    response_id: UUID, payload: CannedResponseWrite, member: CurrentMember, db: DatabaseSession
+    response_id: UUID, payload: CannedResponseUpdate, member: CurrentMember, db: DatabaseSession
 ) -> CannedResponseRead:
     response = canned_responses.update_canned_response(
         db, workspace_id=member.workspace_id, response_id=response_id, payload=payload

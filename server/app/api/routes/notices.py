@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from app.api.dependencies import CurrentAdmin, CurrentMember, DatabaseSession, DetachedAdmin
+from app.api.dependencies import CurrentAdmin, CurrentMember, DatabaseSession, DetachedAdmin, Pagination
 from app.models.sessions import Session
 from app.schemas.base import Page
 from app.schemas.notices import NoticeSettingsRead, NoticeSettingsUpdate, UnreachedCustomerRead
@@ -28,13 +28,15 @@ def check_notice_templates(member: DetachedAdmin) -> None:
 
 
 @router.get("/unreached-customers", tags=[unreached.UNREACHED_TAG])
-def list_unreached_customers(member: CurrentMember, db: DatabaseSession) -> Page[UnreachedCustomerRead]:
-    return Page(items=unreached.list_unreached_customers(db, workspace_id=member.workspace_id, session_id=None))
+def list_unreached_customers(
+    page: Pagination, member: CurrentMember, db: DatabaseSession
+) -> Page[UnreachedCustomerRead]:
+    return unreached.list_unreached_customers(db, page, workspace_id=member.workspace_id)
 
 
 @router.get("/sessions/{session_id}/unreached-customers", tags=[unreached.UNREACHED_TAG])
 def list_unreached_attendees(
-    session_id: UUID, member: CurrentMember, db: DatabaseSession
+    session_id: UUID, page: Pagination, member: CurrentMember, db: DatabaseSession
 ) -> Page[UnreachedCustomerRead]:
     session = get_in_workspace(db, Session, session_id, workspace_id=member.workspace_id)
-    return Page(items=unreached.list_unreached_customers(db, workspace_id=member.workspace_id, session_id=session.id))
+    return unreached.list_unreached_customers(db, page, workspace_id=member.workspace_id, session_id=session.id)

@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from app.api.dependencies import CurrentAdmin, CurrentMember, CurrentOwner, CurrentUser, DatabaseSession
 from app.models.workspaces import Role
 from app.schemas.base import Page
-from app.schemas.workspaces import WorkspaceCreate, WorkspaceDeletion, WorkspaceRead, WorkspaceSummary
+from app.schemas.workspaces import WorkspaceCreate, WorkspaceDeletion, WorkspaceRead, WorkspaceSummary, WorkspaceUpdate
 from app.services.team import workspace_erasure, workspaces
 
 router = APIRouter(prefix="/workspaces", tags=["workspaces"])
@@ -26,7 +26,7 @@ def get_current_workspace(member: CurrentMember, db: DatabaseSession) -> Workspa
 
 
 @router.put("/current")
-def update_workspace(payload: WorkspaceCreate, member: CurrentAdmin, db: DatabaseSession) -> WorkspaceRead:
+def update_workspace(payload: WorkspaceUpdate, member: CurrentAdmin, db: DatabaseSession) -> WorkspaceRead:
     return WorkspaceRead.model_validate(
         workspaces.update_workspace(db, workspace_id=member.workspace_id, payload=payload)
     )

@@ -19,6 +19,7 @@ from app.services.inbound.platform_ids import find_message, find_part, lock_even
 from app.services.inbound.receipts import confirm_part
 from app.services.inbound.webhook_queue import Deferral, resume_deferred_events
 from app.services.inbox.threads import add_message, save_message_change
+from app.services.notices.opt_out_replies import record_opt_out_reply
 
 # How far an echo's timestamp can be from the start of the call that caused it.
 ECHO_MATCH_TOLERANCE = timedelta(minutes=2)
@@ -50,6 +51,7 @@ def store_message(db: DatabaseSession, conversation: Conversation, event: Messag
         confirm_part(db, conversation, part, external_id=event.external_id, sent_at=event.timestamp)
     else:
         resume_deferred_events(db, event.external_id)
+        record_opt_out_reply(db, conversation, message)
     enqueue_profile_lookup(db, conversation)
     return message
 

@@ -5,10 +5,11 @@ from sqlalchemy import func
 from app.core.database import DatabaseSession
 from app.core.errors import ConflictError
 from app.models.canned_responses import CannedResponse
-from app.schemas.canned_responses import CannedResponseRead, CannedResponseWrite
+from app.schemas.canned_responses import CannedResponseRead, CannedResponseUpdate, CannedResponseWrite
 from app.services.events import publish_resource_change
 from app.services.pagination import fetch_rows
 from app.services.scoping import get_in_workspace, select_columns_in_workspace
+from app.services.versions import increment_version
 
 MAX_CANNED_RESPONSE_COUNT = 100
 RESOURCE_TAG = "cannedResponses"
@@ -19,7 +20,7 @@ class CannedResponseLimitError(ConflictError):
 
 
 def list_canned_responses(db: DatabaseSession, *, workspace_id: UUID) -> list[CannedResponseRead]:
-    columns = (CannedResponse.id, CannedResponse.title, CannedResponse.body)
+    columns = (CannedResponse.id, CannedResponse.title, CannedResponse.body, CannedResponse.version)
     statement = select_columns_in_workspace(CannedResponse, workspace_id, *columns)
     rows = fetch_rows(db, statement.order_by(func.lower(CannedResponse.title)))
     return [CannedResponseRead.model_validate(row) for row in rows]
@@ -35,10 +36,11 @@ def create_canned_response(db: DatabaseSession, *, workspace_id: UUID, payload: 
 
 
 def update_canned_response(
-    db: DatabaseSession, *, workspace_id: UUID, response_id: UUID, payload: CannedResponseWrite
+    db: DatabaseSession, *, workspace_id: UUID, response_id: UUID, payload: CannedResponseUpdate
 ) -> CannedResponse:
     response = get_in_workspace(db, CannedResponse, response_id, workspace_id=workspace_id, lock=True)
-    response.sqlmodel_update(payload.model_dump())
+    increment_version(response, payload.version)
+    response.sqlmodel_update(payload.model_dump(exclude={"version"}))
     publish_resource_change(db, workspace_id, RESOURCE_TAG)
     return response
 

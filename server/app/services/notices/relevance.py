@@ -6,9 +6,10 @@ from sqlmodel import col, select
 
 from app.core.clock import get_current_time
 from app.core.database import DatabaseSession
-from app.models.messages import Direction, Message, MessageStatus
 from app.models.notices import CustomerNotice, NoticeKind, NoticeStatus
-from app.models.sessions import Booking, BookingSource, BookingStatus, Session, SessionStatus
+from app.models.sessions import Booking, BookingStatus, Session, SessionStatus
+from app.services.notices.manual_confirmations import has_manual_confirmation
+from app.services.notices.queue import MIN_REMINDER_GAP
 
 
 class DueNotice(NamedTuple):
@@ -17,30 +18,17 @@ class DueNotice(NamedTuple):
     session: Session
 
 
-def has_manual_confirmation(db: DatabaseSession, booking: Booking) -> bool:
-    """Whether a member has written in the booking's conversation since booking from it."""
-    if booking.source != BookingSource.CONVERSATION:
-        return False
-    statement = select(Message.id).where(
-        Message.conversation_id == booking.conversation_id,
-        Message.created_at >= booking.created_at,
-        Message.direction == Direction.OUT,
-        Message.status != MessageStatus.FAILED,
-        col(Message.sender_member_id).is_not(None),
-        col(Message.scheduled_at).is_(None),
-    )
-    return db.exec(statement.limit(1)).first() is not None
-
-
-def is_current_time_announced(db: DatabaseSession, booking: Booking, session: Session) -> bool:
-    """Whether the booking's latest message already states its present session and time."""
+def find_current_announcement(db: DatabaseSession, booking: Booking, session: Session) -> CustomerNotice | None:
+    """Return the booking's latest sent notice, if it states the booking's present session and time."""
     statement = (
         select(CustomerNotice)
         .where(CustomerNotice.booking_id == booking.id, CustomerNotice.status == NoticeStatus.SENT)
         .order_by(col(CustomerNotice.updated_at).desc())
     )
     notice = db.exec(statement.limit(1)).first()
-    return notice is not None and (notice.announced_session_id, notice.announced_start) == (session.id, session.start)
+    if notice and (notice.announced_session_id, notice.announced_start) == (session.id, session.start):
+        return notice
+    return None
 
 
 def is_notice_relevant(db: DatabaseSession, due_notice: DueNotice) -> bool:
@@ -49,12 +37,12 @@ def is_notice_relevant(db: DatabaseSession, due_notice: DueNotice) -> bool:
         return False
     if (notice.kind == NoticeKind.CANCELLATION) != (session.status == SessionStatus.CANCELLED):
         return False
-    match notice.kind:
-        case NoticeKind.CONFIRMATION:
-            return not has_manual_confirmation(db, booking)
-        case NoticeKind.MOVE:
-            return not is_current_time_announced(db, booking, session)
-        case NoticeKind.REMINDER:
-            return notice.announced_start == session.start
-        case NoticeKind.CANCELLATION:
-            return True
+    if notice.kind == NoticeKind.CANCELLATION:
+        return True
+    announcement = find_current_announcement(db, booking, session)
+    if notice.kind == NoticeKind.REMINDER:
+        is_recently_announced = announcement and announcement.updated_at > get_current_time() - MIN_REMINDER_GAP
+        return notice.announced_start == session.start and not is_recently_announced
+    if notice.kind == NoticeKind.CONFIRMATION and has_manual_confirmation(db, booking, session):
+        return False
+    return announcement is None

@@ -3,6 +3,7 @@
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import Select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import aliased
 from sqlmodel import col, exists, or_, union_all
@@ -13,21 +14,19 @@ from app.models.customers import Customer
 from app.models.messages import FAILED_NOTICE_CONDITION, Message
 from app.models.notices import CustomerNotice, NoticeKind, NoticeStatus, UnreachableReason
 from app.models.sessions import Booking, Session
+from app.schemas.base import Page
 from app.schemas.notices import UnreachedCustomerRead
-from app.services.pagination import fetch_rows
+from app.services.pagination import PageRequest, fetch_page
 from app.services.scheduling.session_queries import IS_ACTIVE_BOOKING
 from app.services.scoping import is_in_workspace, select_columns_in_workspace
 
 UNREACHED_TAG = "unreached-customers"
 # Nobody needs to act when a customer who opted out gets no confirmation or reminder.
 KINDS_LISTED_AFTER_OPT_OUT = (NoticeKind.MOVE, NoticeKind.CANCELLATION)
-MAX_LISTED_COUNT = 500
 
 
-def list_unreached_customers(
-    db: DatabaseSession, *, workspace_id: UUID, session_id: UUID | None
-) -> list[UnreachedCustomerRead]:
-    """Return one item per customer, for their next affected session, soonest first."""
+def select_unreached_customers(workspace_id: UUID, session_id: UUID | None) -> Select[Any]:
+    """Select one row per customer, for their next affected session."""
     is_unreachable = (col(CustomerNotice.status) == NoticeStatus.UNREACHABLE) & or_(
         col(CustomerNotice.unreachable_reason) != UnreachableReason.OPTED_OUT,
         col(CustomerNotice.kind).in_(KINDS_LISTED_AFTER_OPT_OUT),
@@ -63,12 +62,20 @@ def list_unreached_customers(
         .ext(distinct_on(col(Booking.customer_id)))
         .order_by(col(Booking.customer_id), col(Session.start), col(CustomerNotice.created_at).desc())
     )
-    if session_id:
-        statement = statement.where(col(Session.id) == session_id)
-    rows = sorted(fetch_rows(db, statement), key=lambda row: (row["session_start"], row["customer_name"]))
-    return [
+    return statement.where(col(Session.id) == session_id) if session_id else statement
+
+
+def list_unreached_customers(
+    db: DatabaseSession, page: PageRequest, *, workspace_id: UUID, session_id: UUID | None = None
+) -> Page[UnreachedCustomerRead]:
+    """List the soonest session first."""
+    unreached = select_unreached_customers(workspace_id, session_id).subquery()
+    sort_columns = (unreached.c.session_start, unreached.c.customer_name, unreached.c.customer_id)
+    rows, next_cursor = fetch_page(db, Select(unreached), page, sort_columns=sort_columns, descending=False)
+    items = [
         UnreachedCustomerRead.model_validate(
             {**row, "reason": row["unreachable_reason"] or UnreachableReason.NOT_DELIVERED}
         )
-        for row in rows[:MAX_LISTED_COUNT]
+        for row in rows
     ]
+    return Page(items=items, next_cursor=next_cursor)

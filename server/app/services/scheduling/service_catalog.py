@@ -11,6 +11,7 @@ from app.schemas.services import ServiceCreate, ServiceRead, ServiceUpdate
 from app.services.events import publish_resource_change
 from app.services.pagination import fetch_rows
 from app.services.scoping import get_in_workspace, get_many_in_workspace, select_columns_in_workspace
+from app.services.versions import increment_version
 
 MAX_SERVICE_COUNT = 200
 SERVICE_COLUMNS = [getattr(Service, name) for name in ServiceRead.model_fields]
@@ -61,4 +62,5 @@ def create_service(db: DatabaseSession, *, workspace_id: UUID, payload: ServiceC
 
 def update_service(db: DatabaseSession, *, workspace_id: UUID, service_id: UUID, payload: ServiceUpdate) -> Service:
     service = get_in_workspace(db, Service, service_id, workspace_id=workspace_id, lock=True)
-    return save_service(db, service.sqlmodel_update(payload.model_dump(exclude_none=True)))
+    increment_version(service, payload.version)
+    return save_service(db, service.sqlmodel_update(payload.model_dump(exclude={"version"}, exclude_none=True)))

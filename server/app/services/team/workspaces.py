@@ -6,9 +6,10 @@ from sqlmodel import col, select
 from app.core.database import DatabaseSession
 from app.models.accounts import User
 from app.models.workspaces import Member, Role, Workspace
-from app.schemas.workspaces import WorkspaceCreate, WorkspaceSummary
+from app.schemas.workspaces import WorkspaceCreate, WorkspaceSummary, WorkspaceUpdate
 from app.services.events import publish_resource_change
 from app.services.team_chat.team_channels import create_default_channel
+from app.services.versions import increment_version
 
 
 def get_workspace(db: DatabaseSession, workspace_id: UUID) -> Workspace:
@@ -19,9 +20,17 @@ def get_time_zone(db: DatabaseSession, workspace_id: UUID) -> ZoneInfo:
     return ZoneInfo(get_workspace(db, workspace_id).time_zone)
 
 
-def update_workspace(db: DatabaseSession, *, workspace_id: UUID, payload: WorkspaceCreate) -> Workspace:
-    publish_resource_change(db, workspace_id, "workspaces")
-    return get_workspace(db, workspace_id).sqlmodel_update(payload.model_dump())
+def begin_workspace_update(db: DatabaseSession, workspace_id: UUID, *, expected_version: int | None) -> Workspace:
+    """Lock the workspace and increment its version, which the business details and the AI voice share."""
+    workspace = db.get_one(Workspace, workspace_id, with_for_update={"key_share": True})
+    increment_version(workspace, expected_version)
+    publish_resource_change(db, workspace_id, "workspaces", "aiVoice")
+    return workspace
+
+
+def update_workspace(db: DatabaseSession, *, workspace_id: UUID, payload: WorkspaceUpdate) -> Workspace:
+    workspace = begin_workspace_update(db, workspace_id, expected_version=payload.version)
+    return workspace.sqlmodel_update(payload.model_dump(exclude={"version"}))
 
 
 def list_user_workspaces(db: DatabaseSession, *, user_id: UUID) -> list[WorkspaceSummary]:

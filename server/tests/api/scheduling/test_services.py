@@ -17,7 +17,7 @@ def test_new_service_is_private(admin_client, staff_client):
 
     [service] = get_json(staff_client, "/services")["items"]
 
-    assert service == {**FIELDS, "id": service["id"], "isPublic": False, "isRetired": False}
+    assert service == {**FIELDS, "id": service["id"], "isPublic": False, "isRetired": False, "version": 1}
 
 
 def test_staff_cannot_change_a_service(staff_client, service):

@@ -9,7 +9,7 @@ export function NoSlotsState({ hasPublicService, serviceId, onOpenServices }) {
       <EmptyState
         icon={Clock}
         title="No open slots"
-        message={`Only public services are offered here. ${isAdmin ? 'Turn on Public for a service.' : 'Ask an admin to make one public.'}`}
+        message={`Only public services are offered here. ${isAdmin ? 'Make a service public.' : 'Ask an admin to make one public.'}`}
         action={isAdmin && { label: 'Open Services', onPress: onOpenServices }}
       />
     );

@@ -19,7 +19,7 @@ const STATUS_TAGS = {
   disconnected: { label: 'Disconnected', tone: 'neutral' },
 };
 
-export function ConnectionCard({ connection, isEditable, isBusy, onReconnect, onOpenMenu }) {
+export function ConnectionCard({ connection, isBusy, onReconnect, onOpenMenu }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { platform, name, handle, status } = connection;
@@ -38,8 +38,9 @@ export function ConnectionCard({ connection, isEditable, isBusy, onReconnect, on
             {handle ?? name}
           </Text>
         </View>
-        {isBusy && <ActivityIndicator color={colors.accentText} style={styles.trailing} />}
-        {isEditable && !isBusy && (
+        {isBusy ? (
+          <ActivityIndicator color={colors.accentText} style={styles.trailing} />
+        ) : (
           <IconButton
             icon={Ellipsis}
             label={`${platformName} options for ${handle ?? name}`}
@@ -50,7 +51,7 @@ export function ConnectionCard({ connection, isEditable, isBusy, onReconnect, on
         )}
       </View>
       {problem && <Banner tone={problem.tone} message={problem.message} />}
-      {problem?.canReconnect && isEditable && (
+      {problem?.canReconnect && (
         <Button label="Reconnect" aria-label={`Reconnect ${platformName}`} onPress={onReconnect} />
       )}
     </Card>

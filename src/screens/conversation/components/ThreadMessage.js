@@ -5,6 +5,7 @@ import { Bubble, BUBBLE_TEXT_COLORS, getBubbleTone } from '../../../components/c
 import { MessageBody } from '../../../components/chat/MessageBody';
 import { hasLink } from '../../../components/chat/textSegments';
 import { createStyles } from '../../../theme/ThemeProvider';
+import { OptOutEvent } from '../../notices/OptOutEvent';
 import { ThreadContext } from '../ThreadContext';
 import { BookingEvent } from './BookingEvent';
 import { InternalNote } from './InternalNote';
@@ -55,6 +56,9 @@ function MessageBubble({ message }) {
 export function ThreadMessage({ message, isGroupEnd }) {
   if (message.kind === 'bookingEvent') {
     return <BookingEvent message={message} />;
+  }
+  if (message.kind === 'optOutEvent') {
+    return <OptOutEvent message={message} />;
   }
   return (
     <>

@@ -80,7 +80,7 @@ export function NoticeSettingsForm({ settings, connections }) {
       <Section
         title="What to send"
         action={isAwaitingApproval && checkAction}
-        footer="Meta may charge for each message. To stop them for one person, opt them out on their customer record."
+        footer="Meta may charge for each message. Reminders aren't sent between 21:00 and 8:00. A customer can reply STOP, or you can opt them out on their record."
       >
         {NOTICE_ROWS.map(({ kind, ...rowProps }) => (
           <NoticeCard

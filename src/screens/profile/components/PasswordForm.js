@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
 import { PasswordField } from '../../../components/PasswordField';
 import { QueryContent } from '../../../components/QueryContent';
+import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { useToast } from '../../../components/Toast';
@@ -23,7 +23,8 @@ const passwordSchema = z.object({
     .max(maxLength, `Use ${maxLength} characters or fewer`),
 });
 
-export function PasswordForm({ onSaved }) {
+/** A screen's header and content. `emptyAction` replaces Save in the header until something is typed. */
+export function PasswordForm({ title, onSaved, emptyAction }) {
   const showToast = useToast();
   const statusQuery = useGetPasswordStatusQuery();
   const [setPassword, { error, isLoading }] = useSetPasswordMutation();
@@ -42,33 +43,48 @@ export function PasswordForm({ onSaved }) {
     }
   });
 
+  const { isDirty } = form.formState;
+  const saveAction = {
+    label: 'Save',
+    'aria-label': 'Save password',
+    disabled: !isDirty,
+    isBusy: isLoading,
+    onPress: submitForm,
+  };
+
   return (
-    <QueryContent query={statusQuery} subject="your account" skeleton={<ListSkeleton rowCount={2} />}>
-      {({ requiresCurrentPassword }) => (
-        <ScrollContent>
-          {requiresCurrentPassword && (
+    <>
+      <ScreenHeader
+        title={title}
+        action={isDirty || !emptyAction ? saveAction : emptyAction}
+        offlineMessage="You're offline. Reconnect to save."
+      />
+      <Banner isFullWidth message={error && error.code !== 'wrong_password' && getErrorMessage(error)} />
+      <QueryContent query={statusQuery} subject="your account" skeleton={<ListSkeleton rowCount={2} />}>
+        {({ requiresCurrentPassword }) => (
+          <ScrollContent>
+            {requiresCurrentPassword && (
+              <PasswordField
+                control={form.control}
+                name="currentPassword"
+                label="Current password"
+                autoComplete="current-password"
+                enterKeyHint="next"
+                onSubmitEditing={() => form.setFocus('newPassword')}
+              />
+            )}
             <PasswordField
               control={form.control}
-              name="currentPassword"
-              label="Current password"
-              autoComplete="current-password"
-              enterKeyHint="next"
-              onSubmitEditing={() => form.setFocus('newPassword')}
+              name="newPassword"
+              label="New password"
+              hint={`At least ${minLength} characters. Your other devices will be signed out.`}
+              autoComplete="new-password"
+              enterKeyHint="done"
+              onSubmitEditing={submitForm}
             />
-          )}
-          <PasswordField
-            control={form.control}
-            name="newPassword"
-            label="New password"
-            hint={`At least ${minLength} characters. Your other devices will be signed out.`}
-            autoComplete="new-password"
-            enterKeyHint="done"
-            onSubmitEditing={submitForm}
-          />
-          <Banner message={error && error.code !== 'wrong_password' && getErrorMessage(error)} />
-          <Button label="Save password" isBusy={isLoading} onPress={submitForm} />
-        </ScrollContent>
-      )}
-    </QueryContent>
+          </ScrollContent>
+        )}
+      </QueryContent>
+    </>
   );
 }

@@ -1,40 +1,54 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import Globe from 'lucide-react-native/icons/globe';
 import { useForm } from 'react-hook-form';
 import { Banner } from '../../../components/Banner';
-import { Card } from '../../../components/Card';
-import { ControlledSwitchRow } from '../../../components/ControlledSwitchRow';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { ControlledTextField } from '../../../components/TextField';
 import { useToast } from '../../../components/Toast';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
+import { useVersionConflict } from '../../../hooks/useVersionConflict';
 import { useCreateServiceMutation, useUpdateServiceMutation } from '../../../redux/api/generated/endpoints';
 import { getErrorMessage } from '../../../utils/errorMessages';
-import { getServiceFormValues, SERVICE_ERROR_MESSAGES, serviceSchema } from '../serviceForm';
+import { getNewServiceValues, SERVICE_ERROR_MESSAGES, serviceSchema, toFormValues } from '../serviceForm';
 import { ColorField } from './ColorField';
 import { RetireButton } from './RetireButton';
+import { VisibilityField } from './VisibilityField';
 
-/** Edits `service`, or adds one to `services` if it is undefined. */
-export function ServiceForm({ title, service, services }) {
+const isNameTaken = (error) => error.code === 'service_name_taken';
+
+/** Edits `service`, or adds one to `services` if it is undefined. `refetch` reloads `service`. */
+export function ServiceForm({ title, service, services, refetch }) {
   const navigation = useNavigation();
   const showToast = useToast();
-  const [createService] = useCreateServiceMutation();
-  const [updateService] = useUpdateServiceMutation();
-  const { control, formState, handleSubmit, setError, setFocus } = useForm({
+  const [createService, creation] = useCreateServiceMutation();
+  const [updateService, update] = useUpdateServiceMutation();
+  const saving = service ? update : creation;
+  const form = useForm({
     resolver: zodResolver(serviceSchema),
-    defaultValues: getServiceFormValues(service, services),
+    defaultValues: service ? toFormValues(service) : getNewServiceValues(services),
   });
-  const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
+  const { control } = form;
+  const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
+  const conflictBanner = useVersionConflict({
+    form,
+    record: service,
+    toValues: toFormValues,
+    refetch,
+    error: update.error,
+    clearError: update.reset,
+  });
+  const bannerMessage =
+    saving.error && !isNameTaken(saving.error) && getErrorMessage(saving.error, SERVICE_ERROR_MESSAGES);
 
-  const submitForm = handleSubmit(async (values) => {
+  const submitForm = form.handleSubmit(async (values) => {
     const { error } = await (service
       ? updateService({ serviceId: service.id, serviceUpdate: values })
       : createService({ serviceCreate: values }));
     if (error) {
-      const fieldName = error.code === 'service_name_taken' ? 'name' : 'root';
-      setError(fieldName, { message: getErrorMessage(error, SERVICE_ERROR_MESSAGES) });
+      if (isNameTaken(error)) {
+        form.setError('name', { message: getErrorMessage(error, SERVICE_ERROR_MESSAGES) });
+      }
       return;
     }
     showToast({ message: 'Service saved' });
@@ -46,10 +60,10 @@ export function ServiceForm({ title, service, services }) {
     <>
       <ScreenHeader
         title={title}
-        action={{ label: 'Save', 'aria-label': 'Save service', isBusy: formState.isSubmitting, onPress: submitForm }}
+        action={{ label: 'Save', 'aria-label': 'Save service', isBusy: saving.isLoading, onPress: submitForm }}
         offlineMessage="You're offline. Reconnect to save."
       />
-      <Banner isFullWidth message={formState.errors.root?.message} />
+      <Banner isFullWidth message={bannerMessage} {...conflictBanner} />
       <ScrollContent>
         <ControlledTextField
           control={control}
@@ -59,7 +73,7 @@ export function ServiceForm({ title, service, services }) {
           autoCapitalize="words"
           returnKeyType="next"
           submitBehavior="submit"
-          onSubmitEditing={() => setFocus('durationMin')}
+          onSubmitEditing={() => form.setFocus('durationMin')}
         />
         <ControlledTextField
           control={control}
@@ -70,15 +84,7 @@ export function ServiceForm({ title, service, services }) {
           returnKeyType="done"
         />
         <ColorField control={control} name="colour" label="Colour" />
-        <Card>
-          <ControlledSwitchRow
-            control={control}
-            name="isPublic"
-            icon={Globe}
-            title="Public"
-            subtitle="Offer it in forms, open slots and AI drafts"
-          />
-        </Card>
+        <VisibilityField control={control} name="isPublic" />
         {service && <RetireButton service={service} />}
       </ScrollContent>
     </>

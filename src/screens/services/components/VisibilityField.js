@@ -1,0 +1,31 @@
+import Globe from 'lucide-react-native/icons/globe';
+import Lock from 'lucide-react-native/icons/lock';
+import { useController } from 'react-hook-form';
+import { Card } from '../../../components/Card';
+import { Field } from '../../../components/Field';
+import { OptionRow } from '../../../components/OptionSheet';
+import { hues } from '../../../theme/tokens';
+
+const OPTIONS = [
+  { isPublic: true, title: 'Public', subtitle: 'Offered in forms, open slots and AI drafts', icon: Globe },
+  { isPublic: false, title: 'Private', subtitle: 'Only your team sees and books it', icon: Lock, hue: hues.amber },
+];
+
+/** Binds the react-hook-form field `name`, which is null until the user has chosen. */
+export function VisibilityField({ control, name }) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Field label="Who can see it?" error={fieldState.error?.message}>
+      <Card>
+        {OPTIONS.map(({ isPublic, ...props }) => (
+          <OptionRow
+            key={props.title}
+            isSelected={isPublic === field.value}
+            onPress={() => field.onChange(isPublic)}
+            {...props}
+          />
+        ))}
+      </Card>
+    </Field>
+  );
+}
