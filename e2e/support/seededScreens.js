@@ -41,6 +41,7 @@ export const SEEDED_SCREENS = {
   'create-workspace': { path: '/workspaces/new', sheets: { 'time-zone': [/^Time zone/] } },
   'workspace-settings': { path: '/workspace', sheets: { delete: ['Delete workspace'] } },
   connections: { path: '/settings/channels' },
+  'connect-channel': { path: '/settings/channels', buttons: [/^Connect WhatsApp/] },
   notices: { path: '/settings/automatic-messages' },
   services: { path: '/settings/services' },
   'service-editor': { path: '/settings/services', buttons: [/^Barre/] },
