@@ -1,4 +1,4 @@
-// Invalidation removes the cached queries that are not on screen. This slice keeps those of customers and sessions,
+// Invalidation removes the cached queries that are not on screen. This slice keeps those of RETAINED_TAG_TYPES
 // outside the API cache, so that useStaleFallback can show them offline and nothing else can.
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { createTransform } from 'redux-persist';
@@ -6,7 +6,7 @@ import { baseApi } from '../api/baseApi';
 import { cachePersistConfig, selectPersistedQueries } from '../api/cachePersistence';
 import { generatedApi } from '../api/generated/endpoints';
 
-const RETAINED_TAG_TYPES = ['customers', 'sessions'];
+const RETAINED_TAG_TYPES = ['conversations', 'customers', 'sessions'];
 const MAX_STALE_CHARACTER_COUNT = 200_000;
 
 const { deleteCustomer, mergeCustomers } = generatedApi.endpoints;

@@ -10,6 +10,7 @@ import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useStaleFallback } from '../../hooks/useStaleFallback';
 import {
   useGetCustomerBookingSummaryQuery,
   useGetCustomerQuery,
@@ -28,10 +29,12 @@ const UPCOMING_PREVIEW_COUNT = 3;
 export function CustomerScreen({ navigation, route }) {
   const styles = useStyles();
   const { customerId } = route.params;
-  const customerQuery = useGetCustomerQuery({ customerId });
-  const conversationsQuery = useListConversationsQuery({ customerId });
-  const upcomingQuery = useListCustomerBookingsQuery({ customerId, period: 'upcoming', limit: UPCOMING_PREVIEW_COUNT });
-  const summaryQuery = useGetCustomerBookingSummaryQuery({ customerId });
+  const customerQuery = useStaleFallback(useGetCustomerQuery({ customerId }));
+  const conversationsQuery = useStaleFallback(useListConversationsQuery({ customerId }));
+  const upcomingQuery = useStaleFallback(
+    useListCustomerBookingsQuery({ customerId, period: 'upcoming', limit: UPCOMING_PREVIEW_COUNT }),
+  );
+  const summaryQuery = useStaleFallback(useGetCustomerBookingSummaryQuery({ customerId }));
   const refreshControl = usePullToRefresh(() => {
     [conversationsQuery, upcomingQuery, summaryQuery].forEach((query) => query.refetch());
     return customerQuery.refetch();

@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useStaleFallback } from '../../hooks/useStaleFallback';
 import { useCustomerBookingPagesInfiniteQuery } from '../../redux/api/customersApi';
 import { useGetCustomerQuery } from '../../redux/api/generated/endpoints';
 import { BookingRow } from './components/BookingRow';
@@ -20,8 +21,8 @@ export function CustomerSessionsScreen({ route }) {
   const { customerId } = route.params;
   const insets = useSafeAreaInsets();
   const [period, setPeriod] = useState(route.params.period === 'upcoming' ? 'upcoming' : 'past');
-  const customer = useGetCustomerQuery({ customerId }).currentData;
-  const query = useCustomerBookingPagesInfiniteQuery({ customerId, period });
+  const customer = useStaleFallback(useGetCustomerQuery({ customerId })).currentData;
+  const query = useStaleFallback(useCustomerBookingPagesInfiniteQuery({ customerId, period }));
   const { emptyTitle, emptyMessage } = PERIODS[period];
 
   return (

@@ -4,6 +4,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
 import { OFFLINE_MESSAGE } from '../../components/sessions/scheduleErrors';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useStaleFallback } from '../../hooks/useStaleFallback';
 import { useGetSessionQuery } from '../../redux/api/generated/endpoints';
 import { UnreachedAttendees } from '../notices/UnreachedAttendees';
 import { SessionSkeleton } from './components/SessionSkeleton';
@@ -14,7 +15,7 @@ import { Waitlist } from './detail/Waitlist';
 
 export function SessionScreen({ navigation, route }) {
   const { sessionId } = route.params;
-  const query = useGetSessionQuery({ sessionId });
+  const query = useStaleFallback(useGetSessionQuery({ sessionId }));
   const refreshControl = usePullToRefresh(query.refetch);
   const isEditable = query.currentData && query.currentData.status !== 'cancelled';
   const editAction = { label: 'Edit', onPress: () => navigation.navigate('SessionEditor', { sessionId }) };

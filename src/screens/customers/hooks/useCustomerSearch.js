@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useStaleFallback } from '../../../hooks/useStaleFallback';
 import { useCustomerPagesInfiniteQuery } from '../../../redux/api/customersApi';
 import { limits } from '../../../redux/api/generated/limits';
 
@@ -9,7 +10,7 @@ const MAX_SEARCH_LENGTH = limits.list_customers.q.maxLength;
 export function useCustomerSearch() {
   const [text, setText] = useState('');
   const searchTerm = useDebouncedValue(text.trim());
-  const query = useCustomerPagesInfiniteQuery({ q: searchTerm });
+  const query = useStaleFallback(useCustomerPagesInfiniteQuery({ q: searchTerm }));
   const searchFieldProps = {
     value: text,
     onChangeText: setText,

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useStaleFallback } from '../../../hooks/useStaleFallback';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { useSessionsInRangeQuery } from '../../../redux/api/sessionsApi';
 import { addDaysToDate } from '../../../utils/wallClock';
@@ -6,7 +7,7 @@ import { getChunkRange } from '../calendar/dateRanges';
 
 function useChunkQuery(date) {
   const { timeZone } = useWorkspace();
-  return useSessionsInRangeQuery(useMemo(() => getChunkRange(date, timeZone), [date, timeZone]));
+  return useStaleFallback(useSessionsInRangeQuery(useMemo(() => getChunkRange(date, timeZone), [date, timeZone])));
 }
 
 /** Loads the chunks that cover `span` days from `startDate`. `sessions` can include days around that range. */
