@@ -19,7 +19,7 @@ test('an inbound question becomes a booked seat and a sent confirmation in four 
     .toMatchObject([{ text: expect.stringMatching(/^Maya is booked for Reformer on Mon \d+ \w+ at 10:00\./) }]);
   const { bookings } = await owner.api.get(`/sessions/${session.id}`);
   expect(bookings).toMatchObject([{ customerName: 'Maya Tan', source: 'conversation' }]);
-  await expect(getVisibleText(page, /^Next: Reformer Basics/)).toBeVisible();
+  await expect(getVisibleText(page, /^Next: .* Reformer Basics/)).toBeVisible();
 });
 
 test('booking a free time creates its session', async ({ owner, openApp }) => {
@@ -34,7 +34,7 @@ test('booking a free time creates its session', async ({ owner, openApp }) => {
     .click();
   await getButton(page, 'Confirm booking').click();
 
-  await getButton(page, /^Next: Physio/).click();
+  await getButton(page, /^Next: .* Physio/).click();
   await expect(getVisibleText(page, '1 of 1 place taken')).toBeVisible();
   await expect(getVisibleText(page, 'Booked from WhatsApp')).toBeVisible();
 });

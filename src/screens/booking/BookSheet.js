@@ -5,7 +5,7 @@ import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
+import { BarTextScale, Text } from '../../components/Text';
 import { getScheduleErrorMessage } from '../../components/sessions/scheduleErrors';
 import { useScheduleRequest } from '../../components/sessions/useScheduleRequest';
 import { spacing } from '../../theme/tokens';
@@ -30,19 +30,21 @@ function BookingChoices({ conversation, customerId, onNewSession, onBooked }) {
 
   return (
     <>
-      <View style={styles.header}>
-        <AttendeeChips choice={choice} />
-        <Card>
-          <ListRow
-            title="New session"
-            icon={CalendarPlus}
-            disabled={!choice.attendee || request.isPending}
-            onPress={startNewSession}
-          />
-        </Card>
-        <Banner message={request.error && getScheduleErrorMessage(request.error)} />
-        <Text variant="label">Or add to a session</Text>
-      </View>
+      <BarTextScale>
+        <View style={styles.header}>
+          <AttendeeChips choice={choice} />
+          <Card>
+            <ListRow
+              title="New session"
+              icon={CalendarPlus}
+              disabled={!choice.attendee || request.isPending}
+              onPress={startNewSession}
+            />
+          </Card>
+          <Banner message={request.error && getScheduleErrorMessage(request.error)} />
+          <Text variant="label">Or add to a session</Text>
+        </View>
+      </BarTextScale>
       <UpcomingSessions
         emptyMessage="Nothing is scheduled on these days. Start a new session instead."
         onSelect={(session) => confirmSlot(toSlot(session))}

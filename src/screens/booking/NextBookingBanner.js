@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { View } from 'react-native';
-import { Text } from '../../components/Text';
+import { BarTextScale, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useWorkspace } from '../../hooks/useWorkspace';
@@ -31,20 +30,13 @@ export function NextBookingBanner({ customerId }) {
   const pattern = Date.parse(session.start) - currentTime < WEEKDAY_RANGE_MS ? 'EEE H:mm' : 'EEE d MMM, H:mm';
   const startText = formatInZone(session.start, timeZone, pattern);
   return (
-    <Touchable
-      aria-label={`Next: ${session.title}, ${startText}`}
-      onPress={() => navigation.navigate('Session', { sessionId: session.id })}
-      style={styles.banner}
-    >
+    <Touchable onPress={() => navigation.navigate('Session', { sessionId: session.id })} style={styles.banner}>
       <CalendarCheck size={17} color={colors.accentText} />
-      <View style={styles.text}>
-        <Text variant="label" color="accentText" numberOfLines={1} style={styles.title}>
-          Next: {session.title}
+      <BarTextScale>
+        <Text variant="label" color="accentText" numberOfLines={1} style={styles.text}>
+          Next: {startText} · {session.title}
         </Text>
-        <Text variant="label" color="accentText" style={styles.start}>
-          , {startText}
-        </Text>
-      </View>
+      </BarTextScale>
       <ChevronRight size={16} color={colors.accentText} />
     </Touchable>
   );
@@ -59,7 +51,5 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.lg,
   },
-  text: { flex: 1, flexDirection: 'row' },
-  title: { flexShrink: 1 },
-  start: { flexShrink: 0 },
+  text: { flex: 1 },
 }));

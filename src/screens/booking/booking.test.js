@@ -198,5 +198,5 @@ test("shows the customer's next booking", async () => {
 
   await renderScreen(Subject, { responses });
 
-  expect(await screen.findByRole('button', { name: /^Next:/ })).toHaveTextContent('Next: Reformer Basics, Fri 9:30');
+  expect(await screen.findByRole('button', { name: /^Next:/ })).toHaveTextContent('Next: Fri 9:30 · Reformer Basics');
 });

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { Banner } from '../../components/Banner';
 import { FloatingButton } from '../../components/FloatingButton';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
+import { BarTextScale } from '../../components/Text';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { formatCount } from '../../utils/text';
@@ -26,9 +26,6 @@ function formatSubtitle({ startDate, span, today }, { sessions, isLoaded, error 
   const endDate = addDaysToDate(startDate, span - 1);
   if (!isLoaded && !error) {
     return 'Loading sessions…';
-  }
-  if (!isLoaded && error.code === 'offline') {
-    return 'Not saved on this phone';
   }
   if (!isLoaded || today < startDate || today > endDate) {
     return formatDateRange(startDate, endDate);
@@ -73,14 +70,9 @@ export function ScheduleScreen() {
       <TabHeader title={formatWallDate(startDate, monthPattern)} subtitle={formatSubtitle(view, calendar, timeZone)}>
         <SpanSelector span={span} onSelect={view.selectSpan} />
       </TabHeader>
-      {!calendar.isLoaded && calendar.error && calendar.error.code !== 'offline' && (
-        <Banner
-          isFullWidth
-          message="Couldn't load these days."
-          action={{ label: 'Retry', onPress: calendar.refetch }}
-        />
-      )}
-      <CalendarToolbar view={view} onPage={showAdjacentRange} onShowToday={showToday} />
+      <BarTextScale>
+        <CalendarToolbar view={view} onPage={showAdjacentRange} onShowToday={showToday} />
+      </BarTextScale>
       <CalendarGrid
         ref={gridRef}
         view={view}
@@ -91,7 +83,9 @@ export function ScheduleScreen() {
         onOpenSessions={openSessions}
         onCreateSession={openEditor}
       />
-      <FloatingButton label="New session" onPress={() => openEditorOnDate(startDate)} />
+      {(calendar.isLoaded || !calendar.error) && (
+        <FloatingButton label="New session" onPress={() => openEditorOnDate(startDate)} />
+      )}
       <DaySheet
         {...daySheet}
         staffId={staffId}

@@ -218,6 +218,15 @@ test('loads every page of a range', async () => {
   expect(screen.getByText('Today · 2 sessions')).toBeVisible();
 });
 
+test('says that days which are not saved on the phone could not be loaded offline', async () => {
+  const { user } = await renderSchedule({ responses: { 'GET /sessions': NETWORK_FAILURE } });
+  await setOnline(false);
+
+  await pressControl(user, 'Retry');
+
+  expect(await screen.findByText("Couldn't load these days")).toBeVisible();
+});
+
 test('offers Retry when the sessions fail to load', async () => {
   const { api, user } = await renderSchedule({ responses: { 'GET /sessions': NETWORK_FAILURE } });
   api.responses['GET /sessions'] = respondWithSessions([todaySession]);

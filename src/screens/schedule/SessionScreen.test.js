@@ -188,6 +188,20 @@ describe('the waitlist', () => {
     expect(await screen.findByText('Booked Hana Sato')).toBeVisible();
   });
 
+  test('is not offered for a full session that has ended', async () => {
+    const customer = { id: 'customer-2', name: 'Hana Sato', phones: [], displayPhones: [], tags: [] };
+    const { user } = await renderSession(
+      { capacity: 1, status: 'completed' },
+      { 'GET /customers': createPage([customer]) },
+    );
+    await pressControl(user, 'Add');
+
+    await pressControl(user, /Hana Sato/);
+
+    await screen.findByText('Session full');
+    expect(screen.queryByRole('button', { name: 'Add to waitlist' })).toBeNull();
+  });
+
   test('has no Book button for a party that does not fit', async () => {
     await renderSession({ waitlist });
 

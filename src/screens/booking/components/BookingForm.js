@@ -110,7 +110,7 @@ export function BookingForm({ slot, attendee, saveAttendee, conversationId, onDo
       )}
       {isBooked && <Banner tone="success" message={`${attendee.name} is booked on this session.`} />}
       {isBooked && conversationId ? <Button label="Write a confirmation" onPress={confirmExistingBooking} /> : null}
-      {isFull && <Button label="Add to waitlist" {...getButtonProps('waitlist')} />}
+      {isFull && session?.status !== 'completed' && <Button label="Add to waitlist" {...getButtonProps('waitlist')} />}
       {!isFull && !isBooked && <Button label="Confirm booking" {...getButtonProps('single')} />}
       {session?.followingCount > 0 && (
         <Button

@@ -2,6 +2,7 @@ import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import { useState } from 'react';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { DateSheet } from '../../../components/DateSheet';
+import { BarTextScale } from '../../../components/Text';
 import { formatWallDate, listDates } from '../../../utils/wallClock';
 import { UPCOMING_DAY_COUNT } from '../hooks/useDayRange';
 
@@ -14,24 +15,26 @@ export function DayChips({ range: { today, date, selectDate } }) {
   const isOtherDate = date !== null && !shortcutDates.includes(date);
   return (
     <>
-      <ChipRow>
-        <Chip
-          icon={CalendarSearch}
-          label={isOtherDate ? formatWallDate(date, 'EEE d MMM') : undefined}
-          aria-label="Choose a date"
-          isSelected={isOtherDate}
-          onPress={() => setIsPickingDate(true)}
-        />
-        <Chip label={`Next ${UPCOMING_DAY_COUNT} days`} isSelected={date === null} onPress={() => selectDate(null)} />
-        {shortcutDates.map((shortcutDate) => (
+      <BarTextScale>
+        <ChipRow>
           <Chip
-            key={shortcutDate}
-            label={shortcutDate === today ? 'Today' : formatWallDate(shortcutDate, 'EEE d')}
-            isSelected={shortcutDate === date}
-            onPress={() => selectDate(shortcutDate)}
+            icon={CalendarSearch}
+            label={isOtherDate ? formatWallDate(date, 'EEE d MMM') : undefined}
+            aria-label="Choose a date"
+            isSelected={isOtherDate}
+            onPress={() => setIsPickingDate(true)}
           />
-        ))}
-      </ChipRow>
+          <Chip label={`Next ${UPCOMING_DAY_COUNT} days`} isSelected={date === null} onPress={() => selectDate(null)} />
+          {shortcutDates.map((shortcutDate) => (
+            <Chip
+              key={shortcutDate}
+              label={shortcutDate === today ? 'Today' : formatWallDate(shortcutDate, 'EEE d')}
+              isSelected={shortcutDate === date}
+              onPress={() => selectDate(shortcutDate)}
+            />
+          ))}
+        </ChipRow>
+      </BarTextScale>
       <DateSheet
         isVisible={isPickingDate}
         onClose={() => setIsPickingDate(false)}

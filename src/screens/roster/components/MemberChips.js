@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Avatar } from '../../../components/Avatar';
 import { Chip, ChipRow } from '../../../components/Chip';
+import { BarTextScale } from '../../../components/Text';
 import { useMembers } from '../../../hooks/useWorkspace';
 import { getFirstName } from '../../../utils/text';
 
@@ -16,16 +17,18 @@ export function MemberChips({ selectedId, onSelect }) {
   }
 
   return (
-    <ChipRow>
-      {orderedMembers.map((member) => (
-        <Chip
-          key={member.id}
-          label={getLabel(member)}
-          leading={<Avatar name={member.name} size={24} />}
-          isSelected={member.id === selectedId}
-          onPress={() => onSelect(member.id)}
-        />
-      ))}
-    </ChipRow>
+    <BarTextScale>
+      <ChipRow>
+        {orderedMembers.map((member) => (
+          <Chip
+            key={member.id}
+            label={getLabel(member)}
+            leading={<Avatar name={member.name} size={24} />}
+            isSelected={member.id === selectedId}
+            onPress={() => onSelect(member.id)}
+          />
+        ))}
+      </ChipRow>
+    </BarTextScale>
   );
 }

@@ -2,6 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Banner';
+import { BarTextScale } from '../../../components/Text';
 import { useIsAdmin } from '../../../hooks/useWorkspace';
 import { spacing } from '../../../theme/tokens';
 import { formatCount } from '../../../utils/text';
@@ -10,7 +11,7 @@ export function RosterNotices({ roster, sheets }) {
   const isAdmin = useIsAdmin();
   const affectedCount = roster.affectedSessions.length;
   return (
-    <>
+    <BarTextScale>
       {affectedCount > 0 && (
         <Banner
           style={styles.notice}
@@ -36,7 +37,7 @@ export function RosterNotices({ roster, sheets }) {
           action={isAdmin && { label: 'Add hours', onPress: () => sheets.openBlockEditor(0) }}
         />
       )}
-    </>
+    </BarTextScale>
   );
 }
 

@@ -11,6 +11,7 @@ import { DayColumns } from './DayColumns';
 import { DayHeadings } from './DayHeadings';
 import { HourLines } from './HourLines';
 import { RangePages } from './RangePages';
+import { UnloadedHours } from './UnloadedHours';
 import { toDayNumber } from './dateRanges';
 import { GRID_HEIGHT, GUTTER_WIDTH } from './geometry';
 
@@ -43,34 +44,37 @@ export function CalendarGrid({ ref, view, calendar, refreshControl, onPage, ...p
             {(pageDate) => <DayHeadings startDate={pageDate} span={span} today={today} onOpenDay={onOpenDay} />}
           </RangePages>
         </View>
-        <ScrollView
-          testID="calendar-hours"
-          refreshControl={refreshControl}
-          showsVerticalScrollIndicator={false}
-          contentContainerStyle={styles.content}
-          {...openingScroll.scrollViewProps}
-          {...scrollViewProps}
-        >
-          <View style={styles.grid}>
-            <HourLines />
-            <RangePages {...pageProps}>
-              {(pageDate) => (
-                <DayColumns
-                  startDate={pageDate}
-                  span={span}
-                  today={today}
-                  staffId={staff?.id}
-                  columnWidth={pageWidth / span}
-                  startHour={startHour}
-                  endHour={endHour}
-                  isOnScreen={pageDate === startDate || isSwiping}
-                  onOpenSessions={onOpenSessions}
-                  onCreateSession={onCreateSession}
-                />
-              )}
-            </RangePages>
-          </View>
-        </ScrollView>
+        <View style={styles.hours}>
+          <ScrollView
+            testID="calendar-hours"
+            refreshControl={refreshControl}
+            showsVerticalScrollIndicator={false}
+            contentContainerStyle={styles.content}
+            {...openingScroll.scrollViewProps}
+            {...scrollViewProps}
+          >
+            <View style={styles.grid}>
+              <HourLines />
+              <RangePages {...pageProps}>
+                {(pageDate) => (
+                  <DayColumns
+                    startDate={pageDate}
+                    span={span}
+                    today={today}
+                    staffId={staff?.id}
+                    columnWidth={pageWidth / span}
+                    startHour={startHour}
+                    endHour={endHour}
+                    isOnScreen={pageDate === startDate || isSwiping}
+                    onOpenSessions={onOpenSessions}
+                    onCreateSession={onCreateSession}
+                  />
+                )}
+              </RangePages>
+            </View>
+          </ScrollView>
+          {!calendar.isLoaded && <UnloadedHours span={span} error={calendar.error} onRetry={calendar.refetch} />}
+        </View>
       </View>
     </GestureDetector>
   );
@@ -79,6 +83,7 @@ export function CalendarGrid({ ref, view, calendar, refreshControl, onPage, ...p
 const useStyles = createStyles(({ colors }) => ({
   calendar: { flex: 1 },
   headings: { borderBottomColor: colors.border, borderBottomWidth: 1, height: 60 },
+  hours: { flex: 1 },
   content: { paddingBottom: FLOATING_BUTTON_CLEARANCE, paddingTop: spacing.lg },
   grid: { height: GRID_HEIGHT },
 }));
