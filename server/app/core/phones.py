@@ -74,6 +74,12 @@ def format_phone(phone: str) -> str:
     return phonenumbers.format_number(number, PhoneNumberFormat.INTERNATIONAL) if number else phone
 
 
+def separate_country_code(phone: str) -> str:
+    """Return an E.164 phone as "+65 85550117", many times faster than format_phone. No code is a prefix of another."""
+    end_index = next(index for index in (2, 3, 4) if int(phone[:index]) in phonenumbers.COUNTRY_CODE_TO_REGION_CODE)
+    return f"{phone[:end_index]} {phone[end_index:]}"
+
+
 def list_equivalent_phones(phone: str) -> list[str]:
     """Return an E.164 phone, followed by any other form that reaches the same subscriber."""
     matches = ((pattern.fullmatch(phone), template) for pattern, template in EQUIVALENT_FORM_RULES)

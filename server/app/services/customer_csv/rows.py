@@ -5,7 +5,7 @@ from collections import defaultdict
 
 from pydantic import ValidationError
 
-from app.core.phones import InvalidPhoneError, format_phone, parse_phone
+from app.core.phones import InvalidPhoneError, parse_phone, separate_country_code
 from app.models.connections import Platform
 from app.schemas.customer_imports import RowErrorCode
 from app.schemas.customers import CustomerDetails
@@ -92,10 +92,10 @@ def parse_row(cells: list[str], fields: list[str | None], *, country: str) -> Cu
 
 
 def format_row(customer: Row) -> list[str]:
-    """Return the cells under EXPORT_HEADER. Phones contain spaces, so that a spreadsheet keeps them as text."""
+    """Return the cells under EXPORT_HEADER. Phones contain a space, so that a spreadsheet keeps them as text."""
     cells = [
         customer["name"],
-        ", ".join(format_phone(phone) for phone in customer["phones"]),
+        ", ".join(separate_country_code(phone) for phone in customer["phones"]),
         ", ".join(f"{handle['platform']}:{handle['external_id']}" for handle in customer["handles"]),
         ", ".join(customer["tags"]),
         customer["notes"],

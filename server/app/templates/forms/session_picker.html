@@ -1,17 +1,19 @@
 {% set name = field.input_name %}
 {% set page_size = 6 %}
+{% set session_ids = sessions | map(attribute="session_id") | map("string") | list %}
+{% set chosen_index = session_ids.index(values[name]) if values.get(name) in session_ids else 0 %}
 
 {# Renders one page of sessions, and nests the rest in a disclosure that is open if it holds the chosen one. #}
-{% macro render_sessions(remaining_sessions) %}
-{% for session in remaining_sessions[:page_size] %}
+{% macro render_sessions(start_index) %}
+{% set end_index = start_index + page_size %}
+{% for session in sessions[start_index:end_index] %}
 {{ inputs.render_option(name, session.session_id | string, session.service_name,
   form.format_time_range(session.start, session.end), session.available_seat_count) }}
 {% endfor %}
-{% set later_sessions = remaining_sessions[page_size:] %}
-{% if later_sessions %}
-<details {{ "open" if values.get(name) in later_sessions | map(attribute="session_id") | map("string") else "" }}>
+{% if end_index < sessions | length %}
+<details {{ "open" if chosen_index >= end_index else "" }}>
   <summary class="link">Later times</summary>
-  <div class="field">{{ render_sessions(later_sessions) }}</div>
+  <div class="field">{{ render_sessions(end_index) }}</div>
 </details>
 {% endif %}
 {% endmacro %}
@@ -19,7 +21,7 @@
 <fieldset class="field" id="{{ name }}-field" data-session-picker {{ inputs.render_error_attributes(name) }}>
   <legend class="label">{{ inputs.render_label_text(field.label, field.required) }} · {{ form.time_zone_label }}</legend>
   {{ inputs.render_error(name) }}
-  {{ render_sessions(sessions) }}
+  {{ render_sessions(0) }}
   {% if not sessions %}
   <p class="card secondary">No sessions have places right now. Check back soon, or message us.</p>
   {% endif %}
