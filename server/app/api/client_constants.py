@@ -5,8 +5,11 @@ The OpenAPI file lists them under x-constants, and `npm run generate:api` export
 
 from app.schemas.periods import MAX_SESSION_DURATION_HOURS
 from app.schemas.roster import MAX_EXCEPTION_DURATION_DAYS
+from app.services.customer_csv.table import MAX_IMPORT_FILE_BYTES, MAX_IMPORT_ROW_COUNT
 
 CLIENT_CONSTANTS: dict[str, int] = {
     "MAX_EXCEPTION_DURATION_DAYS": MAX_EXCEPTION_DURATION_DAYS,
+    "MAX_IMPORT_FILE_BYTES": MAX_IMPORT_FILE_BYTES,
+    "MAX_IMPORT_ROW_COUNT": MAX_IMPORT_ROW_COUNT,
     "MAX_SESSION_DURATION_HOURS": MAX_SESSION_DURATION_HOURS,
 }

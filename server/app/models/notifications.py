@@ -13,11 +13,13 @@ class NotificationKind(StrEnum):
     MENTION = "mention"
     BOOKING = "booking"
     CANCELLATION = "cancellation"
+    SUBMISSION = "submission"
     SESSION_ALERT = "sessionAlert"
 
 
 class TargetType(StrEnum):
     CONVERSATION = "conversation"
+    FORM = "form"
     SESSION = "session"
     TEAM_CHANNEL = "teamChannel"
 

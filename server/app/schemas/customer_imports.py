@@ -10,6 +10,8 @@ from app.schemas.base import Schema
 class RowErrorCode(StrEnum):
     NAME_MISSING = "name_missing"
     NAME_INVALID = "name_invalid"
+    NAME_REPEATED = "name_repeated"
+    NAME_AMBIGUOUS = "name_ambiguous"
     PHONE_INVALID = "phone_invalid"
     PHONE_SCIENTIFIC_NOTATION = "phone_scientific_notation"
     PHONES_INVALID = "phones_invalid"

@@ -35,7 +35,9 @@ customer_details = st.builds(
 
 
 def parse_file(content):
-    return parse_rows(read_table(content if isinstance(content, bytes) else content.encode()), country="SG")
+    parsed_table = read_table(content if isinstance(content, bytes) else content.encode())
+    rows_by_number, errors = parse_rows(parsed_table, country="SG")
+    return list(rows_by_number.values()), errors
 
 
 def export_details(rows):
@@ -99,8 +101,8 @@ def test_invalid_row_is_reported_with_its_spreadsheet_row_number(row, code, valu
         ("", "csv_header_missing"),
         ("Maya Tan,85550117", "csv_header_missing"),
         ('Name,Notes\nMaya,"unclosed\nBen,', "csv_malformed"),
-        pytest.param("Name\n" + "a\n" * (table.MAX_ROW_COUNT + 1), "csv_too_large", id="too-many-rows"),
-        pytest.param("a" * (table.MAX_FILE_BYTES + 1), "csv_too_large", id="too-many-bytes"),
+        pytest.param("Name\n" + "a\n" * (table.MAX_IMPORT_ROW_COUNT + 1), "csv_too_large", id="too-many-rows"),
+        pytest.param("a" * (table.MAX_IMPORT_FILE_BYTES + 1), "csv_too_large", id="too-many-bytes"),
     ],
 )
 def test_unreadable_file_is_rejected(content, code):

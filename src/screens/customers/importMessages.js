@@ -1,12 +1,19 @@
+import { MAX_IMPORT_FILE_BYTES, MAX_IMPORT_ROW_COUNT } from '../../redux/api/generated/constants';
 import { getErrorMessage } from '../../utils/errorMessages';
+import { formatFileSize } from '../../utils/files';
+import { formatCount } from '../../utils/text';
 import { customerLimits } from './customerForm';
 
-const TOO_LARGE_MESSAGE = 'That file is too large. Split it into files of up to 5 MB and 50,000 rows.';
+const TOO_LARGE_MESSAGE = `That file is too large. Split it into files of up to ${formatFileSize(MAX_IMPORT_FILE_BYTES)} and ${formatCount(MAX_IMPORT_ROW_COUNT, 'row')}.`;
 
 const ROW_MESSAGES = {
   handles_invalid: (value) => `“${value}” isn't a username.`,
+  name_ambiguous: (value) =>
+    `You already have a customer named “${value}”, and no phone or username shows whether this is them. If it's someone else, add them with + in Customers.`,
   name_invalid: () => `The name is longer than ${customerLimits.name.maxLength} characters.`,
   name_missing: () => 'The name is missing.',
+  name_repeated: (value) =>
+    `“${value}” is also in an earlier row, and nothing tells them apart. If they're two people, give this one a phone, tag or note.`,
   notes_invalid: () => `The notes are longer than ${customerLimits.notes.maxLength.toLocaleString('en')} characters.`,
   opt_out_invalid: (value) => `“Opted out” must be yes or no, not “${value}”.`,
   phone_invalid: (value) => `“${value}” isn't a phone number. For another country, start with + and its code.`,

@@ -46,6 +46,7 @@ function renderFeed({ notification = NOTIFICATION, services, memberFields } = {}
 
 test.each([
   ['conversation', { name: 'Conversation', params: { conversationId: 'target-1' } }],
+  ['form', { name: 'Form', params: { formId: 'target-1' } }],
   ['session', { name: 'Session', params: { sessionId: 'target-1' } }],
   ['teamChannel', { name: 'TeamChannel', params: { channelId: 'target-1' } }],
 ])('opens the %s of a notification', async (targetType, expected) => {

@@ -2,6 +2,7 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { hues } from '../../theme/tokens';
 
@@ -15,6 +16,13 @@ export const NOTIFICATION_KINDS = {
     description: 'Including waitlist openings',
   },
   cancellation: { icon: CalendarX, hue: hues.coral, label: 'Cancellations', description: 'Of bookings and sessions' },
+  submission: {
+    icon: ClipboardList,
+    hue: hues.pink,
+    label: 'Form answers',
+    description: 'That make no new booking',
+    isAdminOnly: true,
+  },
   sessionAlert: {
     icon: AlarmClock,
     hue: hues.amber,

@@ -1,5 +1,6 @@
 const ROUTES = {
   conversation: { name: 'Conversation', paramName: 'conversationId' },
+  form: { name: 'Form', paramName: 'formId' },
   session: { name: 'Session', paramName: 'sessionId' },
   teamChannel: { name: 'TeamChannel', paramName: 'channelId' },
 };

@@ -15,7 +15,7 @@ import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useResultToast } from '../../hooks/useResultToast';
 import { useSignOut } from '../../hooks/useSignOut';
-import { useCurrentMember } from '../../hooks/useWorkspace';
+import { useCurrentMember, useIsAdmin } from '../../hooks/useWorkspace';
 import { useUpdateCurrentMemberMutation } from '../../redux/api/profileApi';
 import { hues } from '../../theme/tokens';
 import { NOTIFICATION_KINDS } from '../notifications/kinds';
@@ -29,6 +29,8 @@ const THEMES = [
 
 export function PreferencesScreen() {
   const member = useCurrentMember();
+  const isAdmin = useIsAdmin();
+  const kinds = Object.entries(NOTIFICATION_KINDS).filter(([, { isAdminOnly }]) => isAdmin || !isAdminOnly);
   const signOut = useSignOut();
   const showResult = useResultToast();
   const isPushDenied = useIsPushDenied();
@@ -66,7 +68,7 @@ export function PreferencesScreen() {
             />
           )}
           <Card>
-            {Object.entries(NOTIFICATION_KINDS).map(([kind, { icon, hue, label, description }]) => (
+            {kinds.map(([kind, { icon, hue, label, description }]) => (
               <SwitchRow
                 key={kind}
                 icon={icon}

@@ -30,6 +30,12 @@ test('turning a kind off mutes it on the server', async () => {
   expect(api.listRequests('PATCH /me')[0].body).toEqual({ mutedNotificationKinds: ['mention'] });
 });
 
+test('staff have no switch for form answers', async () => {
+  await renderScreen(PreferencesScreen, { role: 'staff' });
+
+  expect(screen.queryByRole('switch', { name: 'Form answers' })).toBeNull();
+});
+
 test('restores a switch whose change was not saved', async () => {
   const { user } = await renderScreen(PreferencesScreen);
 

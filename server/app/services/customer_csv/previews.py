@@ -3,9 +3,9 @@ from uuid import UUID
 from app.core.database import DatabaseSession, open_transaction
 from app.core.phones import format_phone
 from app.models.customer_imports import CustomerImport, CustomerImportBatch
-from app.schemas.customer_imports import CustomerImportPreview, RowError, SampleRow
+from app.schemas.customer_imports import CustomerImportPreview, RowError, RowErrorCode, SampleRow
 from app.schemas.customers import CustomerDetails
-from app.services.customer_csv.duplicates import exclude_duplicates
+from app.services.customer_csv.duplicates import classify_rows
 from app.services.customer_csv.rows import InvalidRowError, parse_row
 from app.services.customer_csv.table import Table, read_table
 from app.services.team.workspaces import get_workspace
@@ -16,14 +16,18 @@ MAX_LISTED_COUNT = 100
 MAX_QUOTED_LENGTH = 60
 
 
-def parse_rows(table: Table, *, country: str) -> tuple[list[CustomerDetails], list[RowError]]:
-    rows, errors = [], []
+def build_row_error(row_number: int, code: RowErrorCode, value: str) -> RowError:
+    return RowError(row_number=row_number, code=code, value=value[:MAX_QUOTED_LENGTH])
+
+
+def parse_rows(table: Table, *, country: str) -> tuple[dict[int, CustomerDetails], list[RowError]]:
+    rows_by_number, errors = {}, []
     for row_number, cells in table.cells_by_row_number.items():
         try:
-            rows.append(parse_row(cells, table.header.fields, country=country))
+            rows_by_number[row_number] = parse_row(cells, table.header.fields, country=country)
         except InvalidRowError as error:
-            errors.append(RowError(row_number=row_number, code=error.code, value=error.value[:MAX_QUOTED_LENGTH]))
-    return rows, errors
+            errors.append(build_row_error(row_number, error.code, error.value))
+    return rows_by_number, errors
 
 
 def list_ignored_columns(table: Table) -> list[str]:
@@ -50,15 +54,18 @@ def create_preview(content: bytes, *, workspace_id: UUID) -> CustomerImportPrevi
     with open_transaction() as db:
         country = get_workspace(db, workspace_id).country
     table = read_table(content)
-    rows, errors = parse_rows(table, country=country)
+    rows_by_number, errors = parse_rows(table, country=country)
     with open_transaction() as db:
-        new_rows = exclude_duplicates(db, rows, workspace_id=workspace_id)
+        classification = classify_rows(db, rows_by_number, workspace_id=workspace_id)
+        new_rows = classification.new_rows
         customer_import = store_import(db, new_rows, workspace_id=workspace_id)
+    for row_number, code in classification.error_codes_by_row_number.items():
+        errors.append(build_row_error(row_number, code, rows_by_number[row_number].name))
     return CustomerImportPreview(
         **customer_import.model_dump(),
-        duplicate_row_count=len(rows) - len(new_rows),
+        duplicate_row_count=len(table.cells_by_row_number) - len(new_rows) - len(errors),
         invalid_row_count=len(errors),
-        row_errors=errors[:MAX_LISTED_COUNT],
+        row_errors=sorted(errors, key=lambda error: error.row_number)[:MAX_LISTED_COUNT],
         sample_rows=[
             SampleRow(name=row.name, display_phones=[format_phone(phone) for phone in row.phones], tags=row.tags)
             for row in new_rows[:SAMPLE_ROW_COUNT]

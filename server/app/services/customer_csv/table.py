@@ -10,8 +10,8 @@ from itertools import islice
 from app.core.errors import ApiError
 from app.core.search import normalize_text
 
-MAX_FILE_BYTES = 5 * 1024 * 1024
-MAX_ROW_COUNT = 50_000
+MAX_IMPORT_FILE_BYTES = 5 * 1024 * 1024
+MAX_IMPORT_ROW_COUNT = 50_000
 MAX_HEADER_ROW_NUMBER = 20
 DELIMITERS = ",;\t|"
 # Matched against a header's letters, in lower case.
@@ -65,8 +65,8 @@ class Table:
 
 
 def decode_file(content: bytes) -> str:
-    if len(content) > MAX_FILE_BYTES:
-        raise CsvSizeError(f"the file exceeds {MAX_FILE_BYTES} bytes")
+    if len(content) > MAX_IMPORT_FILE_BYTES:
+        raise CsvSizeError(f"the file exceeds {MAX_IMPORT_FILE_BYTES} bytes")
     try:
         text = content.decode("utf-8-sig")
     except UnicodeDecodeError as error:
@@ -113,7 +113,7 @@ def read_table(content: bytes) -> Table:
         for row_number, cells in read_rows(text, delimiter=header.delimiter, strict=True)
         if row_number > header.row_number and any(map(str.isalnum, "".join(cells))) and cells != header.cells
     )
-    cells_by_row_number = dict(islice(data_rows, MAX_ROW_COUNT + 1))
-    if len(cells_by_row_number) > MAX_ROW_COUNT:
-        raise CsvSizeError(f"the file has more than {MAX_ROW_COUNT} rows")
+    cells_by_row_number = dict(islice(data_rows, MAX_IMPORT_ROW_COUNT + 1))
+    if len(cells_by_row_number) > MAX_IMPORT_ROW_COUNT:
+        raise CsvSizeError(f"the file has more than {MAX_IMPORT_ROW_COUNT} rows")
     return Table(header, cells_by_row_number)

@@ -21,6 +21,7 @@ from app.models.messages import Message, MessageKind
 from app.models.notifications import Notification
 from app.models.sessions import Booking
 from app.schemas.customers import CustomerCreate, CustomerDetails, CustomerUpdate
+from app.services.customers.conversation_links import link_conversations_by_phone
 from app.services.customers.customers import add_customer, dump_details, get_customer, get_customers, normalize_customer
 from app.services.events import publish_resource_change
 from app.services.inbound.contacts import erase_contact_identity
@@ -73,16 +74,18 @@ def create_customer(db: DatabaseSession, *, workspace_id: UUID, payload: Custome
         conversation = lock_conversation(db, payload.conversation_id, workspace_id=workspace_id)
         conversation.customer_id = customer.id
         save_conversation_change(db, conversation)
+    link_conversations_by_phone(db, customer, customer.phones)
     return customer
 
 
 def update_customer(db: DatabaseSession, customer_id: UUID, *, workspace_id: UUID, payload: CustomerUpdate) -> Customer:
     customer = get_customer(db, customer_id, workspace_id=workspace_id, lock=True)
-    old_name = customer.name
+    old_name, old_phones = customer.name, set(customer.phones)
     normalize_customer(customer.sqlmodel_update(dump_details(db, payload, workspace_id=workspace_id)))
     for conversation in lock_involved_conversations(db, [customer]):
         rename_in_booking_events(db, conversation, old_name=old_name, new_name=customer.name)
         save_conversation_change(db, conversation)
+    link_conversations_by_phone(db, customer, set(customer.phones) - old_phones)
     publish_resource_change(db, workspace_id, "customers", "sessions")
     return customer
 

@@ -13,7 +13,7 @@ from app.core.text import collapse_whitespace
 from app.models.connections import ChannelConnection, Platform
 from app.models.conversations import Conversation
 from app.models.customers import Customer
-from app.schemas.customers import normalize_handle
+from app.schemas.customers import CustomerDetails, normalize_handle
 from app.services.pagination import fetch_rows
 from app.services.scoping import select_columns_in_workspace
 
@@ -26,6 +26,10 @@ def normalize_name(name: str) -> str:
 def select_customer_columns(workspace_id: UUID, *columns: Any) -> Select[Any]:
     """Select columns of the workspace's customers that are not deleted."""
     return select_columns_in_workspace(Customer, workspace_id, *columns).where(col(Customer.deleted_at).is_(None))
+
+
+def select_detail_columns(workspace_id: UUID) -> Select[Any]:
+    return select_customer_columns(workspace_id, *(getattr(Customer, name) for name in CustomerDetails.model_fields))
 
 
 def match_phone(phone: str) -> ColumnElement[bool]:

@@ -10,10 +10,12 @@ from app.core.database import DatabaseSession
 from app.core.errors import ConflictError, InvalidFieldError
 from app.core.settings import get_settings
 from app.models.forms import Form, FormSubmission
+from app.models.notifications import Notification
 from app.models.sessions import Service
 from app.schemas.base import Page
 from app.schemas.forms import FormDefinition, FormRead, FormSubmissionRead, FormUpdate
 from app.services.events import publish_resource_change
+from app.services.notifications.notifications import delete_notifications
 from app.services.pagination import PageRequest, fetch_page, fetch_rows
 from app.services.scoping import get_in_workspace, get_many_in_workspace, select_columns_in_workspace
 from app.services.versions import check_version
@@ -77,6 +79,7 @@ def update_form(db: DatabaseSession, form_id: UUID, *, workspace_id: UUID, paylo
 def delete_form(db: DatabaseSession, form_id: UUID, *, workspace_id: UUID) -> None:
     """Delete the form and its submissions. The customers and bookings that they created stay."""
     db.delete(get_in_workspace(db, Form, form_id, workspace_id=workspace_id, lock=True))
+    delete_notifications(db, col(Notification.target_id) == form_id, workspace_id=workspace_id)
     publish_resource_change(db, workspace_id, "forms")
 
 

@@ -9,10 +9,13 @@ from sqlmodel import col
 from app.core.advisory_locks import acquire_advisory_lock, create_lock_key
 from app.core.database import DatabaseSession
 from app.core.security import hash_secret
+from app.models.customers import Customer
 from app.models.forms import FormSubmission
+from app.models.notifications import NotificationKind, TargetType
 from app.models.sessions import Session
 from app.schemas.bookings import BookingCreate
 from app.schemas.customers import CustomerDetails
+from app.services.customers.conversation_links import link_conversations_by_name_and_phone
 from app.services.customers.customer_matching import find_customer_id_by_name_and_phone
 from app.services.customers.customers import add_customer, get_customer
 from app.services.events import publish_resource_change
@@ -24,6 +27,7 @@ from app.services.forms.answers import (
     parse_submission,
 )
 from app.services.forms.public_forms import PublicForm
+from app.services.notifications.notifications import NotificationContent, notify_members
 from app.services.scheduling.booking_updates import update_guest_count
 from app.services.scheduling.bookings import AlreadyBookedError, create_booking, list_active_bookings
 from app.services.scheduling.capacity import SessionFullError
@@ -31,16 +35,13 @@ from app.services.scheduling.schedule_locks import SessionClosedError
 from app.services.scoping import select_in_workspace
 
 
-def get_or_create_customer_id(db: DatabaseSession, parsed: ParsedSubmission, *, workspace_id: UUID) -> UUID:
-    """Anyone can type any name and phone, so an existing customer is left unchanged, including their opt-out."""
+def lock_existing_customer(db: DatabaseSession, parsed: ParsedSubmission, *, workspace_id: UUID) -> Customer | None:
+    """If no customer has the name and phone, no other submission can create one until this transaction ends."""
     acquire_advisory_lock(db, create_lock_key("customer-phone", workspace_id, parsed.phone))
     customer_id = find_customer_id_by_name_and_phone(
         db, workspace_id=workspace_id, name=parsed.name, phone=parsed.phone
     )
-    if customer_id is not None:
-        return get_customer(db, customer_id, workspace_id=workspace_id, lock=True).id
-    details = CustomerDetails(name=parsed.name, phones=[parsed.phone], is_opted_out=not parsed.has_consented)
-    return add_customer(db, workspace_id=workspace_id, details=details).id
+    return get_customer(db, customer_id, workspace_id=workspace_id, lock=True) if customer_id else None
 
 
 def create_or_extend_booking(db: DatabaseSession, submission: FormSubmission, *, session_id: UUID) -> None:
@@ -67,6 +68,13 @@ def book_session(db: DatabaseSession, submission: FormSubmission, *, session_id:
         raise InvalidSubmissionError({input_name: SESSION_UNAVAILABLE_MESSAGE}) from error
 
 
+def notify_admins(db: DatabaseSession, form: PublicForm, customer: Customer) -> None:
+    content = NotificationContent(
+        NotificationKind.SUBMISSION, TargetType.FORM, form.id, f"{customer.name} sent a form", form.title, customer.id
+    )
+    notify_members(db, content, workspace_id=form.workspace_id, member_ids=[], include_admins=True)
+
+
 def submit_form(db: DatabaseSession, form: PublicForm, values: Mapping[str, str]) -> FormSubmission:
     """Store a submission, or return the earlier one with the same values. Roll back after InvalidSubmissionError.
 
@@ -81,10 +89,14 @@ def submit_form(db: DatabaseSession, form: PublicForm, values: Mapping[str, str]
         return earlier_submission
 
     parsed = parse_submission(db, form, values)
+    # Anyone can type any name and phone, so an existing customer is left unchanged, including their opt-out.
+    existing_customer = lock_existing_customer(db, parsed, workspace_id=form.workspace_id)
+    details = CustomerDetails(name=parsed.name, phones=[parsed.phone], is_opted_out=not parsed.has_consented)
+    customer = existing_customer or add_customer(db, workspace_id=form.workspace_id, details=details)
     submission = FormSubmission(
         workspace_id=form.workspace_id,
         form_id=form.id,
-        customer_id=get_or_create_customer_id(db, parsed, workspace_id=form.workspace_id),
+        customer_id=customer.id,
         idempotency_key=idempotency_key,
         name=parsed.name,
         phone=parsed.phone,
@@ -95,6 +107,11 @@ def submit_form(db: DatabaseSession, form: PublicForm, values: Mapping[str, str]
     )
     if parsed.session_id and form.session_picker:
         book_session(db, submission, session_id=parsed.session_id, input_name=form.session_picker.input_name)
+    if existing_customer is None:
+        link_conversations_by_name_and_phone(db, customer)
+    # A new booking has its own notification.
+    if submission.session_id is None or submission.was_already_booked:
+        notify_admins(db, form, customer)
     db.add(submission)
     publish_resource_change(db, form.workspace_id, "forms")
     return submission

@@ -1,6 +1,7 @@
 """Links a conversation to the customer that its contact matches."""
 
 from datetime import datetime
+from uuid import UUID
 
 from app.core.database import DatabaseSession
 from app.models.conversations import Conversation
@@ -9,8 +10,8 @@ from app.services.customers.customer_matching import find_matching_customer_id
 from app.services.inbox.threads import save_conversation_change
 
 
-def link_matching_customer(db: DatabaseSession, conversation: Conversation) -> None:
-    conversation.customer_id = conversation.customer_id or find_matching_customer_id(
+def find_contact_customer_id(db: DatabaseSession, conversation: Conversation) -> UUID | None:
+    return find_matching_customer_id(
         db,
         workspace_id=conversation.workspace_id,
         platform=conversation.platform,
@@ -18,6 +19,10 @@ def link_matching_customer(db: DatabaseSession, conversation: Conversation) -> N
         phone=conversation.contact_phone,
         username=conversation.contact_username,
     )
+
+
+def link_matching_customer(db: DatabaseSession, conversation: Conversation) -> None:
+    conversation.customer_id = conversation.customer_id or find_contact_customer_id(db, conversation)
 
 
 def find_erasure_time(db: DatabaseSession, conversation: Conversation) -> datetime | None:
