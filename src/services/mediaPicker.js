@@ -1,5 +1,6 @@
-import { Linking, PermissionsAndroid, Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import { createLocalFile } from '../utils/files';
 
 // The quality and size options stay unset, because with them Android turns a GIF into a still JPEG.
@@ -10,7 +11,6 @@ const EXPORT_OPTIONS = { assetRepresentationMode: 'compatible', formatAsMp4: tru
  * @typedef {object} PickResult
  * @property {import('../utils/files').LocalFile[]} files
  * @property {'permission' | 'camera_unavailable' | 'others'} [errorCode]
- * @property {boolean} [isPossiblyDenied]
  */
 
 /** @returns {PickResult} */
@@ -33,19 +33,16 @@ async function pickFromLibrary({ mediaType, maxCount }) {
   );
 }
 
-/** `mediaType` is photo or video. iOS asks for camera access itself. */
+/** `mediaType` is photo or video. */
 async function captureWithCamera({ mediaType }) {
-  if (Platform.OS === 'android') {
-    const status = await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.CAMERA);
-    if (status !== PermissionsAndroid.RESULTS.GRANTED) {
-      return { files: [], errorCode: 'permission' };
-    }
+  // The picker does not check this permission: on iOS it opens a dark viewfinder when access is denied.
+  const status = await request(Platform.select({ android: PERMISSIONS.ANDROID.CAMERA, ios: PERMISSIONS.IOS.CAMERA }));
+  if (status !== RESULTS.GRANTED) {
+    return { files: [], errorCode: status === RESULTS.UNAVAILABLE ? 'camera_unavailable' : 'permission' };
   }
   // At high quality, a few seconds of video exceed the size limit.
   const videoQuality = Platform.OS === 'ios' ? 'medium' : 'low';
-  const response = await launchCamera({ ...EXPORT_OPTIONS, mediaType, videoQuality });
-  // On iOS a denied camera shows a dark viewfinder, and the library reports only that the user left it.
-  return { ...convertResponse(response), isPossiblyDenied: Platform.OS === 'ios' && Boolean(response.didCancel) };
+  return convertResponse(await launchCamera({ ...EXPORT_OPTIONS, mediaType, videoQuality }));
 }
 
 export const mediaPicker = { captureWithCamera, openSettings: () => Linking.openSettings(), pickFromLibrary };

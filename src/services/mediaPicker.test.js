@@ -1,15 +1,18 @@
-import { PermissionsAndroid, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { request } from 'react-native-permissions';
 import { mediaPicker } from './mediaPicker';
 
 jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn(), launchImageLibrary: jest.fn() }));
+jest.mock('react-native-permissions', () => ({
+  PERMISSIONS: { ANDROID: { CAMERA: 'android.permission.CAMERA' }, IOS: { CAMERA: 'ios.permission.CAMERA' } },
+  RESULTS: { GRANTED: 'granted', UNAVAILABLE: 'unavailable' },
+  request: jest.fn(),
+}));
 
 const pickPhotos = () => mediaPicker.pickFromLibrary({ mediaType: 'mixed', maxCount: 4 });
 
-afterEach(() => {
-  jest.restoreAllMocks();
-  jest.clearAllMocks();
-});
+afterEach(() => jest.clearAllMocks());
 
 test('converts assets to local files', async () => {
   launchImageLibrary.mockResolvedValue({
@@ -45,21 +48,25 @@ test.each([
   expect(await pickPhotos()).toEqual({ files: [], errorCode });
 });
 
-test('does not open the Android camera without permission', async () => {
-  jest.replaceProperty(Platform, 'OS', 'android');
-  jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('never_ask_again');
+test("opens the camera once the platform's permission is granted", async () => {
+  request.mockResolvedValue('granted');
+  launchCamera.mockResolvedValue({ didCancel: true });
 
-  const result = await mediaPicker.captureWithCamera({ mediaType: 'photo' });
+  await mediaPicker.captureWithCamera({ mediaType: 'photo' });
 
-  expect(result.errorCode).toBe('permission');
-  expect(launchCamera).not.toHaveBeenCalled();
+  expect(request).toHaveBeenCalledWith(`${Platform.OS}.permission.CAMERA`);
+  expect(launchCamera).toHaveBeenCalledTimes(1);
 });
 
-test('treats a cancelled iOS camera as a possible denial', async () => {
-  jest.replaceProperty(Platform, 'OS', 'ios');
-  launchCamera.mockResolvedValueOnce({ didCancel: true });
+test.each([
+  ['denied', 'permission'],
+  ['blocked', 'permission'],
+  ['unavailable', 'camera_unavailable'],
+])('reports a camera that is %s as the error code %s, without opening it', async (status, errorCode) => {
+  request.mockResolvedValue(status);
 
   const result = await mediaPicker.captureWithCamera({ mediaType: 'photo' });
 
-  expect(result).toEqual({ files: [], isPossiblyDenied: true });
+  expect(result).toEqual({ files: [], errorCode });
+  expect(launchCamera).not.toHaveBeenCalled();
 });

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useServices } from '../../services/ServicesContext';
 
 const FAILURE_MESSAGE = "Couldn't open that file. Try again.";
@@ -14,7 +14,6 @@ const DENIAL_MESSAGES = {
 export function useFilePicker() {
   const { files, mediaPicker } = useServices();
   const [notice, setNotice] = useState(null);
-  const wasPossiblyDeniedRef = useRef(false);
 
   const launchers = {
     camera: mediaPicker.captureWithCamera,
@@ -22,10 +21,9 @@ export function useFilePicker() {
     library: mediaPicker.pickFromLibrary,
   };
 
-  const action = { label: 'Open Settings', onPress: () => mediaPicker.openSettings() };
-
   function buildNotice(errorCode, source) {
     if (errorCode === 'permission') {
+      const action = { label: 'Open Settings', onPress: () => mediaPicker.openSettings() };
       return { tone: 'warning', message: DENIAL_MESSAGES[source], action };
     }
     return { message: errorCode === 'camera_unavailable' ? 'This device has no camera.' : FAILURE_MESSAGE };
@@ -36,11 +34,7 @@ export function useFilePicker() {
     const result = await launchers[source](options).catch(() => ({ files: [], errorCode: 'others' }));
     if (result.errorCode) {
       setNotice(buildNotice(result.errorCode, source));
-    } else if (result.isPossiblyDenied && wasPossiblyDeniedRef.current) {
-      // Leaving the camera once is a change of mind; twice in a row suggests that it does not work.
-      setNotice({ tone: 'neutral', message: 'If the camera stayed dark, allow it in Settings.', action });
     }
-    wasPossiblyDeniedRef.current = result.isPossiblyDenied;
     return result.files;
   }
 
