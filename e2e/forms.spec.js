@@ -45,6 +45,18 @@ test('a form booking with a guest fills the session, and the next one fails with
   await scriptlessPage.close();
 });
 
+test('an enquiry reaches the bell and opens its answers', async ({ openApp, owner, page }) => {
+  const form = await owner.api.post('/forms', { title: 'Enquiry' });
+  const ownerPage = await openApp(owner, '/notifications');
+
+  await page.goto(form.publicUrl);
+  await fillVisitorDetails(page, { name: 'Sofia Reyes', phone: '8555 0163' });
+  await getButton(page, 'Send').click();
+
+  await getButton(ownerPage, /Sofia Reyes sent a form/).click();
+  await expect(getButton(ownerPage, /Sofia Reyes.*\+65 8555 0163/)).toBeVisible();
+});
+
 test('an admin builds a form and reads what a visitor submits without JavaScript', async ({
   browser,
   openApp,

@@ -15,6 +15,7 @@ test('customer list and record', async ({ openApp }) => {
   await getButton(page, /^Past \(/).click();
   await getVisibleText(page, 'Attended').first().waitFor();
   await captureScreen(page, 'customer-sessions');
+  await captureNarrowScreen(page, 'customer-sessions');
   await getButton(page, 'Back').click();
   await getButton(page, 'Delete customer').click();
   await captureScreen(page, 'customer-delete');
@@ -40,17 +41,34 @@ test('linking a conversation', async ({ openApp }) => {
   await captureScreen(page, 'customer-link');
 });
 
+test('record without details', async ({ openApp, owner }) => {
+  const customer = await owner.api.post('/customers', { name: 'Wei Chen', isOptedOut: true });
+  const page = await openApp(owner, `/customers/${customer.id}`);
+  await getVisibleText(page, 'Nothing booked.').waitFor();
+  await captureScreen(page, 'customer-empty');
+  await getButton(page, 'Merge a duplicate').click();
+  await getVisibleText(page, 'Nobody to choose').waitFor();
+  await captureScreen(page, 'customer-merge-empty');
+});
+
 test('import', async ({ openApp, owner }) => {
   const page = await openApp(owner, '/customers');
   await getVisibleText(page, 'No customers yet').waitFor();
   await captureScreen(page, 'customers-empty');
-  await getButton(page, 'Import a spreadsheet').click();
+  await getButton(page, 'Import and export').click();
+  await captureScreen(page, 'customers-menu');
+  await getButton(page, /^Import customers/).click();
+  await captureNarrowScreen(page, 'customer-import');
   await chooseCsvFile(page, Buffer.from('Name\nZoë', 'latin1'));
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'customer-import-encoding');
-  await chooseCsvFile(page, `${buildCustomerCsv(10_000)}\nCustomer 1\nBen Carter;6,58555E+09\n;8555 0117`);
+  await chooseCsvFile(
+    page,
+    `${buildCustomerCsv(9999)}\nCustomer 1;85000001\nWei Chen\nWei Chen\nBen Carter;6,58555E+09\n;8555 0117`,
+  );
   await getVisibleText(page, 'Rows left out').waitFor({ timeout: 60_000 });
   await captureScreen(page, 'customer-import-preview');
+  await captureNarrowScreen(page, 'customer-import-preview');
   await getButton(page, 'Import 10,000 customers').click();
   await getVisibleText(page, /^Importing [1-9],/).waitFor();
   await captureScreen(page, 'customer-import-progress');

@@ -1,5 +1,5 @@
-import { getButton, getVisibleText } from '../support/actions';
-import { fillVisitorDetails } from '../support/customers';
+import { getButton, getField, getVisibleText } from '../support/actions';
+import { addFormField, fillVisitorDetails } from '../support/customers';
 import { API_URL } from '../support/environment';
 import { captureNarrowScreen, captureScreen, logInToSeed, test } from './capture';
 
@@ -18,6 +18,32 @@ test('forms and builder', async ({ openApp }) => {
   await captureNarrowScreen(page, 'form-builder-picker');
   await getButton(page, 'Add a field').click();
   await captureScreen(page, 'form-builder-types');
+});
+
+test('first form', async ({ openApp, owner }) => {
+  const page = await openApp(owner, '/forms');
+  await getVisibleText(page, 'No forms yet').waitFor();
+  await captureScreen(page, 'forms-empty');
+  await getButton(page, 'Create a form').click();
+  await addFormField(page, 'Choice');
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'form-builder-errors');
+  await getField(page, 'Title').fill('Enquiry');
+  await getField(page, 'Question').fill('Level');
+  await getField(page, 'Options').fill('Beginner\nAdvanced');
+  await getButton(page, 'Save').click();
+  await getVisibleText(page, 'No submissions yet').waitFor();
+  await captureNarrowScreen(page, 'form-empty');
+});
+
+test('concurrent edit of a form', async ({ openApp, owner }) => {
+  const form = await owner.api.post('/forms', { title: 'Enquiry' });
+  const page = await openApp(owner, `/forms/edit?formId=${form.id}`);
+  await getField(page, 'Title').fill('Ask us anything');
+  await owner.api.put(`/forms/${form.id}`, { ...form, description: 'We reply within a day.' });
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Reload').waitFor();
+  await captureNarrowScreen(page, 'form-builder-conflict');
 });
 
 test('public form', async ({ page }) => {

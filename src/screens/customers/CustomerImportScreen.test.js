@@ -34,6 +34,12 @@ test('says how to save a file that is not UTF-8', async () => {
   expect(await screen.findByText(/choose Save As, then “CSV UTF-8”/)).toBeVisible();
 });
 
+test("states the server's limits for a file that is too large", async () => {
+  await renderWithChosenFile(createErrorResponse(422, 'csv_too_large'));
+
+  expect(await screen.findByText(/up to 5 MB and 50,000 rows/)).toBeVisible();
+});
+
 test('the preview names the rows and columns that are left out', async () => {
   await renderWithChosenFile(preview);
 

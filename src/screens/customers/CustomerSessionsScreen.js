@@ -10,6 +10,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useStaleFallback } from '../../hooks/useStaleFallback';
 import { useCustomerBookingPagesInfiniteQuery } from '../../redux/api/customersApi';
 import { useGetCustomerQuery } from '../../redux/api/generated/endpoints';
+import { createStyles } from '../../theme/ThemeProvider';
 import { BookingRow } from './components/BookingRow';
 
 const PERIODS = {
@@ -19,6 +20,7 @@ const PERIODS = {
 
 export function CustomerSessionsScreen({ route }) {
   const { customerId } = route.params;
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [period, setPeriod] = useState(route.params.period === 'upcoming' ? 'upcoming' : 'past');
   const customer = useStaleFallback(useGetCustomerQuery({ customerId })).currentData;
@@ -37,10 +39,12 @@ export function CustomerSessionsScreen({ route }) {
         query={query}
         subject="their sessions"
         emptyState={<EmptyState icon={CalendarDays} title={emptyTitle} message={emptyMessage} />}
-        renderItem={({ item }) => <BookingRow booking={item} />}
+        renderItem={({ item }) => <BookingRow booking={item} style={styles.row} />}
         ItemSeparatorComponent={InsetDivider}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       />
     </Screen>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({ row: { paddingHorizontal: spacing.lg } }));

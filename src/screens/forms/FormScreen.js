@@ -16,11 +16,12 @@ export function FormScreen({ navigation, route }) {
   const insets = useSafeAreaInsets();
   const formQuery = useGetFormQuery({ formId });
   const submissionsQuery = useSubmissionPagesInfiniteQuery({ formId });
+  const canEdit = formQuery.currentData && formQuery.error?.code !== 'not_found';
   const editAction = { label: 'Edit', onPress: () => navigation.navigate('FormEditor', { formId }) };
 
   return (
     <Screen>
-      <ScreenHeader title={formQuery.currentData?.title} action={formQuery.currentData && editAction} />
+      <ScreenHeader title={formQuery.currentData?.title} action={canEdit ? editAction : undefined} />
       <QueryContent query={formQuery} subject="this form" skeleton={<CardSkeleton />}>
         {(form) => (
           <PagedList

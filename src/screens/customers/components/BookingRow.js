@@ -18,27 +18,27 @@ function getStatusTag({ attendance, session, status }) {
   return isCancelled ? { label: 'Cancelled', tone: 'neutral' } : ATTENDANCE_TAGS[attendance];
 }
 
-export const BookingRow = memo(function BookingRow({ booking }) {
+export const BookingRow = memo(function BookingRow({ booking, style }) {
   const navigation = useNavigation();
   const { timeZone } = useWorkspace();
   const { guestCount, session } = booking;
   const currentYear = toZonedDate(useCurrentTime(), timeZone).getFullYear();
   const isThisYear = toZonedDate(session.start, timeZone).getFullYear() === currentYear;
   const statusTag = getStatusTag(booking);
-  const details = [
-    formatInZone(session.start, timeZone, isThisYear ? 'EEE d MMM, H:mm' : 'd MMM yyyy, H:mm'),
-    session.services.map((service) => service.name).join(', '),
-    ...(guestCount > 0 ? [`+${formatCount(guestCount, 'guest')}`] : []),
-  ];
+  const time = formatInZone(session.start, timeZone, isThisYear ? 'EEE d MMM, H:mm' : 'd MMM yyyy, H:mm');
+  const guestText = guestCount > 0 ? ` · +${formatCount(guestCount, 'guest')}` : '';
+  const serviceNames = session.services.map((service) => service.name).join(', ');
+  const serviceText = serviceNames === session.title ? '' : `\n${serviceNames}`;
   return (
     <ListRow
       icon={CalendarCheck}
       hue={session.services[0]?.colour}
       title={session.title}
-      subtitle={details.join(' · ')}
+      subtitle={`${time}${guestText}${serviceText}`}
       subtitleLineCount={0}
       trailing={statusTag && <Tag {...statusTag} />}
       hasChevron={!statusTag}
+      style={style}
       onPress={() => navigation.navigate('Session', { sessionId: session.id })}
     />
   );

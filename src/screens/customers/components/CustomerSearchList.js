@@ -1,6 +1,7 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { skipToken } from '@reduxjs/toolkit/query';
 import SearchX from 'lucide-react-native/icons/search-x';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { InsetDivider } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryContent } from '../../../components/QueryContent';
@@ -49,7 +50,14 @@ export function CustomerSearchList({ suggestedPhone, excludedIds = [], onSelect,
             ListEmptyComponent={
               searchTerm ? (
                 <EmptyState icon={SearchX} tone="neutral" title="No results" message="Try another name or phone." />
-              ) : null
+              ) : (
+                <EmptyState
+                  icon={UsersRound}
+                  tone="neutral"
+                  title="Nobody to choose"
+                  message="Customers appear here once they are added."
+                />
+              )
             }
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"

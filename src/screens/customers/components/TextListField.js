@@ -45,5 +45,5 @@ export function TextListField({ control, name, label, addLabel, maxCount, ...inp
 
 const useStyles = createStyles(({ spacing }) => ({
   list: { gap: spacing.sm },
-  addButton: { alignSelf: 'flex-start', marginVertical: -spacing.sm },
+  addButton: { alignSelf: 'flex-start', marginLeft: -spacing.xs, marginVertical: -spacing.sm },
 }));
