@@ -1,10 +1,21 @@
 import { useDispatch } from 'react-redux';
 import { applyConversation } from '../redux/api/conversationsApi';
-import { refetchFailedLiveQueries, refetchLiveQueries } from '../redux/api/liveQueries';
+import { CUSTOMER_DATA_TAGS, customersApi } from '../redux/api/customersApi';
+import { invalidateLiveQueries, refetchFailedLiveQueries, refetchLiveQueries } from '../redux/api/liveQueries';
 import { applyMessage } from '../redux/api/messagesApi';
-import { selectSyncTimestamp, syncCompleted } from '../redux/slices/sync';
+import { staleQueriesErased } from '../redux/slices/staleQueries';
+import { selectDeletedCustomerCount, selectSyncTimestamp, syncCompleted } from '../redux/slices/sync';
 import { useResync, useSocketEvent } from './RealtimeProvider';
 import { usePeriodicSync } from './usePeriodicSync';
+
+/** Removes the cached data that can name a deleted customer. Without `reset`, the changes update the live queries. */
+function eraseCustomerData(dispatch, { reset }) {
+  dispatch(staleQueriesErased());
+  dispatch(customersApi.util.invalidateTags(CUSTOMER_DATA_TAGS));
+  if (reset) {
+    dispatch(invalidateLiveQueries());
+  }
+}
 
 async function syncChanges(dispatch, getState, { httpClient }) {
   const { data } = await httpClient.sendRequest({ url: '/sync', params: { since: selectSyncTimestamp(getState()) } });
@@ -14,7 +25,10 @@ async function syncChanges(dispatch, getState, { httpClient }) {
   data.messages.forEach((message) => dispatch(applyMessage(message)));
   data.conversations.forEach((conversation) => dispatch(applyConversation(conversation)));
   dispatch(data.reset ? refetchLiveQueries() : refetchFailedLiveQueries());
-  dispatch(syncCompleted(data.timestamp));
+  if (selectSyncTimestamp(getState()) && data.deletedCustomerCount > selectDeletedCustomerCount(getState())) {
+    eraseCustomerData(dispatch, data);
+  }
+  dispatch(syncCompleted(data));
 }
 
 /** Keeps the cached conversations and threads up to date. */

@@ -14,6 +14,7 @@ class Customer(WorkspaceRecord, table=True):
     __tablename__ = "customers"
     __table_args__ = (
         Index(None, "workspace_id", "normalized_name", "id", postgresql_where=text("deleted_at IS NULL")),
+        Index("ix_customers_deleted", "workspace_id", postgresql_where=text("deleted_at IS NOT NULL")),
         Index(None, "phones", postgresql_using="gin"),
         Index(None, "handles", postgresql_using="gin", postgresql_ops={"handles": "jsonb_path_ops"}),
         Index(None, "search_tokens", postgresql_using="gin"),

@@ -12,5 +12,8 @@ class SyncRead(Schema):
 
     timestamp: datetime = Field(description="The since parameter of the next request.")
     reset: bool = Field(description="The changes are omitted, and the client must refetch what it has cached.")
+    deleted_customer_count: int = Field(
+        description="The workspace's total. When it changes, the client must discard what can name a customer."
+    )
     conversations: list[ConversationRead] = Field(default_factory=list)
     messages: list[MessageRead] = Field(default_factory=list)

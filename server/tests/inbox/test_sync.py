@@ -89,3 +89,12 @@ def test_changes_exclude_other_workspaces(other_workspace_client, conversation, 
     changes = other_workspace_client.get("/sync", params={"since": get_current_time().isoformat()}).json()
 
     assert (changes["conversations"], changes["messages"]) == ([], [])
+
+
+@pytest.mark.parametrize("age", [timedelta(0), timedelta(days=30)])
+def test_deleted_customers_of_the_workspace_are_counted(get_changes, create_customer, other_workspace, age):
+    create_customer()
+    create_customer(deleted_at=get_current_time())
+    create_customer(deleted_at=get_current_time(), workspace_id=other_workspace.id)
+
+    assert get_changes((get_current_time() - age).isoformat())["deletedCustomerCount"] == 1

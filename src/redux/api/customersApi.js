@@ -1,6 +1,16 @@
 import { generatedApi } from './generated/endpoints';
 import { definePagedQuery } from './pagedQuery';
 
+/** The tags of the queries that can name a customer. */
+export const CUSTOMER_DATA_TAGS = [
+  'customers',
+  'conversations',
+  'sessions',
+  'forms',
+  'notifications',
+  'unreached-customers',
+];
+
 /** The socket announces the same tags, but it may be disconnected. */
 const invalidateOnSuccess = (...tags) => ({ invalidatesTags: (result, error) => (error ? [] : tags) });
 
@@ -8,8 +18,8 @@ export const customersApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
       createCustomer: invalidateOnSuccess('customers', 'conversations'),
-      deleteCustomer: invalidateOnSuccess('customers', 'conversations', 'sessions', 'forms'),
-      mergeCustomers: invalidateOnSuccess('customers', 'conversations', 'sessions', 'forms'),
+      deleteCustomer: invalidateOnSuccess(...CUSTOMER_DATA_TAGS),
+      mergeCustomers: invalidateOnSuccess(...CUSTOMER_DATA_TAGS),
       updateCustomer: invalidateOnSuccess('customers', 'conversations', 'sessions'),
     },
   })

@@ -66,3 +66,4 @@ export const updateCachedQueries = (endpointName, update) => (dispatch, getState
 
 export const refetchLiveQueries = () => refetchSubscribedQueries([LIVE_TAG]);
 export const refetchFailedLiveQueries = () => refetchSubscribedQueries([FAILED_TAG]);
+export const invalidateLiveQueries = () => baseApi.util.invalidateTags([LIVE_TAG]);

@@ -1,16 +1,20 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-/** The timestamp that the server issued with the last applied GET /sync response. */
+/** The values that the server issued with the last applied GET /sync response. */
 export const syncSlice = createSlice({
   name: 'sync',
-  initialState: { timestamp: null },
+  initialState: { timestamp: null, deletedCustomerCount: 0 },
   reducers: {
-    syncCompleted(state, { payload: timestamp }) {
-      state.timestamp = timestamp;
+    syncCompleted(state, { payload }) {
+      state.timestamp = payload.timestamp;
+      state.deletedCustomerCount = payload.deletedCustomerCount;
     },
   },
-  selectors: { selectSyncTimestamp: (state) => state.timestamp },
+  selectors: {
+    selectDeletedCustomerCount: (state) => state.deletedCustomerCount,
+    selectSyncTimestamp: (state) => state.timestamp,
+  },
 });
 
 export const { syncCompleted } = syncSlice.actions;
-export const { selectSyncTimestamp } = syncSlice.selectors;
+export const { selectDeletedCustomerCount, selectSyncTimestamp } = syncSlice.selectors;

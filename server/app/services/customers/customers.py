@@ -2,7 +2,7 @@ from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
-from sqlmodel import func, or_
+from sqlmodel import col, func, or_
 
 from app.core.database import DatabaseSession
 from app.core.errors import InvalidFieldError, NotFoundError
@@ -14,7 +14,7 @@ from app.schemas.customers import CustomerDetails, CustomerSummary, CustomerUpda
 from app.services.customers.customer_matching import match_phone, normalize_name, select_customer_columns
 from app.services.events import publish_resource_change
 from app.services.pagination import PageRequest, fetch_page, fetch_rows
-from app.services.scoping import get_many_in_workspace
+from app.services.scoping import get_many_in_workspace, select_columns_in_workspace
 from app.services.team.workspaces import get_workspace
 
 
@@ -57,6 +57,11 @@ def list_customers(
 def count_customers(db: DatabaseSession, *, workspace_id: UUID) -> int:
     rows = fetch_rows(db, select_customer_columns(workspace_id, func.count().label("customer_count")))
     return int(rows[0]["customer_count"])
+
+
+def count_deleted_customers(db: DatabaseSession, *, workspace_id: UUID) -> int:
+    statement = select_columns_in_workspace(Customer, workspace_id, func.count().label("customer_count"))
+    return int(fetch_rows(db, statement.where(col(Customer.deleted_at).is_not(None)))[0]["customer_count"])
 
 
 def normalize_customer(customer: Customer) -> Customer:

@@ -11,6 +11,7 @@ from app.models.conversations import Conversation
 from app.models.messages import Message
 from app.schemas.conversations import ConversationRead
 from app.schemas.sync import SyncRead
+from app.services.customers.customers import count_deleted_customers
 from app.services.inbox.conversation_reads import build_conversation_fields, select_conversations
 from app.services.inbox.message_reads import build_message_reads, select_messages
 from app.services.pagination import fetch_rows
@@ -23,8 +24,10 @@ MAX_CHANGE_COUNT = 500
 
 def list_changes(db: DatabaseSession, *, workspace_id: UUID, since: datetime | None) -> SyncRead:
     timestamp = get_current_time()
+    deleted_customer_count = count_deleted_customers(db, workspace_id=workspace_id)
+    reset_response = SyncRead(timestamp=timestamp, reset=True, deleted_customer_count=deleted_customer_count)
     if since is None or not timestamp - MAX_SYNC_AGE <= since <= timestamp + SYNC_OVERLAP:
-        return SyncRead(timestamp=timestamp, reset=True)
+        return reset_response
     start_time = since - SYNC_OVERLAP
     conversation_rows, message_rows = (
         fetch_rows(db, statement.where(updated_at >= start_time).order_by(updated_at).limit(MAX_CHANGE_COUNT + 1))
@@ -34,10 +37,11 @@ def list_changes(db: DatabaseSession, *, workspace_id: UUID, since: datetime | N
         ]
     )
     if max(len(conversation_rows), len(message_rows)) > MAX_CHANGE_COUNT:
-        return SyncRead(timestamp=timestamp, reset=True)
+        return reset_response
     return SyncRead(
         timestamp=timestamp,
         reset=False,
+        deleted_customer_count=deleted_customer_count,
         conversations=[ConversationRead.model_validate(build_conversation_fields(row)) for row in conversation_rows],
         messages=build_message_reads(db, message_rows, workspace_id=workspace_id),
     )
