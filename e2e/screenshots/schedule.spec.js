@@ -112,9 +112,13 @@ test('repeat with a conflict', async ({ owner, openApp }) => {
   await page.getByRole('radio', { name: 'Weekly, until a date' }).click();
   await getDialog(page, 'Repeat').waitFor({ state: 'detached' });
   await page.getByRole('checkbox', { name: 'Friday' }).click();
-  await getField(page, 'Notes').scrollIntoViewIfNeeded();
+  await getButton(page, /^Show more/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'session-editor-repeat');
   await captureNarrowScreen(page, 'session-editor-repeat');
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'session-editor-unavailable');
+  await closeSheet(page);
+  await page.getByRole('checkbox', { name: 'Friday' }).click();
   await getButton(page, /^Repeat until/).click();
   await captureScreen(page, 'date-picker');
   await getButton(page, 'Cancel').click();

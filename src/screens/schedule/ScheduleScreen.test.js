@@ -165,7 +165,7 @@ test("shows the next day's sessions in the day's list", async () => {
   const { user } = await renderSchedule({ sessions: [createSessionAt(TODAY_START_MS + DAY_MS + 9 * HOUR_MS)] });
   await pressControl(user, /^Today, /);
 
-  await pressControl(user, 'Next day');
+  await pressControl(user, 'Next day, Wed 13');
 
   expect(await screen.findByText('9:00 – 9:20')).toBeVisible();
 });

@@ -5,17 +5,36 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { InsetDivider } from '../../../components/Card';
+import { Chip } from '../../../components/Chip';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
-import { IconButton } from '../../../components/IconButton';
 import { Sheet } from '../../../components/Sheet';
 import { ListSkeleton } from '../../../components/Skeleton';
+import { BarTextScale } from '../../../components/Text';
 import { SessionRow } from '../../../components/sessions/SessionRow';
 import { useWorkspace } from '../../../hooks/useWorkspace';
+import { useTheme } from '../../../theme/ThemeProvider';
 import { spacing } from '../../../theme/tokens';
 import { addDaysToDate, formatWallDate } from '../../../utils/wallClock';
 import { useCalendarSessions } from '../hooks/useCalendarSessions';
 import { listDaySegments } from './daySegments';
+
+function AdjacentDayChips({ date, onSelectDate }) {
+  const { colors } = useTheme();
+
+  function getChipProps(name, dayCount) {
+    const adjacentDate = addDaysToDate(date, dayCount);
+    const label = formatWallDate(adjacentDate, 'EEE d');
+    return { label, 'aria-label': `${name}, ${label}`, onPress: () => onSelectDate(adjacentDate) };
+  }
+
+  return (
+    <View style={styles.chips}>
+      <Chip icon={ChevronLeft} {...getChipProps('Previous day', -1)} />
+      <Chip trailing={<ChevronRight size={16} color={colors.textSecondary} />} {...getChipProps('Next day', 1)} />
+    </View>
+  );
+}
 
 function DaySessionList({ date, staffId, onOpenSession }) {
   const { timeZone } = useWorkspace();
@@ -39,8 +58,6 @@ function DaySessionList({ date, staffId, onOpenSession }) {
 
 /** Offers everything that the grid does in full-size targets, for screen readers and for narrow columns. */
 export function DaySheet({ isVisible, onClose, date, staffId, onSelectDate, onOpenSession, onCreateSession }) {
-  const showAdjacentDay = (direction) => onSelectDate(addDaysToDate(date, direction));
-
   function openSession(session) {
     onClose();
     onOpenSession(session);
@@ -53,20 +70,19 @@ export function DaySheet({ isVisible, onClose, date, staffId, onSelectDate, onOp
 
   return (
     <Sheet isTall isVisible={isVisible} onClose={onClose} title={formatWallDate(date, 'EEEE d MMMM')}>
+      <BarTextScale>
+        <AdjacentDayChips date={date} onSelectDate={onSelectDate} />
+      </BarTextScale>
       <View style={styles.list}>
         <DaySessionList date={date} staffId={staffId} onOpenSession={openSession} />
       </View>
-      <View style={styles.footer}>
-        <IconButton icon={ChevronLeft} label="Previous day" onPress={() => showAdjacentDay(-1)} />
-        <Button label="Add a session" onPress={createSession} style={styles.add} />
-        <IconButton icon={ChevronRight} label="Next day" onPress={() => showAdjacentDay(1)} />
-      </View>
+      <Button label="Add a session" onPress={createSession} style={styles.add} />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: spacing.lg },
   list: { flex: 1 },
-  footer: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm, padding: spacing.md },
-  add: { flex: 1 },
+  add: { margin: spacing.lg },
 });

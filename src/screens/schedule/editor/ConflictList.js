@@ -5,6 +5,9 @@ import { formatWallDate } from '../../../utils/wallClock';
 import { RowCard } from './RowCard';
 import { formatConflictReason, isUnavailability } from './conflictText';
 
+/** Leaves the controls below the list in view. */
+const INITIAL_ROW_COUNT = 3;
+
 function ConflictRow({ conflict }) {
   const { timeZone } = useWorkspace();
   const subject = useMember(conflict.memberId)?.name ?? 'The room';
@@ -24,5 +27,11 @@ function ConflictRow({ conflict }) {
 }
 
 export function ConflictList({ conflicts }) {
-  return <RowCard items={conflicts} renderRow={(conflict, index) => <ConflictRow key={index} conflict={conflict} />} />;
+  return (
+    <RowCard
+      initialRowCount={INITIAL_ROW_COUNT}
+      items={conflicts}
+      renderRow={(conflict, index) => <ConflictRow key={index} conflict={conflict} />}
+    />
+  );
 }

@@ -5,8 +5,8 @@ import { Card } from '../../../components/Card';
 const BATCH_SIZE = 30;
 
 /** A Card with a row for each of `items`, inside a scrolling screen. It mounts a long list in batches. */
-export function RowCard({ items, renderRow }) {
-  const [rowCount, setRowCount] = useState(BATCH_SIZE);
+export function RowCard({ items, renderRow, initialRowCount = BATCH_SIZE }) {
+  const [rowCount, setRowCount] = useState(initialRowCount);
   const hiddenCount = items.length - rowCount;
   return (
     <Card>
