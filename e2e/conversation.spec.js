@@ -109,14 +109,29 @@ test('sends the outbox with its attachment, in order, after a restart', async ({
     .toMatchObject([{ body: 'Second' }, { body: 'First', attachments: [{ kind: 'image' }] }]);
 });
 
-test('restores the scroll position on another device', async ({ owner, openApp }) => {
-  const { channel, conversation, path } = await receiveConversation(owner, { text: 'Question 0', secondsAgo: 100 });
+/** Receives "Question 0" to "Question 90", which is more than a page. */
+async function receiveLongConversation(owner) {
+  const { channel, path } = await receiveConversation(owner, { text: 'Question 0', secondsAgo: 100 });
   for (let index = 1; index <= 90; index += 1) {
     await receiveMessage(channel, { name: 'Maya Tan', text: `Question ${index}`, secondsAgo: 100 - index });
   }
-  const conversationPath = `/conversations/${conversation.id}`;
-  await expect.poll(async () => (await owner.api.get(conversationPath)).unreadCount, { timeout: 60_000 }).toBe(91);
+  await expect.poll(async () => (await owner.api.get(path)).unreadCount, { timeout: 60_000 }).toBe(91);
+  return path;
+}
+
+test('opens at the first of more unread messages than a page holds', async ({ owner, openApp }) => {
+  const path = await receiveLongConversation(owner);
+
+  const page = await openApp(owner, path);
+
+  await expect(getVisibleText(page, '91 new messages')).toBeInViewport();
+});
+
+test('restores the scroll position on another device', async ({ owner, openApp }) => {
+  const path = await receiveLongConversation(owner);
   const firstPage = await openApp(owner, path);
+  await getVisibleText(firstPage, '91 new messages').waitFor();
+  await getButton(firstPage, 'Jump to latest').click();
   await expect(firstPage.getByTestId('message-list').getByText('Question 90')).toBeInViewport();
   await firstPage.mouse.move(195, 400);
   const earlyMessage = firstPage.getByText('Question 15', { exact: true });
@@ -124,9 +139,9 @@ test('restores the scroll position on another device', async ({ owner, openApp }
     await firstPage.mouse.wheel(0, -400);
     await expect(earlyMessage).toBeInViewport({ timeout: 500 });
   }).toPass();
-  const { items } = await owner.api.get(`${conversationPath}/messages?limit=100`);
+  const { items } = await owner.api.get(`${path}/messages?limit=100`);
   const earlyIds = items.slice(-16).map(({ id }) => id);
-  const getSavedId = async () => (await owner.api.get(`${conversationPath}/read-cursor`)).scrollMessageId;
+  const getSavedId = async () => (await owner.api.get(`${path}/read-cursor`)).scrollMessageId;
   await expect.poll(async () => earlyIds.includes(await getSavedId())).toBe(true);
 
   const secondPage = await openApp(owner, path);
@@ -162,16 +177,4 @@ test('sends a template that was queued offline once', async ({ owner, openApp })
 
   await getStatus(page, 'Delivered').waitFor();
   expect(await listSentTexts(channel)).toEqual(['Hello! Is now a good time to chat?']);
-});
-
-test('opens at the first of more unread messages than a page holds', async ({ owner, openApp }) => {
-  const { channel, conversation, path } = await receiveConversation(owner);
-  for (let index = 1; index < 60; index += 1) {
-    await receiveMessage(channel, { name: 'Maya Tan', text: `Message ${index}` });
-  }
-  await expect.poll(() => owner.api.get(`/conversations/${conversation.id}`)).toMatchObject({ unreadCount: 60 });
-
-  const page = await openApp(owner, path);
-
-  await expect(getVisibleText(page, '60 new messages')).toBeInViewport();
 });

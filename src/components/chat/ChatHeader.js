@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { createStyles } from '../../theme/ThemeProvider';
 import { BackButton } from '../ScreenHeader';
-import { Text } from '../Text';
+import { BarTextScale, Text } from '../Text';
 
 /** The bar above a thread: the back button, then `children`. */
 export function ChatHeader({ children }) {
@@ -9,7 +9,7 @@ export function ChatHeader({ children }) {
   return (
     <View style={styles.header}>
       <BackButton />
-      {children}
+      <BarTextScale>{children}</BarTextScale>
     </View>
   );
 }
@@ -18,10 +18,10 @@ export function ChatTitle({ title, subtitle, style }) {
   const styles = useStyles();
   return (
     <View style={[styles.title, style]}>
-      <Text role="heading" variant="headline" weight={700} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+      <Text role="heading" variant="headline" weight={700} numberOfLines={1}>
         {title}
       </Text>
-      <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+      <Text variant="caption" color="textSecondary" numberOfLines={1}>
         {subtitle}
       </Text>
     </View>

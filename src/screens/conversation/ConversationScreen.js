@@ -4,6 +4,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { BarTextScale } from '../../components/Text';
 import { ChatLayout } from '../../components/chat/ChatLayout';
 import { ThreadSkeleton } from '../../components/chat/ThreadSkeleton';
 import { useGetConversationQuery } from '../../redux/api/conversationsApi';
@@ -32,8 +33,10 @@ function Conversation({ conversation, targetMessageId }) {
 
   return (
     <>
-      <ConversationHeader conversation={conversation} />
-      <OfflineBanner message="You're offline. Showing saved messages." />
+      <BarTextScale>
+        <ConversationHeader conversation={conversation} />
+        <OfflineBanner message="You're offline. Showing saved messages." />
+      </BarTextScale>
       <NextBookingBanner customerId={conversation.customerId} />
       <ChatLayout
         footer={
