@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { Banner } from '../../components/Banner';
 import { FloatingButton } from '../../components/FloatingButton';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
@@ -71,6 +72,13 @@ export function ScheduleScreen() {
         <SpanSelector span={span} onSelect={view.selectSpan} />
       </TabHeader>
       <BarTextScale>
+        {calendar.isPartlyLoaded && calendar.error && (
+          <Banner
+            isFullWidth
+            message="Couldn't load some of these days."
+            action={{ label: 'Retry', onPress: calendar.refetch }}
+          />
+        )}
         <CalendarToolbar view={view} onPage={showAdjacentRange} onShowToday={showToday} />
       </BarTextScale>
       <CalendarGrid

@@ -227,6 +227,16 @@ test('says that days which are not saved on the phone could not be loaded offlin
   expect(await screen.findByText("Couldn't load these days")).toBeVisible();
 });
 
+test('keeps the loaded days when the others fail to load', async () => {
+  const respond = (request) =>
+    Date.parse(request.params.start) > TODAY_START_MS ? NETWORK_FAILURE : respondWithSessions([todaySession])(request);
+
+  await renderSchedule({ view: { calendarSpan: 9 }, responses: { 'GET /sessions': respond } });
+
+  expect(screen.getByText("Couldn't load some of these days.")).toBeVisible();
+  expect(screen.queryByText("Couldn't load these days")).toBeNull();
+});
+
 test('offers Retry when the sessions fail to load', async () => {
   const { api, user } = await renderSchedule({ responses: { 'GET /sessions': NETWORK_FAILURE } });
   api.responses['GET /sessions'] = respondWithSessions([todaySession]);

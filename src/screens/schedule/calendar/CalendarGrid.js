@@ -73,7 +73,9 @@ export function CalendarGrid({ ref, view, calendar, refreshControl, onPage, ...p
               </RangePages>
             </View>
           </ScrollView>
-          {!calendar.isLoaded && <UnloadedHours span={span} error={calendar.error} onRetry={calendar.refetch} />}
+          {!calendar.isLoaded && !calendar.isPartlyLoaded && (
+            <UnloadedHours span={span} error={calendar.error} onRetry={calendar.refetch} />
+          )}
         </View>
       </View>
     </GestureDetector>

@@ -28,6 +28,7 @@ export function useCalendarSessions({ startDate, span, staffId }) {
   return {
     sessions,
     isLoaded: Boolean(firstChunk && lastChunk),
+    isPartlyLoaded: Boolean(firstChunk) !== Boolean(lastChunk),
     error: queries.find((query) => query.isError)?.error,
     refetch,
   };
