@@ -17,6 +17,7 @@ test('an admin adds a service and retires it', async ({ owner, openApp }) => {
   await getButton(page, 'Add a service').click();
   await getField(page, 'Name').fill('Reformer');
   await getField(page, 'Duration in minutes').fill('50');
+  await page.getByRole('radio', { name: /^Public/ }).click();
   await getButton(page, 'Save service').click();
 
   await getButton(page, /Reformer\s*50 min/).click();
