@@ -94,6 +94,17 @@ test('refuses a repeated option', async () => {
   expect(listSavedForms()).toEqual([]);
 });
 
+test('says that an input is invalid while its field is collapsed', async () => {
+  const { pressButton, user } = await renderBuilder();
+  await pressButton(/^Goal/);
+  await user.clear(screen.getByLabelText('Question'));
+  await pressButton(/^Level/);
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Check the fields marked in red.')).toBeVisible();
+});
+
 test('a session picker offers only public, active services', async () => {
   const { pressButton } = await renderBuilder();
 

@@ -25,6 +25,14 @@ import { FieldList } from './FieldList';
 
 const ERROR_MESSAGES = { form_limit_reached: "You've reached the limit of forms. Delete one that you no longer use." };
 
+/** An invalid input can be off screen, so the banner mentions it. */
+function getProblemMessage(fieldErrors, saveError) {
+  if (Object.keys(fieldErrors).length > 0) {
+    return 'Check the fields marked in red.';
+  }
+  return saveError && getErrorMessage(saveError, ERROR_MESSAGES);
+}
+
 export function FormBuilder({ savedForm, refetchForm }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -72,19 +80,14 @@ export function FormBuilder({ savedForm, refetchForm }) {
     }
   }
 
-  // The invalid input can be off screen.
-  const submitForm = handleSubmit(saveForm, () =>
-    showToast({ message: "Check what's marked, then save.", tone: 'danger' }),
-  );
-
   return (
     <>
       <ScreenHeader
         title={savedForm ? 'Edit form' : 'New form'}
-        action={{ label: 'Save', isBusy: formState.isSubmitting, onPress: submitForm }}
+        action={{ label: 'Save', isBusy: formState.isSubmitting, onPress: handleSubmit(saveForm) }}
         offlineMessage="You're offline. Reconnect to save this form."
       />
-      <Banner isFullWidth message={saveError && getErrorMessage(saveError, ERROR_MESSAGES)} {...conflictBanner} />
+      <Banner isFullWidth message={getProblemMessage(formState.errors, saveError)} {...conflictBanner} />
       <ScrollContent>
         <ControlledTextField control={control} name="title" label="Title" placeholder="Book a trial class" />
         <ControlledTextField

@@ -31,7 +31,7 @@ export function FormLink({ form }) {
     <View style={styles.container}>
       <Banner message={!form.active && 'This form is closed. Choose Edit to take answers again.'} tone="warning" />
       <Card isPadded>
-        <Text variant="footnote" color="textSecondary" selectable>
+        <Text variant="footnote" color="textSecondary" numberOfLines={1} ellipsizeMode="middle" selectable>
           {form.publicUrl}
         </Text>
         <View style={styles.buttons}>
