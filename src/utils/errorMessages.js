@@ -16,3 +16,8 @@ const COMMON_MESSAGES = {
 export function getErrorMessage(error, messagesByCode = {}) {
   return messagesByCode[error.code] ?? COMMON_MESSAGES[error.code] ?? 'Something went wrong. Try again.';
 }
+
+/** Returns the banner text of a form with invalid inputs, which can be off screen, or undefined. */
+export function getInvalidFormMessage({ errors }) {
+  return Object.keys(errors).length > 0 ? 'Check the fields marked in red.' : undefined;
+}

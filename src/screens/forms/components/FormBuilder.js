@@ -18,20 +18,12 @@ import {
   useDeleteFormMutation,
   useUpdateFormMutation,
 } from '../../../redux/api/generated/endpoints';
-import { getErrorMessage } from '../../../utils/errorMessages';
+import { getErrorMessage, getInvalidFormMessage } from '../../../utils/errorMessages';
 import { formSchema, toFormDefinition, toFormValues } from '../formDefinition';
 import { pickFormEdits } from '../formEdits';
 import { FieldList } from './FieldList';
 
 const ERROR_MESSAGES = { form_limit_reached: "You've reached the limit of forms. Delete one that you no longer use." };
-
-/** An invalid input can be off screen, so the banner mentions it. */
-function getProblemMessage(fieldErrors, saveError) {
-  if (Object.keys(fieldErrors).length > 0) {
-    return 'Check the fields marked in red.';
-  }
-  return saveError && getErrorMessage(saveError, ERROR_MESSAGES);
-}
 
 export function FormBuilder({ savedForm, refetchForm }) {
   const navigation = useNavigation();
@@ -45,6 +37,7 @@ export function FormBuilder({ savedForm, refetchForm }) {
   const { control, formState, handleSubmit } = form;
   const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
   const saveError = creation.error ?? update.error;
+  const problemMessage = getInvalidFormMessage(formState) ?? (saveError && getErrorMessage(saveError, ERROR_MESSAGES));
   const conflictBanner = useVersionConflict({
     form,
     record: savedForm,
@@ -87,7 +80,7 @@ export function FormBuilder({ savedForm, refetchForm }) {
         action={{ label: 'Save', isBusy: formState.isSubmitting, onPress: handleSubmit(saveForm) }}
         offlineMessage="You're offline. Reconnect to save this form."
       />
-      <Banner isFullWidth message={getProblemMessage(formState.errors, saveError)} {...conflictBanner} />
+      <Banner isFullWidth message={problemMessage} {...conflictBanner} />
       <ScrollContent>
         <ControlledTextField control={control} name="title" label="Title" placeholder="Book a trial class" />
         <ControlledTextField
