@@ -1,4 +1,4 @@
-import { getButton, getField, signIn } from '../support/actions';
+import { getButton, getField, signIn, signInWithCode } from '../support/actions';
 import { createAccount } from '../support/api';
 import { captureNarrowScreen, captureScreen, logInToSeed, test } from './capture';
 
@@ -11,6 +11,13 @@ test('sign-in', async ({ openApp }) => {
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'sign-in-wrong-code');
   await captureNarrowScreen(page, 'sign-in-wrong-code');
+});
+
+test('forgotten password', async ({ openApp, owner }) => {
+  const page = await openApp(null);
+  await signInWithCode(page, owner.email, 'Forgot password?');
+  await page.getByLabel('New password').waitFor();
+  await captureScreen(page, 'password-reset');
 });
 
 test('create workspace', async ({ openApp }) => {

@@ -40,6 +40,19 @@ test('team', async ({ openApp }) => {
   await captureScreen(page, 'team-remove');
 });
 
+test('pending invitation', async ({ openApp, owner }) => {
+  await owner.api.post('/invitations', { email: 'lee.park@oakstudio.example', role: 'staff' });
+  const page = await openApp(owner, '/team');
+  await getButton(page, /^lee\.park/).click();
+  await captureScreen(page, 'team-invitation-menu');
+});
+
+test('leaving a workspace', async ({ openApp }) => {
+  const page = await openApp(await logInToSeed('staff'), '/account');
+  await getButton(page, 'Leave workspace').click();
+  await captureScreen(page, 'account-leave');
+});
+
 test('received invitation', async ({ openApp, owner }) => {
   const account = await createAccount();
   await owner.api.post('/invitations', { email: account.email, role: 'staff' });

@@ -24,6 +24,8 @@ export function CodeScreen({ route }) {
   const [logInWithCode, { error, isLoading: isVerifying, reset: clearError }] = useLogInWithCodeMutation();
   const [requestLoginCode, { isLoading: isResending }] = useRequestLoginCodeMutation();
   const [code, setCode] = useState('');
+  // The key of the uncontrolled input, which a new code empties.
+  const [resendCount, setResendCount] = useState(0);
 
   async function submitCode(completeCode) {
     const { data } = await logInWithCode({ codeLogin: { email, code: completeCode } });
@@ -44,8 +46,12 @@ export function CodeScreen({ route }) {
     }
   }
 
-  const resendCode = () =>
-    showResult(requestLoginCode({ loginCodeRequest: { email } }), { successMessage: 'New code sent' });
+  async function resendCode() {
+    if (await showResult(requestLoginCode({ loginCodeRequest: { email } }), { successMessage: 'New code sent' })) {
+      setResendCount(resendCount + 1);
+      handleCodeChange('');
+    }
+  }
 
   return (
     <Screen>
@@ -56,7 +62,7 @@ export function CodeScreen({ route }) {
           title="Check your email"
           message={`If ${email} has a Foyer account, we've sent it a six-digit code. It works for 10 minutes.`}
         />
-        <CodeInput onChange={handleCodeChange} isInvalid={error?.code === 'wrong_code'} />
+        <CodeInput key={resendCount} onChange={handleCodeChange} isInvalid={error?.code === 'wrong_code'} />
         <Banner message={error && getErrorMessage(error, ERROR_MESSAGES)} />
         <Button
           label="Continue"

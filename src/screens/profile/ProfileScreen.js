@@ -30,8 +30,7 @@ export function ProfileScreen({ navigation }) {
           <ListRow
             leading={<Avatar name={member.name} size={56} />}
             title={member.name}
-            subtitle={workspace.name}
-            trailing={<Tag label={ROLE_NAMES[member.role]} />}
+            subtitle={`${ROLE_NAMES[member.role]} · ${workspace.name}`}
             onPress={() => navigation.navigate('Account')}
             style={styles.account}
           />

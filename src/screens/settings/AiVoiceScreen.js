@@ -86,7 +86,7 @@ function AiVoiceForm({ voice, refetch }) {
     <>
       <ScreenHeader
         title="AI voice"
-        action={{ label: 'Save', isBusy: isLoading, onPress: submitForm }}
+        action={{ label: 'Save', disabled: !form.formState.isDirty, isBusy: isLoading, onPress: submitForm }}
         offlineMessage="You're offline. Reconnect to save."
       />
       <Banner isFullWidth message={error && getErrorMessage(error)} {...conflictBanner} />

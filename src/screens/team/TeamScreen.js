@@ -1,5 +1,6 @@
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -32,7 +33,13 @@ export function TeamScreen() {
         title={isCurrentMember ? `${name} (you)` : name}
         subtitle={email}
         subtitleLineCount={1}
-        trailing={<Tag label={ROLE_NAMES[role]} tone={role === 'staff' ? 'neutral' : 'accent'} />}
+        trailing={
+          <Tag
+            label={ROLE_NAMES[role]}
+            tone={role === 'staff' ? 'neutral' : 'accent'}
+            style={!isEditable && styles.chevronInset}
+          />
+        }
         onPress={isEditable ? () => setMemberSheet({ isVisible: true, memberId: id }) : undefined}
       />
     );
@@ -53,3 +60,6 @@ export function TeamScreen() {
     </Screen>
   );
 }
+
+// Aligns the tag of a row without a chevron with the other tags.
+const styles = StyleSheet.create({ chevronInset: { marginRight: 30 } });

@@ -6,6 +6,11 @@ import { Text } from '../../../components/Text';
 import { createStyles } from '../../../theme/ThemeProvider';
 import { NOTIFICATION_KINDS } from '../kinds';
 
+/** A title that starts with a Hebrew or Arabic name is still an English sentence, such as "<name> booked". */
+function forceLeftToRight(title) {
+  return /^[\u0590-\u08ff]/.test(title) ? `\u200e${title}` : title;
+}
+
 /** One row of a day's card. The first row of a day has its `heading`, and the last closes the card. */
 export const NotificationRow = memo(function NotificationRow({
   notification,
@@ -25,7 +30,7 @@ export const NotificationRow = memo(function NotificationRow({
           aria-label={[!read && 'Unread', title, text, timeText].filter(Boolean).join(', ')}
           icon={icon}
           hue={hue}
-          title={title}
+          title={forceLeftToRight(title)}
           subtitle={text}
           hasChevron={false}
           onPress={() => onPress(notification)}

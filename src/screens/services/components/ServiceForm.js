@@ -71,8 +71,7 @@ export function ServiceForm({ title, service, services, refetch }) {
           label="Name"
           placeholder="Reformer Pilates"
           autoCapitalize="words"
-          returnKeyType="next"
-          submitBehavior="submit"
+          enterKeyHint="next"
           onSubmitEditing={() => form.setFocus('durationMin')}
         />
         <ControlledTextField
@@ -81,7 +80,7 @@ export function ServiceForm({ title, service, services, refetch }) {
           label="Duration in minutes"
           hint="A new session starts with the length of its longest service."
           inputMode="numeric"
-          returnKeyType="done"
+          enterKeyHint="done"
         />
         <ColorField control={control} name="colour" label="Colour" />
         <VisibilityField control={control} name="isPublic" />
