@@ -32,6 +32,17 @@ def test_unapproved_template_is_reported(enable_notices, book_customer, schedule
     assert schedule_actions.list_unreached() == [("Maya Tan", "confirmation", "templateNotApproved")]
 
 
+def test_missing_phone_is_reported_while_the_template_is_in_review(
+    enable_notices, book_customer, schedule_actions, send_notices_after
+):
+    enable_notices(template_status="PENDING")
+    book_customer(phones=[])
+
+    send_notices_after(minutes=3)
+
+    assert schedule_actions.list_unreached() == [("Maya Tan", "confirmation", "noPhone")]
+
+
 def test_revoked_token_is_reported(
     enable_notices, book_customer, whatsapp_channel, run_tasks, schedule_actions, send_notices_after
 ):

@@ -24,7 +24,7 @@ const UNREACHABLE_REASONS = {
   noPhone: 'no phone number',
   notDelivered: "the message wasn't delivered",
   optedOut: 'opted out of automatic messages',
-  templateNotApproved: "the wording isn't approved yet",
+  templateNotApproved: 'wording not approved',
 };
 
 export function describeMissedNotice({ kind, reason }) {

@@ -23,9 +23,12 @@ export function TeamScreen() {
   const [isInviting, setIsInviting] = useState(false);
   const [memberSheet, setMemberSheet] = useState({ isVisible: false });
 
-  function renderMember({ id, name, email, role }) {
+  const isEditable = ({ id, role }) => id !== currentMember.id && role !== 'owner';
+
+  function renderMember(member) {
+    const { id, name, email, role } = member;
     const isCurrentMember = id === currentMember.id;
-    const isEditable = !isCurrentMember && role !== 'owner';
+    const tagStyle = !isEditable(member) && members.some(isEditable) && styles.chevronInset;
     return (
       <ListRow
         key={id}
@@ -33,14 +36,8 @@ export function TeamScreen() {
         title={isCurrentMember ? `${name} (you)` : name}
         subtitle={email}
         subtitleLineCount={1}
-        trailing={
-          <Tag
-            label={ROLE_NAMES[role]}
-            tone={role === 'staff' ? 'neutral' : 'accent'}
-            style={!isEditable && styles.chevronInset}
-          />
-        }
-        onPress={isEditable ? () => setMemberSheet({ isVisible: true, memberId: id }) : undefined}
+        trailing={<Tag label={ROLE_NAMES[role]} tone={role === 'staff' ? 'neutral' : 'accent'} style={tagStyle} />}
+        onPress={isEditable(member) ? () => setMemberSheet({ isVisible: true, memberId: id }) : undefined}
       />
     );
   }

@@ -55,6 +55,15 @@ def list_connected_conversations(db: DatabaseSession, customer: Customer) -> Seq
     return db.exec(statement.order_by(col(Conversation.last_message_at).desc())).all()
 
 
+def find_template_conversation(db: DatabaseSession, customer: Customer, connection_id: UUID) -> Conversation | None:
+    for conversation in list_connected_conversations(db, customer):
+        # A number that staff removed from the record may belong to someone else by now.
+        is_current_number = not customer.phones or conversation.contact_phone in (None, *customer.phones)
+        if conversation.connection_id == connection_id and is_current_number:
+            return conversation
+    return None
+
+
 def open_template_conversation(
     db: DatabaseSession, customer: Customer, settings: NoticeSettings, kind: NoticeKind
 ) -> Conversation | UnreachableReason:
@@ -62,15 +71,13 @@ def open_template_conversation(
     connection = db.get_one(ChannelConnection, settings.connection_id)
     if connection.status != ConnectionStatus.CONNECTED:
         return UnreachableReason.CHANNEL_DISCONNECTED
+    conversation = find_template_conversation(db, customer, connection.id)
+    if conversation is None and not customer.phones:
+        return UnreachableReason.NO_PHONE
     if settings.template_statuses.get(kind) != APPROVED_STATUS:
         return UnreachableReason.TEMPLATE_NOT_APPROVED
-    for conversation in list_connected_conversations(db, customer):
-        # A number that staff removed from the record may belong to someone else by now.
-        is_current_number = not customer.phones or conversation.contact_phone in (None, *customer.phones)
-        if conversation.connection_id == connection.id and is_current_number:
-            return lock_conversation(db, conversation.id, workspace_id=customer.workspace_id)
-    if not customer.phones:
-        return UnreachableReason.NO_PHONE
+    if conversation:
+        return lock_conversation(db, conversation.id, workspace_id=customer.workspace_id)
     return get_or_create_whatsapp_conversation(db, connection=connection, phone=customer.phones[0])
 
 

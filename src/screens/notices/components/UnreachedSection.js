@@ -4,7 +4,7 @@ import { Card } from '../../../components/Card';
 import { Section } from '../../../components/Section';
 import { UnreachedRow } from './UnreachedRow';
 
-const PREVIEW_COUNT = 5;
+const PREVIEW_COUNT = 3;
 
 /** The first `items` of a useUnreachedCustomers result. Renders nothing if there are none. */
 export function UnreachedSection({ query, items, sessionId }) {

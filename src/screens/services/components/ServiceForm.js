@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ScrollContent } from '../../../components/ScrollContent';
@@ -41,7 +42,7 @@ export function ServiceForm({ title, service, services, refetch }) {
   const bannerMessage =
     saving.error && !isNameTaken(saving.error) && getErrorMessage(saving.error, SERVICE_ERROR_MESSAGES);
 
-  const submitForm = form.handleSubmit(async (values) => {
+  async function saveService(values) {
     const { error } = await (service
       ? updateService({ serviceId: service.id, serviceUpdate: values })
       : createService({ serviceCreate: values }));
@@ -54,7 +55,10 @@ export function ServiceForm({ title, service, services, refetch }) {
     showToast({ message: 'Service saved' });
     allowLeaving();
     navigation.goBack();
-  });
+  }
+
+  // The keyboard would cover the error of the last field.
+  const submitForm = form.handleSubmit(saveService, (errors) => errors.isPublic && Keyboard.dismiss());
 
   return (
     <>

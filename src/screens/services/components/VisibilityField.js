@@ -1,9 +1,12 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
 import { useController } from 'react-hook-form';
 import { Card } from '../../../components/Card';
 import { Field } from '../../../components/Field';
 import { OptionRow } from '../../../components/OptionSheet';
+import { useTheme } from '../../../theme/ThemeProvider';
 import { hues } from '../../../theme/tokens';
 
 const OPTIONS = [
@@ -13,6 +16,7 @@ const OPTIONS = [
 
 /** Binds the react-hook-form field `name`, which is null until the user has chosen. */
 export function VisibilityField({ control, name }) {
+  const { colors } = useTheme();
   const { field, fieldState } = useController({ control, name });
   return (
     <Field label="Who can see it?" error={fieldState.error?.message}>
@@ -21,6 +25,13 @@ export function VisibilityField({ control, name }) {
           <OptionRow
             key={props.title}
             isSelected={isPublic === field.value}
+            trailing={
+              isPublic === field.value ? (
+                <CircleCheck size={22} color={colors.accentText} />
+              ) : (
+                <Circle size={22} color={colors.textSecondary} />
+              )
+            }
             onPress={() => field.onChange(isPublic)}
             {...props}
           />
