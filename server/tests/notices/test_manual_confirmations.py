@@ -29,7 +29,14 @@ def test_booking_from_a_conversation_is_confirmed_after_ten_minutes(
     assert [send_notices_after(minutes=minutes) for minutes in (7, 4)] == [[], [CONFIRMATION]]
 
 
-@pytest.mark.parametrize("body", [COMPOSER_TEXT, "Confirmed: 09:00 on 13 January. Bring socks!"])
+@pytest.mark.parametrize(
+    "body",
+    [
+        COMPOSER_TEXT,
+        "Confirmed: 09:00 on 13 January. Bring socks!",
+        "No problem! Booked for 13 Jan at 9:00, don't be late. Any questions?",
+    ],
+)
 def test_manual_confirmation_replaces_the_automatic_one(
     session, maya, conversation_id, schedule_actions, send_reply, send_notices_after, body
 ):
@@ -47,6 +54,12 @@ def test_manual_confirmation_replaces_the_automatic_one(
         "Open times for Reformer:\n• Wed 13 Jan: 9:00 (2 places left)",
         COMPOSER_TEXT.replace("9:00", "19:00"),
         COMPOSER_TEXT.replace("13 Jan", "20 Jan"),
+        "Maya is not booked for 13 Jan at 9:00.",
+        "13 Jan at 9:00 is not confirmed yet.",
+        "We haven\u2019t booked 13 Jan at 9:00.",
+        "13 Jan at 9:00 is fully booked.",
+        "13 Jan at 9:00, to be confirmed.",
+        "Have you booked 13 Jan at 9:00?",
     ],
 )
 def test_other_reply_keeps_the_automatic_confirmation(

@@ -11,6 +11,11 @@ from app.models.sessions import Booking, BookingSource, Session
 from app.services.inbox.thread_changes import IS_AUTOMATIC_MESSAGE, IS_EXCHANGED_MESSAGE
 from app.services.team.workspaces import get_time_zone
 
+KEYWORD_PATTERN = r"\b(booked|confirmed)\b"
+QUALIFIER_PATTERN = r"(\b(not|never|cannot|fully|be|if|once|until)|n['\u2019]t)\b"
+# A sentence that negates the keyword, makes it conditional or asks it. A false match costs only a second confirmation.
+UNCERTAIN_PATTERN = rf"{QUALIFIER_PATTERN}[^.!?\n]*{KEYWORD_PATTERN}|{KEYWORD_PATTERN}[^.!\n]*\?"
+
 
 def list_confirmation_patterns(db: DatabaseSession, session: Session) -> list[str]:
     """Return what a confirmation of session contains. formatConfirmation in the app must match all of them."""
@@ -19,7 +24,13 @@ def list_confirmation_patterns(db: DatabaseSession, session: Session) -> list[st
     date_pattern = rf"\b0?{start.day} {start:%b}"
     if session.series_id:
         date_pattern += rf"|\b{start:%A}s\b"
-    return [r"\b(booked|confirmed)\b", date_pattern, rf"\b0?{format_time_of_day(start, zone)}"]
+    return [KEYWORD_PATTERN, date_pattern, rf"\b0?{format_time_of_day(start, zone)}"]
+
+
+def is_confirmation(body: str, patterns: list[str]) -> bool:
+    if re.search(UNCERTAIN_PATTERN, body, re.IGNORECASE):
+        return False
+    return all(re.search(pattern, body, re.IGNORECASE) for pattern in patterns)
 
 
 def has_manual_confirmation(db: DatabaseSession, booking: Booking, session: Session) -> bool:
@@ -36,4 +47,4 @@ def has_manual_confirmation(db: DatabaseSession, booking: Booking, session: Sess
         ~IS_AUTOMATIC_MESSAGE,
     )
     patterns = list_confirmation_patterns(db, session)
-    return any(all(re.search(pattern, body, re.IGNORECASE) for pattern in patterns) for body in db.exec(statement))
+    return any(is_confirmation(body, patterns) for body in db.exec(statement))
