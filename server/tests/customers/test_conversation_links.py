@@ -1,8 +1,11 @@
 """A customer who gains a phone is linked to the unknown conversation with that phone."""
 
+from datetime import timedelta
+from unittest.mock import patch
+
 import pytest
 
-from app.services.customer_csv import previews
+from app.services.customer_csv import imports, previews
 
 PHONE = "+6585550163"
 
@@ -57,6 +60,19 @@ def test_customer_of_another_workspace_is_not_linked(other_workspace_client, get
 
 def test_imported_customer_is_linked(import_csv, get_linked_name):
     import_csv("Name,Phone\nElena Reyes,8555 0163")
+
+    assert get_linked_name() == "Elena Reyes"
+
+
+def test_interrupted_linking_of_an_import_resumes(import_csv, get_linked_name, run_tasks, monkeypatch):
+    with (
+        patch.object(imports, "link_conversation", side_effect=OSError("stopped")),
+        pytest.raises(OSError, match="stop"),
+    ):
+        import_csv("Name,Phone\nElena Reyes,8555 0163")
+    monkeypatch.setattr(imports, "STALL_TIMEOUT", timedelta(0))
+
+    run_tasks("maintain_customer_imports")
 
     assert get_linked_name() == "Elena Reyes"
 

@@ -61,22 +61,21 @@ def import_next_batch(import_id: UUID) -> None:
             return
         batches = select(CustomerImportBatch).where(CustomerImportBatch.import_id == import_id)
         batch = db.exec(batches.order_by(col(CustomerImportBatch.position)).limit(1)).first()
-        if batch is None:
-            customer_import.status = ImportStatus.COMPLETED
-            publish_resource_change(db, customer_import.workspace_id, "customers")
-            enqueue_task(db, "link_imported_customers", str(import_id))
+        if batch:
+            customer_import.created_customer_count += insert_batch(db, customer_import, batch)
+            customer_import.processed_row_count += len(batch.rows)
+            db.delete(batch)
+            enqueue_task(db, "import_customer_batch", str(import_id))
             return
-        customer_import.created_customer_count += insert_batch(db, customer_import, batch)
-        customer_import.processed_row_count += len(batch.rows)
-        db.delete(batch)
-        enqueue_task(db, "import_customer_batch", str(import_id))
+    # The import is running until this has finished, so resume_stalled_imports repeats it after an interruption.
+    link_imported_customers(customer_import)
+    complete_import(customer_import)
 
 
-def link_imported_customers(import_id: UUID) -> None:
+def link_imported_customers(customer_import: CustomerImport) -> None:
     """Link unknown conversations, one per transaction. It follows the last batch, so it sees every shared phone."""
+    workspace_id = customer_import.workspace_id
     with open_transaction() as db:
-        customer_import = db.get_one(CustomerImport, import_id)
-        workspace_id = customer_import.workspace_id
         statement = select_customer_columns(workspace_id, Customer.id, Customer.phones)
         customer_ids_by_phone = {
             form: customer["id"]
@@ -90,6 +89,12 @@ def link_imported_customers(import_id: UUID) -> None:
         with open_transaction() as db:
             customer = get_in_workspace(db, Customer, customer_id, workspace_id=workspace_id, lock=True)
             link_conversation(db, conversation["id"], customer)
+
+
+def complete_import(customer_import: CustomerImport) -> None:
+    with open_transaction() as db:
+        db.get_one(CustomerImport, customer_import.id).status = ImportStatus.COMPLETED
+        publish_resource_change(db, customer_import.workspace_id, "customers")
 
 
 def resume_stalled_imports(db: DatabaseSession) -> None:

@@ -12,11 +12,6 @@ def import_customer_batch(import_id: str) -> None:
     imports.import_next_batch(UUID(import_id))
 
 
-@shared_task(name="link_imported_customers")
-def link_imported_customers(import_id: str) -> None:
-    imports.link_imported_customers(UUID(import_id))
-
-
 @register_periodic_task(interval_seconds=30)
 def maintain_customer_imports() -> None:
     with open_transaction() as db:
