@@ -18,7 +18,7 @@ from app.services.events import publish_resource_change
 from app.services.notifications.notifications import delete_notifications
 from app.services.pagination import PageRequest, fetch_page, fetch_rows
 from app.services.scoping import get_in_workspace, get_many_in_workspace, select_columns_in_workspace
-from app.services.versions import check_version
+from app.services.versions import increment_version
 
 MAX_FORM_COUNT = 100
 SLUG_BYTE_COUNT = 8
@@ -71,8 +71,7 @@ def create_form(db: DatabaseSession, *, workspace_id: UUID, payload: FormDefinit
 
 def update_form(db: DatabaseSession, form_id: UUID, *, workspace_id: UUID, payload: FormUpdate) -> FormRead:
     form = get_in_workspace(db, Form, form_id, workspace_id=workspace_id, lock=True)
-    check_version(form, payload.version)
-    form.version += 1
+    increment_version(form, payload.version)
     return save_form(db, form, payload)
 
 
