@@ -89,8 +89,12 @@ class S3Storage:
             response.headers["Content-Range"] = result["ContentRange"]
         return response
 
+    def delete_file(self, key: str) -> None:
+        with translate_errors(key):
+            self.client.delete_object(Bucket=self.bucket, Key=key)
+
     def delete_prefix(self, prefix: str) -> None:
         with translate_errors(prefix):
             for page in self.client.get_paginator("list_objects_v2").paginate(Bucket=self.bucket, Prefix=prefix):
                 for item in page.get("Contents", []):
-                    self.client.delete_object(Bucket=self.bucket, Key=item["Key"])
+                    self.delete_file(item["Key"])

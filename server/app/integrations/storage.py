@@ -22,6 +22,9 @@ class Storage(Protocol):
     def create_response(self, key: str, *, headers: dict[str, str], byte_range: str | None) -> Response:
         """Stream key, or the part that the Range header byte_range selects. Raise NotFoundError if key is missing."""
 
+    def delete_file(self, key: str) -> None:
+        """Delete key, which may be missing."""
+
     def delete_prefix(self, prefix: str) -> None:
         """Delete every key below prefix, which ends with a slash."""
 
@@ -48,6 +51,9 @@ class DirectoryStorage:
     def create_response(self, key: str, *, headers: dict[str, str], byte_range: str | None) -> Response:
         # FileResponse reads the Range header from the request itself.
         return FileResponse(self.get_existing_path(key), headers=headers)
+
+    def delete_file(self, key: str) -> None:
+        (self.directory / key).unlink(missing_ok=True)
 
     def delete_prefix(self, prefix: str) -> None:
         with suppress(FileNotFoundError):

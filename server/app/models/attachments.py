@@ -72,4 +72,6 @@ class Sticker(WorkspaceRecord, table=True):
 
     uploader_member_id: UUID = Field(foreign_key="members.id", index=True)
     name: str
+    # True until both files are stored.
+    is_pending: bool = False
     removed_at: datetime | None = None

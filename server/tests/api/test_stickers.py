@@ -1,9 +1,14 @@
+from datetime import timedelta
 from io import BytesIO
 
 import pytest
 from PIL import Image, ImageSequence
+from sqlmodel import select
 
+from app.core.clock import get_current_time
 from app.core.settings import get_settings
+from app.integrations.storage import get_storage
+from app.models.attachments import Sticker
 from app.models.connections import Platform
 from app.services.files import stickers
 from app.services.media.animations import MAX_ANIMATED_WEBP_BYTES, MAX_FRAME_COUNT, read_frames
@@ -90,6 +95,33 @@ def test_removed_sticker_leaves_the_list_but_keeps_its_url(admin_client, anonymo
     admin_client.delete(f"/stickers/{sticker['id']}")
 
     assert sticker["url"] not in list_urls(admin_client)
+    assert anonymous_client.get(sticker["url"]).status_code == 200
+
+
+def test_interrupted_upload_is_deleted_with_its_files(staff, workspace, db, time_machine, run_tasks, monkeypatch):
+    write_file = get_storage().write_file
+
+    def write_and_fail(key, file):
+        write_file(key, file)
+        raise OSError("the disk is full")
+
+    monkeypatch.setattr(get_storage(), "write_file", write_and_fail)
+    with pytest.raises(OSError, match="full"):
+        stickers.create_sticker(member=staff, file=BytesIO(create_animation()), name="Wave.gif")
+    time_machine.move_to(get_current_time() + timedelta(days=1))
+
+    run_tasks("delete_interrupted_stickers")
+
+    paths = list((get_settings().storage_directory / str(workspace.id) / "stickers").iterdir())
+    assert (db.exec(select(Sticker)).all(), paths) == ([], [])
+
+
+def test_removed_sticker_is_not_deleted(admin_client, anonymous_client, sticker, time_machine, run_tasks):
+    admin_client.delete(f"/stickers/{sticker['id']}")
+    time_machine.move_to(get_current_time() + timedelta(days=400))
+
+    run_tasks("delete_interrupted_stickers")
+
     assert anonymous_client.get(sticker["url"]).status_code == 200
 
 

@@ -72,6 +72,16 @@ def test_deleting_a_prefix_keeps_other_prefixes(storage):
         storage.read_file("one/a/file")
 
 
+def test_deleting_a_file_can_be_repeated(storage):
+    storage.write_file("one/file", BytesIO(b"content"))
+
+    for _ in range(2):
+        storage.delete_file("one/file")
+
+    with pytest.raises(NotFoundError):
+        storage.read_file("one/file")
+
+
 def test_missing_file_is_not_found(storage, anonymous_client, document_url, workspace):
     storage.delete_prefix(f"{workspace.id}/")
 

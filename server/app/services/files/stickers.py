@@ -1,11 +1,13 @@
 """The bundled stickers and each workspace's uploads. Each has a GIF and, for WhatsApp, a WebP."""
 
+from dataclasses import fields
+from datetime import timedelta
 from functools import cache
 from pathlib import Path, PurePosixPath
 from typing import IO
 from uuid import UUID
 
-from sqlmodel import col, func, select
+from sqlmodel import col, delete, func, select
 
 from app.core.clock import get_current_time
 from app.core.database import DatabaseSession, open_transaction
@@ -18,13 +20,14 @@ from app.schemas.attachments import StickerRead
 from app.services.events import publish_resource_change
 from app.services.files.sticker_urls import build_sticker_path, build_sticker_url, parse_sticker_key
 from app.services.media.file_types import sanitize_name
-from app.services.media.files import FileContent
+from app.services.media.files import FileContent, StickerFiles
 from app.services.media.preparation import prepare_sticker
 from app.services.scoping import get_in_workspace, is_in_workspace, select_in_workspace
 
 BUNDLED_DIRECTORY = Path(__file__).parents[2] / "assets" / "stickers"
 MAX_UPLOADED_STICKER_COUNT = 100
-IS_LISTED = col(Sticker.removed_at).is_(None)
+UPLOAD_TIMEOUT = timedelta(hours=1)
+IS_LISTED = col(Sticker.removed_at).is_(None) & ~col(Sticker.is_pending)
 
 
 class StickerLimitError(ConflictError):
@@ -68,12 +71,12 @@ def create_sticker(*, member: Member, file: IO[bytes], name: str) -> StickerRead
     if count >= MAX_UPLOADED_STICKER_COUNT:
         raise StickerLimitError(f"a workspace can have {MAX_UPLOADED_STICKER_COUNT} uploaded stickers")
     sticker_files = prepare_sticker(file)
-    # The row is committed before its files, as a removed sticker, so that a failed upload leaves no file without a row.
+    # The row is committed before its files, so that delete_interrupted_stickers finds those of a failed upload.
     sticker = Sticker(
         workspace_id=member.workspace_id,
         uploader_member_id=member.id,
         name=PurePosixPath(sanitize_name(name)).stem,
-        removed_at=get_current_time(),
+        is_pending=True,
     )
     with open_transaction() as db:
         db.add(sticker)
@@ -81,10 +84,21 @@ def create_sticker(*, member: Member, file: IO[bytes], name: str) -> StickerRead
         with output:
             get_storage().write_file(build_storage_key(member.workspace_id, sticker.id, extension), output)
     with open_transaction() as db:
-        sticker.removed_at = None
+        sticker.is_pending = False
         db.add(sticker)
         publish_resource_change(db, member.workspace_id, "stickers")
     return build_sticker_read(member, sticker)
+
+
+def delete_interrupted_stickers() -> None:
+    statement = select(Sticker).where(col(Sticker.is_pending), Sticker.created_at < get_current_time() - UPLOAD_TIMEOUT)
+    with open_transaction() as db:
+        stickers = db.exec(statement).all()
+    for sticker in stickers:
+        for field in fields(StickerFiles):
+            get_storage().delete_file(build_storage_key(sticker.workspace_id, sticker.id, field.name))
+        with open_transaction() as db:
+            db.exec(delete(Sticker).where(col(Sticker.id) == sticker.id))
 
 
 def remove_sticker(db: DatabaseSession, *, member: Member, sticker_id: UUID) -> None:
