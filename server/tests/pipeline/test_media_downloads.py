@@ -8,7 +8,8 @@ from app.integrations.meta import downloads
 from app.models.connections import Platform
 from app.models.webhooks import MediaDownload
 from app.services.inbound.media_downloads import RETRY_DELAYS_SECONDS
-from tests.media import PDF_CONTENT
+from app.services.media import conversion
+from tests.media import PDF_CONTENT, create_image
 from tests.pipeline.bodies import build_messaging_body
 
 
@@ -49,6 +50,32 @@ def test_failed_download_is_retried(connect_channel, run_tasks, advance_time, li
     advance_time(seconds=RETRY_DELAYS_SECONDS[0])
 
     assert (status_before_retry, list_thread()[0]["attachments"][0]["status"]) == ("pending", "ready")
+
+
+@pytest.fixture
+def photo_with_interrupted_conversion(connect_channel, run_tasks, monkeypatch):
+    monkeypatch.setattr(conversion, "TIMEOUT_SECONDS", 0)
+    connect_channel().receive_message(media={"content": create_image(), "mime_type": "image/jpeg"})
+    run_tasks()
+
+
+@pytest.mark.usefixtures("photo_with_interrupted_conversion")
+def test_interrupted_conversion_is_retried(advance_time, list_thread, monkeypatch):
+    monkeypatch.setattr(conversion, "TIMEOUT_SECONDS", 60)
+
+    advance_time(seconds=RETRY_DELAYS_SECONDS[0])
+
+    [attachment] = list_thread()[0]["attachments"]
+    assert (attachment["status"], attachment["kind"]) == ("ready", "image")
+
+
+@pytest.mark.usefixtures("photo_with_interrupted_conversion")
+def test_file_whose_conversion_never_completes_is_kept_as_a_document(advance_time, list_thread):
+    for seconds in RETRY_DELAYS_SECONDS[:3]:
+        advance_time(seconds=seconds)
+
+    [attachment] = list_thread()[0]["attachments"]
+    assert (attachment["status"], attachment["kind"]) == ("ready", "document")
 
 
 def test_download_that_never_succeeds_leaves_the_message(connect_channel, run_tasks, advance_time, list_thread, db):

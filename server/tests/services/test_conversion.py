@@ -9,7 +9,7 @@ import pytest
 
 from app.services.media import conversion
 from app.services.media.conversion import convert_file
-from app.services.media.files import UnreadableFileError
+from app.services.media.files import ConversionInterruptedError, UnreadableFileError
 
 
 def list_imported_modules(source):
@@ -33,15 +33,20 @@ def test_converter_imports_no_models():
     assert "sqlmodel" not in modules
 
 
-def test_decoder_that_is_killed_makes_the_file_unreadable():
+def test_decoder_that_crashes_makes_the_file_unreadable():
     with pytest.raises(UnreadableFileError):
+        convert_file("tests.fake_decoders:crash_process", BytesIO())
+
+
+def test_decoder_that_is_killed_is_a_temporary_failure():
+    with pytest.raises(ConversionInterruptedError):
         convert_file("tests.fake_decoders:kill_process", BytesIO())
 
 
 def test_decoder_that_hangs_is_terminated(monkeypatch):
     monkeypatch.setattr(conversion, "TIMEOUT_SECONDS", 0.5)
 
-    with pytest.raises(UnreadableFileError):
+    with pytest.raises(ConversionInterruptedError):
         convert_file("tests.fake_decoders:sleep_seconds", BytesIO(), "600")
 
     assert list_converters() == []

@@ -1,7 +1,6 @@
 """Writes, reads and deletes the stored files of attachments. No transaction is open during a storage call."""
 
 import os
-from contextlib import suppress
 from datetime import timedelta
 from typing import IO
 from uuid import UUID
@@ -15,7 +14,13 @@ from app.integrations.storage import get_storage
 from app.models.attachments import UNLINKED_CONDITION, Attachment, AttachmentKind, AttachmentStatus, FileVariant
 from app.models.workspaces import Member, Workspace
 from app.services.media.file_types import BINARY_MIME, build_stored_name, detect_mime, sanitize_name
-from app.services.media.files import FileContent, ImageTooLargeError, PreparedFile, UnreadableFileError
+from app.services.media.files import (
+    ConversionInterruptedError,
+    FileContent,
+    ImageTooLargeError,
+    PreparedFile,
+    UnreadableFileError,
+)
 from app.services.media.preparation import prepare_file
 
 # An outbox can hold an uploaded file for days while its phone is offline.
@@ -78,21 +83,24 @@ def store_upload(*, member: Member, file: IO[bytes], name: str) -> Attachment:
     return attachment
 
 
-def prepare_download(attachment: Attachment, file: IO[bytes]) -> PreparedFile:
+def prepare_download(attachment: Attachment, file: IO[bytes], *, can_retry: bool) -> PreparedFile:
     """Keep a file unchanged if the customer sent it as a document, such as a scan, or if it cannot be decoded."""
     if attachment.kind != AttachmentKind.DOCUMENT:
-        with suppress(UnreadableFileError, ImageTooLargeError):
+        try:
             return prepare_file(file, attachment.name)
+        except (UnreadableFileError, ImageTooLargeError, ConversionInterruptedError) as error:
+            if can_retry and isinstance(error, ConversionInterruptedError):
+                raise
     return PreparedFile("document", detect_mime(file, attachment.name), file)
 
 
-def store_downloaded_file(attachment_id: UUID, file: IO[bytes]) -> None:
-    """Complete a pending attachment."""
+def store_downloaded_file(attachment_id: UUID, file: IO[bytes], *, can_retry: bool = False) -> None:
+    """Complete a pending attachment. With can_retry, raise ConversionInterruptedError instead of keeping a document."""
     with open_transaction() as db:
         attachment = db.get(Attachment, attachment_id)
     if attachment is None or attachment.status == AttachmentStatus.READY:
         return
-    write_files(attachment, prepare_download(attachment, file))
+    write_files(attachment, prepare_download(attachment, file, can_retry=can_retry))
     values = attachment.model_dump(exclude={"id", "message_id", "team_message_id", "updated_at"})
     # The customer can unsend the message during the download.
     is_linked = col(Attachment.message_id).is_not(None)

@@ -26,6 +26,8 @@ logger = logging.getLogger(__name__)
 
 # The last attempt is about a day after the first, which leaves time to reconnect a channel.
 RETRY_DELAYS_SECONDS = (5, 30, 5 * 60, 60 * 60, 24 * 60 * 60)
+# An interrupted conversion gets only the short delays. After them, the file is kept as a document.
+MAX_CONVERSION_ATTEMPT_COUNT = 4
 # After this time, the download of a worker that died is due again.
 LEASE = timedelta(seconds=downloads.MAX_DOWNLOAD_SECONDS + 120)
 MAX_DOWNLOADS_PER_SWEEP = 200
@@ -58,7 +60,8 @@ def claim_download(download_id: UUID) -> MediaDownload | None:
     return download
 
 
-def fetch_attachment(attachment_id: UUID) -> None:
+def fetch_attachment(download: MediaDownload) -> None:
+    attachment_id = download.attachment_id
     statement = (
         select(Attachment.source, ChannelConnection)
         .join(Message, col(Message.id) == Attachment.message_id)
@@ -77,7 +80,7 @@ def fetch_attachment(attachment_id: UUID) -> None:
             downloads.download_whatsapp_media(str(source), file, access_token=get_access_token(connection))
         else:
             downloads.download_url(str(source), file)
-        store_downloaded_file(attachment_id, file)
+        store_downloaded_file(attachment_id, file, can_retry=download.attempt_count < MAX_CONVERSION_ATTEMPT_COUNT)
 
 
 def schedule_download_retry(download: MediaDownload) -> None:
@@ -102,7 +105,7 @@ def download_media(download_id: UUID) -> None:
     if download is None:
         return
     try:
-        fetch_attachment(download.attachment_id)
+        fetch_attachment(download)
     except Exception as error:
         # The error's text is not logged, because it can contain a signed URL.
         logger.warning("download of attachment %s failed: %s", download.attachment_id, type(error).__name__)

@@ -3,6 +3,7 @@
 import json
 import logging
 import shutil
+import signal
 import subprocess
 import sys
 from pathlib import Path
@@ -10,12 +11,14 @@ from tempfile import TemporaryDirectory
 from threading import BoundedSemaphore
 from typing import IO, Any
 
-from app.services.media.files import ImageTooLargeError, UnreadableFileError
+from app.services.media.files import ConversionInterruptedError, ImageTooLargeError, UnreadableFileError
 
 logger = logging.getLogger(__name__)
 
 MAX_CONCURRENT_CONVERSION_COUNT = 2
 TIMEOUT_SECONDS = 60
+# The signals of the out-of-memory killer and of a shutdown. A decoder's own crash raises another.
+INTERRUPTING_SIGNALS = {signal.SIGKILL, signal.SIGTERM, signal.SIGINT}
 SERVER_DIRECTORY = Path(__file__).parents[3]
 ERROR_CLASSES = {error_class.code: error_class for error_class in (ImageTooLargeError, UnreadableFileError)}
 
@@ -29,7 +32,9 @@ def run_converter(*arguments: str | Path) -> Any:
             return json.loads(subprocess.check_output(command, cwd=SERVER_DIRECTORY, timeout=TIMEOUT_SECONDS))
     except (subprocess.CalledProcessError, subprocess.TimeoutExpired) as error:
         logger.warning("conversion failed: %s", error)
-        raise UnreadableFileError(f"the decoder crashed or exceeded {TIMEOUT_SECONDS} s") from error
+        if isinstance(error, subprocess.TimeoutExpired) or -error.returncode in INTERRUPTING_SIGNALS:
+            raise ConversionInterruptedError(f"the converter was killed or exceeded {TIMEOUT_SECONDS} s") from error
+        raise UnreadableFileError(f"the decoder crashed with exit code {error.returncode}") from error
 
 
 def convert_file(operation: str, file: IO[bytes], *arguments: str) -> dict[str, Any]:

@@ -19,6 +19,13 @@ class ImageTooLargeError(ApiError):
     code = "image_too_large"
 
 
+class ConversionInterruptedError(ApiError):
+    """The converter timed out or was killed. A busy machine causes both, so the file may be intact."""
+
+    status_code = 503
+    code = "unavailable"
+
+
 @dataclass(frozen=True)
 class FileContent:
     content: bytes

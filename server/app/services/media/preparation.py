@@ -1,4 +1,8 @@
-"""Converts files for storage. Both functions raise UnreadableFileError or ImageTooLargeError for bad media."""
+"""Converts files for storage.
+
+Both functions raise UnreadableFileError or ImageTooLargeError for bad media, and ConversionInterruptedError if another
+attempt can succeed.
+"""
 
 from typing import IO
 
