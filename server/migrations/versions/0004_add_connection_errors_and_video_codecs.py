@@ -12,6 +12,8 @@ def upgrade() -> None:
     op.add_column("channel_connections", sa.Column("error_reason", sa.String(length=32), nullable=True))
     op.add_column("channel_connections", sa.Column("account_confirmed_at", sa.DateTime(timezone=True), nullable=True))
     op.add_column("channel_connections", sa.Column("access_ends_at", sa.DateTime(timezone=True), nullable=True))
+    # The previous schema had no other cause of an error.
+    op.execute("UPDATE channel_connections SET error_reason = 'token_rejected' WHERE status = 'error'")
 
 
 def downgrade() -> None:
