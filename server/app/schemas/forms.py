@@ -7,7 +7,7 @@ from pydantic import AfterValidator, Field, StringConstraints, model_validator
 
 from app.core.phones import format_phone
 from app.core.text import collapse_whitespace
-from app.schemas.base import Name, Schema
+from app.schemas.base import Name, Schema, VersionedUpdate
 from app.schemas.bookings import GuestCount
 
 # A browser rewrites line breaks in a submitted value, which would then match no option.
@@ -65,8 +65,8 @@ class FormDefinition(Schema):
     active: bool = True
 
 
-class FormUpdate(FormDefinition):
-    version: int = Field(ge=1)
+class FormUpdate(FormDefinition, VersionedUpdate):
+    pass
 
 
 class FormRead(Schema):

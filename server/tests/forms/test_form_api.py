@@ -23,6 +23,14 @@ def test_update_of_a_stale_version_is_rejected(owner_client, create_form):
     assert (response.status_code, response.json()["code"]) == (409, "version_conflict")
 
 
+def test_update_without_a_version_overwrites(owner_client, create_form):
+    form = create_form()
+
+    updated = owner_client.put(f"/forms/{form['id']}", json={"title": "Intake", "fields": []}).json()
+
+    assert (updated.get("title"), updated.get("version")) == ("Intake", form["version"] + 1)
+
+
 @pytest.mark.parametrize(
     "fields",
     [
