@@ -72,7 +72,7 @@ test('first message', async ({ openApp, owner }) => {
 
 test('automatic messages', async ({ openApp, owner }) => {
   const page = await openApp(owner, '/settings/automatic-messages');
-  await getButton(page, 'Open Channels').waitFor();
+  await getButton(page, 'Connect a channel').waitFor();
   await captureScreen(page, 'notices-no-channel');
   const channel = await owner.api.post('/connections', await createMetaAccount('whatsapp', { isManual: true }));
   await page.getByRole('switch', { name: /Confirmations/ }).click();

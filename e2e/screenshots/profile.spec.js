@@ -40,6 +40,22 @@ test('team', async ({ openApp }) => {
   await captureScreen(page, 'team-remove');
 });
 
+test('ownership transfer', async ({ openApp }) => {
+  const page = await openApp(await logInToSeed(), '/team');
+  await getButton(page, /^Tom Chen/).click();
+  await getButton(page, 'Make owner').click();
+  await captureScreen(page, 'team-transfer');
+});
+
+test('profile of a staff member', async ({ openApp }) => {
+  const page = await openApp(await logInToSeed('staff'), '/profile');
+  await getVisibleText(page, 'Preferences').waitFor();
+  await captureScreen(page, 'profile-staff');
+  await getButton(page, /^Preferences/).click();
+  await getButton(page, 'Sign out').click();
+  await captureScreen(page, 'sign-out');
+});
+
 test('pending invitation', async ({ openApp, owner }) => {
   await owner.api.post('/invitations', { email: 'lee.park@oakstudio.example', role: 'staff' });
   const page = await openApp(owner, '/team');

@@ -6,12 +6,19 @@ async function closeSheet(page) {
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
 
+async function captureDialog(page, buttonName, name) {
+  await getButton(page, buttonName).click();
+  await captureScreen(page, name);
+  await getButton(page.getByRole('alertdialog'), 'Cancel').click();
+}
+
 test('services', async ({ openApp }) => {
   const page = await openApp(await logInToSeed(), '/settings/services');
   await getButton(page, /^Barre/).waitFor();
   await captureScreen(page, 'services');
   await getButton(page, /^Barre/).click();
   await captureScreen(page, 'service-editor');
+  await captureDialog(page, 'Retire service', 'service-retire');
   await getField(page, 'Duration in minutes').fill('0');
   await getButton(page, 'Save service').click();
   await captureNarrowScreen(page, 'service-editor-error');
@@ -25,6 +32,7 @@ test('roster', async ({ openApp }) => {
   await getButton(page, /^Monday, 13:00/).click();
   await captureScreen(page, 'roster-block');
   await captureNarrowScreen(page, 'roster-block');
+  await captureDialog(page, 'Remove hours', 'roster-block-remove');
   await closeSheet(page);
   await getButton(page, 'Monday hours').click();
   await captureScreen(page, 'roster-day');
@@ -45,6 +53,7 @@ test('time off', async ({ openApp }) => {
   await captureNarrowScreen(page, 'roster-exceptions');
   await getButton(page, /Family wedding/).click();
   await captureScreen(page, 'roster-time-off-edit');
+  await captureDialog(page, 'Remove time off', 'roster-time-off-remove');
   await closeSheet(page);
   await getButton(page, 'Add').click();
   await captureScreen(page, 'roster-add');

@@ -42,6 +42,9 @@ test('calendar', async ({ openApp }) => {
   await getButton(page, /^Staff filter/).click();
   await captureScreen(page, 'schedule-staff');
   await closeSheet(page);
+  await getButton(page, /^Days shown/).click();
+  await captureScreen(page, 'schedule-span');
+  await closeSheet(page);
   for (const span of [7, 9]) {
     await getButton(page, /^Days shown/).click();
     await page.getByRole('radio', { name: `${span} days` }).click();
@@ -58,6 +61,15 @@ test('calendar at night', async ({ openApp }) => {
     .first()
     .waitFor();
   await captureScreen(page, 'schedule-night');
+});
+
+test('empty calendar', async ({ owner, openApp }) => {
+  const page = await openApp(owner, '/schedule');
+  await getButton(page, /^Days shown/).waitFor();
+  await captureScreen(page, 'schedule-empty');
+  await page.goto('/session-editor');
+  await getButton(page, 'Back').waitFor();
+  await captureScreen(page, 'session-editor-no-service');
 });
 
 test('session', async ({ openApp }) => {

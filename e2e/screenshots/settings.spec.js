@@ -1,7 +1,7 @@
 import { getButton, getField, getVisibleText } from '../support/actions';
 import { connectChannel } from '../support/meta';
 import { bookAndSendNotices, receiveStopReply } from '../support/notices';
-import { captureNarrowScreen, captureScreen, test } from './capture';
+import { captureNarrowScreen, captureScreen, logInToSeed, test } from './capture';
 
 const UNREACHED_NAMES = ['Amelia Koh', 'Daniel Okafor', 'Elena Reyes', 'Hana Sato', 'Liam Walsh', 'Sofia Reyes'];
 
@@ -42,4 +42,17 @@ test('STOP reply', async ({ openApp, owner }) => {
   const page = await openApp(owner, (await receiveStopReply(owner)).path);
   await getVisibleText(page, 'The customer turned automatic messages off').waitFor();
   await captureScreen(page, 'conversation-opt-out');
+});
+
+test('first saved reply', async ({ openApp, owner }) => {
+  const page = await openApp(owner, '/settings/saved-replies');
+  await getVisibleText(page, /^No saved replies/).waitFor();
+  await captureScreen(page, 'saved-replies-empty');
+});
+
+test('deleting a saved reply', async ({ openApp }) => {
+  const page = await openApp(await logInToSeed(), '/settings/saved-replies');
+  await getButton(page, /^Directions/).click();
+  await getButton(page, 'Delete reply').click();
+  await captureScreen(page, 'saved-reply-delete');
 });

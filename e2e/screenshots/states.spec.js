@@ -69,3 +69,10 @@ test('admin screen opened by staff', async ({ openApp }) => {
   await getButton(page, 'Go back').waitFor();
   await captureScreen(page, 'state-admins-only');
 });
+
+test('workspace that fails to load', async ({ openApp }) => {
+  const failRequest = (route) => route.fulfill({ status: 503, json: { code: 'unavailable' } });
+  const page = await openApp(await logInToSeed(), '/inbox', { routes: [[`${API_URL}/members`, failRequest]] });
+  await getButton(page, 'Switch workspace').waitFor();
+  await captureScreen(page, 'state-error-workspace');
+});

@@ -60,7 +60,7 @@ test('reverts the switch when saving fails', async () => {
 test('leads to Channels when WhatsApp is not connected', async () => {
   const { navigations, user } = await renderNotices({ 'GET /connections': createPage([]) });
 
-  await user.press(await screen.findByRole('button', { name: 'Open Channels' }));
+  await user.press(await screen.findByRole('button', { name: 'Connect a channel' }));
 
   expect(navigations).toEqual([{ name: 'Connections' }]);
 });

@@ -33,6 +33,7 @@ export function CodeInput({ onChange, isInvalid }) {
       maxFontSizeMultiplier={1.3}
       maxLength={CODE_LENGTH}
       offTintColor={isInvalid ? colors.danger : colors.border}
+      selectionColor={colors.accent}
       selectTextOnFocus
       textInputStyle={styles.cell}
       tintColor={colors.accentText}

@@ -8,7 +8,7 @@ export function NoWhatsAppState({ onConnect }) {
       icon={Plug}
       title="WhatsApp isn't connected"
       message={`These messages are sent from your business's WhatsApp number.${onConnect ? '' : ' Ask an admin to connect it.'}`}
-      action={onConnect && { label: 'Open Channels', onPress: onConnect }}
+      action={onConnect && { label: 'Connect a channel', onPress: onConnect }}
     />
   );
 }

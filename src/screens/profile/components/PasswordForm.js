@@ -23,8 +23,11 @@ const passwordSchema = z.object({
     .max(maxLength, `Use ${maxLength} characters or fewer`),
 });
 
-/** A screen's header and content. `emptyAction` replaces Save in the header until something is typed. */
-export function PasswordForm({ title, onSaved, emptyAction }) {
+/**
+ * A screen's header and content, with `children` above the fields.
+ * `emptyAction` replaces Save in the header until something is typed.
+ */
+export function PasswordForm({ title, onSaved, emptyAction, children }) {
   const showToast = useToast();
   const statusQuery = useGetPasswordStatusQuery();
   const [setPassword, { error, isLoading }] = useSetPasswordMutation();
@@ -63,6 +66,7 @@ export function PasswordForm({ title, onSaved, emptyAction }) {
       <QueryContent query={statusQuery} subject="your account" skeleton={<ListSkeleton rowCount={2} />}>
         {({ requiresCurrentPassword }) => (
           <ScrollContent>
+            {children}
             {requiresCurrentPassword && (
               <PasswordField
                 control={form.control}

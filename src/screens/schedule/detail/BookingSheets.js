@@ -74,7 +74,7 @@ export function BookingSheets({ session, booking, hasStarted, openSheet, onOpenS
       <ScopeSheet
         isVisible={openSheet === 'cancelScope'}
         onClose={closeSheet}
-        title="Cancel booking for"
+        title="Cancel which bookings?"
         followingCount={session.followingCount}
         isDestructive
         onSelect={confirmCancellation}

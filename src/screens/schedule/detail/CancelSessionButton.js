@@ -22,7 +22,7 @@ export function CancelSessionButton({ session }) {
       title: isSeries ? `Cancel ${sessionsText}?` : 'Cancel this session?',
       message: `${consequence}This can't be undone.`,
       confirmLabel: isSeries ? 'Cancel sessions' : 'Cancel session',
-      cancelLabel: 'Keep',
+      cancelLabel: isSeries ? 'Keep sessions' : 'Keep session',
       isDestructive: true,
     });
     if (isConfirmed) {

@@ -1,12 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { Stepper } from '../../../components/Stepper';
+import { Text } from '../../../components/Text';
 import { MAX_GUEST_COUNT } from '../../../components/sessions/GuestRow';
 import { spacing } from '../../../theme/tokens';
 import { formatCount } from '../../../utils/text';
@@ -16,19 +17,33 @@ import { SeatMeter } from '../components/SeatMeter';
 import { addAttendee, countSeats, listAttendees, removeAttendee, setGuestCount } from './attendeeChanges';
 import { parseCapacity } from './sessionForm';
 
+/** At the default text size. In a narrower window the stepper would leave no room for the name. */
+const MIN_SINGLE_LINE_WIDTH = 375;
+
 function AttendeeEditorRow({ attendee: { name, guestCount }, onChangeGuestCount, onRemove }) {
+  const { width, fontScale } = useWindowDimensions();
+  const guestsText = guestCount > 0 ? formatCount(guestCount, 'guest') : 'No guests';
+  const controls = (
+    <View style={styles.controls}>
+      <Stepper label={`guests of ${name}`} value={guestCount} max={MAX_GUEST_COUNT} onChange={onChangeGuestCount} />
+      <IconButton icon={X} label={`Remove ${name}`} color="textSecondary" size={18} onPress={onRemove} />
+    </View>
+  );
+  if (width >= MIN_SINGLE_LINE_WIDTH * fontScale) {
+    return <ListRow title={name} subtitle={guestsText} style={styles.row} trailing={controls} />;
+  }
   return (
-    <ListRow
-      title={name}
-      subtitle={guestCount > 0 ? formatCount(guestCount, 'guest') : 'No guests'}
-      style={styles.row}
-      trailing={
-        <View style={styles.controls}>
-          <Stepper label={`guests of ${name}`} value={guestCount} max={MAX_GUEST_COUNT} onChange={onChangeGuestCount} />
-          <IconButton icon={X} label={`Remove ${name}`} color="textSecondary" size={18} onPress={onRemove} />
-        </View>
-      }
-    />
+    <View style={styles.stackedRow}>
+      <Text weight={600} style={styles.name}>
+        {name}
+      </Text>
+      <View style={styles.controls}>
+        <Text variant="footnote" color="textSecondary" style={styles.guests}>
+          {guestsText}
+        </Text>
+        {controls}
+      </View>
+    </View>
   );
 }
 
@@ -77,5 +92,8 @@ export function AttendeesField({ control, bookings }) {
 
 const styles = StyleSheet.create({
   row: { paddingRight: spacing.xs },
+  stackedRow: { paddingBottom: spacing.sm, paddingLeft: 14, paddingRight: spacing.xs, paddingTop: spacing.md },
+  name: { marginBottom: spacing.xs, paddingRight: spacing.sm, textAlign: 'left' },
+  guests: { flex: 1 },
   controls: { alignItems: 'center', flexDirection: 'row' },
 });
