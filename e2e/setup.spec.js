@@ -67,7 +67,7 @@ test('open slots without a public service links to the services', async ({ owner
   const page = await openApp(owner, (await receiveConversation(owner)).path);
   await getButton(page, 'Open slots').click();
 
-  await getButton(page, 'Open Services').click();
+  await getButton(page, 'Open services').click();
 
   await expect(page.getByRole('heading', { name: 'Private' })).toBeVisible();
 });

@@ -21,19 +21,36 @@ export function logInToSeed(role = 'owner') {
   return logInAsMember(accounts[role]);
 }
 
+/** On a busy machine a sheet can still be sliding after ANIMATION_DURATION_MS. */
+function waitForSheetsToStop(page) {
+  return page.evaluate(async () => {
+    const getOffsets = () =>
+      Array.from(document.querySelectorAll('[role="dialog"]'), (sheet) => sheet.getBoundingClientRect().top).join();
+    const waitForFrame = () => new Promise(requestAnimationFrame);
+    let previousOffsets;
+    while (previousOffsets !== getOffsets()) {
+      previousOffsets = getOffsets();
+      await waitForFrame();
+      await waitForFrame();
+    }
+  });
+}
+
 /** Writes screenshots/<name>-light.png and screenshots/<name>-dark.png. */
 export async function captureScreen(page, name) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await waitForSheetsToStop(page);
     await page.screenshot({ path: `screenshots/${name}-${colorScheme}.png` });
   }
 }
 
-/** Captures the screen at the width of the smallest supported phone. */
-export async function captureNarrowScreen(page, name) {
+/** Captures the screen at the width of the smallest supported phone, scrolled to the locator `target` if given. */
+export async function captureNarrowScreen(page, name, target) {
   const viewport = page.viewportSize();
   await page.setViewportSize(NARROW_VIEWPORT);
+  await target?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await captureScreen(page, `${name}-narrow`);
   await page.setViewportSize(viewport);
 }

@@ -50,7 +50,7 @@ test('time off', async ({ openApp }) => {
   await closeSheet(page);
   await getButton(page, /Family wedding/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'roster-exceptions');
-  await captureNarrowScreen(page, 'roster-exceptions');
+  await captureNarrowScreen(page, 'roster-exceptions', getButton(page, /Family wedding/));
   await getButton(page, /Family wedding/).click();
   await captureScreen(page, 'roster-time-off-edit');
   await captureDialog(page, 'Remove time off', 'roster-time-off-remove');

@@ -170,11 +170,9 @@ test('check-in', async ({ owner, openApp }) => {
   const page = await openApp(owner, `/sessions/${session.id}`);
   await page.getByRole('checkbox', { name: 'Check in Maya Tan' }).click();
   await captureScreen(page, 'session-check-in');
-  await getButton(page, /^Wolfe/).scrollIntoViewIfNeeded();
-  await captureNarrowScreen(page, 'session-check-in');
+  await captureNarrowScreen(page, 'session-check-in', getButton(page, /^Wolfe/));
   await getButton(page, 'Edit').click();
-  await getButton(page, /^Remove Wolfe/).scrollIntoViewIfNeeded();
-  await captureNarrowScreen(page, 'session-editor-attendees');
+  await captureNarrowScreen(page, 'session-editor-attendees', getButton(page, /^Remove Wolfe/));
 });
 
 test('a large session, cancelled', async ({ owner, openApp }) => {

@@ -53,7 +53,7 @@ test('adding an attendee', async ({ owner, openApp }) => {
   await owner.api.post('/customers', { name: 'Sofia Reyes', phones: ['+6585550163'] });
   const session = await createBookedSession(owner, { repeat: { count: 4 } });
   const page = await openApp(owner, `/sessions/${session.id}`);
-  await getButton(page, 'Add attendee').click();
+  await getButton(page, 'Add').click();
   await captureScreen(page, 'session-attendee-picker');
   await getButton(page.getByRole('dialog'), /Sofia Reyes/).click();
   await getDialog(page, 'Add an attendee').waitFor({ state: 'detached' });

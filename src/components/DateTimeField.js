@@ -80,7 +80,7 @@ export function DateTimeField({ label, value, onChange, minimumDate, error, hint
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  row: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg },
   date: { flexGrow: 3, flexShrink: 1 },
   time: { flexGrow: 1 },
 });

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import { createStyles } from '../theme/ThemeProvider';
+import { radii } from '../theme/tokens';
 
 const PULSE_DURATION_MS = 800;
 
@@ -55,7 +56,22 @@ export function CardSkeleton() {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+/** In the shape of labelled text fields. */
+export function FormSkeleton({ fieldCount = 4 }) {
+  const styles = useStyles();
+  return (
+    <Skeleton style={styles.form}>
+      {Array.from({ length: fieldCount }, (_, index) => (
+        <View key={index} style={styles.field}>
+          <SkeletonBlock width={index % 2 ? '35%' : '25%'} height={14} />
+          <SkeletonBlock height={52} radius={radii.input} />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
   block: { backgroundColor: colors.border },
   card: {
     backgroundColor: colors.surface,
@@ -64,6 +80,8 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderWidth: 1,
     margin: spacing.lg,
   },
+  form: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  field: { gap: 10 },
   list: { flexShrink: 1, overflow: 'hidden' },
   row: {
     alignItems: 'center',

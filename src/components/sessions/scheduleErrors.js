@@ -1,7 +1,7 @@
 import { getErrorMessage } from '../../utils/errorMessages';
 import { formatCount } from '../../utils/text';
 
-export const OFFLINE_MESSAGE = "You're offline. Reconnect to change sessions or bookings.";
+export const OFFLINE_MESSAGE = "You're offline. Reconnect to make changes.";
 
 const MESSAGES_BY_CODE = {
   already_booked: 'This customer is already booked on that session.',

@@ -11,11 +11,7 @@ export function PasswordResetScreen() {
   return (
     <Screen>
       <PasswordForm emptyAction={{ label: 'Skip', onPress: endReset }} onSaved={endReset}>
-        <AuthHeading
-          icon={KeyRound}
-          title="Choose a password"
-          message="You're signed in. Set a new password to use next time."
-        />
+        <AuthHeading icon={KeyRound} title="Choose a password" message="You're signed in. Set one for next time." />
       </PasswordForm>
     </Screen>
   );

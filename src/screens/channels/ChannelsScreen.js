@@ -65,7 +65,7 @@ export function ChannelsScreen({ navigation }) {
         title="Channels"
         subtitle={unreadCount > 0 ? formatCount(unreadCount, 'unread message') : 'Only your team sees these'}
       />
-      <QueryContent query={query} subject="channels">
+      <QueryContent query={query} subject="team channels">
         {({ items }) => <ChannelList channels={items} refetch={query.refetch} />}
       </QueryContent>
       {isAdmin && <FloatingButton label="New channel" onPress={() => setIsCreating(true)} />}

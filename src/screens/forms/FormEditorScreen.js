@@ -2,6 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { FormSkeleton } from '../../components/Skeleton';
 import { useGetFormQuery } from '../../redux/api/generated/endpoints';
 import { FormBuilder } from './components/FormBuilder';
 
@@ -14,7 +15,7 @@ export function FormEditorScreen({ route }) {
       {formId && !query.currentData ? (
         <>
           <ScreenHeader title="Edit form" />
-          <QueryContent query={query} subject="this form" />
+          <QueryContent query={query} subject="this form" skeleton={<FormSkeleton />} />
         </>
       ) : (
         <FormBuilder savedForm={query.currentData} refetchForm={query.refetch} />

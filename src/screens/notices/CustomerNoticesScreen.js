@@ -38,7 +38,7 @@ export function CustomerNoticesScreen({ navigation }) {
 
   return (
     <Screen>
-      <ScreenHeader title="Automatic messages" offlineMessage="You're offline. Changes can't be saved." />
+      <ScreenHeader title="Automatic messages" offlineMessage="You're offline. Reconnect to make changes." />
       <QueryContent query={settingsQuery} subject="these settings" skeleton={<CardSkeleton />}>
         {(settings) => (
           <QueryContent query={connectionsQuery} subject="your channels" skeleton={<CardSkeleton />}>

@@ -2,9 +2,9 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { FormSkeleton } from '../../components/Skeleton';
 import { OFFLINE_MESSAGE } from '../../components/sessions/scheduleErrors';
 import { useGetCustomerQuery, useGetSessionQuery, useListServicesQuery } from '../../redux/api/generated/endpoints';
-import { SessionSkeleton } from './components/SessionSkeleton';
 import { ExistingSessionEditor } from './editor/ExistingSessionEditor';
 import { NewSessionEditor } from './editor/NewSessionEditor';
 
@@ -14,14 +14,17 @@ export function SessionEditorScreen({ route }) {
   const servicesQuery = useListServicesQuery();
   const sessionQuery = useGetSessionQuery(sessionId ? { sessionId } : skipToken);
   const customerQuery = useGetCustomerQuery(customerId ? { customerId } : skipToken);
-  const requiredQueries = [servicesQuery, sessionId && sessionQuery, customerId && customerQuery].filter(Boolean);
-  const pendingQuery = requiredQueries.find((query) => !query.currentData);
+  const pendingLoad = [
+    sessionId && { query: sessionQuery, subject: 'this session' },
+    customerId && { query: customerQuery, subject: 'this customer' },
+    { query: servicesQuery, subject: 'your services' },
+  ].find((load) => load && !load.query.currentData);
 
-  if (pendingQuery) {
+  if (pendingLoad) {
     return (
       <Screen>
         <ScreenHeader title={sessionId ? 'Edit session' : 'New session'} offlineMessage={OFFLINE_MESSAGE} />
-        <QueryContent query={pendingQuery} subject="this session" skeleton={<SessionSkeleton />} />
+        <QueryContent {...pendingLoad} skeleton={<FormSkeleton />} />
       </Screen>
     );
   }

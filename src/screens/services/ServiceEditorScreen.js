@@ -2,6 +2,7 @@ import { ErrorState } from '../../components/ErrorState';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { FormSkeleton } from '../../components/Skeleton';
 import { useListServicesQuery } from '../../redux/api/generated/endpoints';
 import { ServiceForm } from './components/ServiceForm';
 
@@ -24,7 +25,7 @@ export function ServiceEditorScreen({ route }) {
       ) : (
         <>
           <ScreenHeader title={title} />
-          <QueryContent query={query} subject="your services">
+          <QueryContent query={query} subject="your services" skeleton={<FormSkeleton />}>
             {() => <ErrorState error={{ code: 'not_found' }} subject="this service" />}
           </QueryContent>
         </>

@@ -10,7 +10,7 @@ export function NoSlotsState({ hasPublicService, serviceId, onOpenServices }) {
         icon={Clock}
         title="No open slots"
         message={`Only public services are offered here. ${isAdmin ? 'Make a service public.' : 'Ask an admin to make one public.'}`}
-        action={isAdmin && { label: 'Open Services', onPress: onOpenServices }}
+        action={isAdmin && { label: 'Open services', onPress: onOpenServices }}
       />
     );
   }

@@ -6,7 +6,7 @@ import { PasswordField } from '../../../components/PasswordField';
 import { QueryContent } from '../../../components/QueryContent';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ScrollContent } from '../../../components/ScrollContent';
-import { ListSkeleton } from '../../../components/Skeleton';
+import { FormSkeleton } from '../../../components/Skeleton';
 import { useToast } from '../../../components/Toast';
 import { useGetPasswordStatusQuery, useSetPasswordMutation } from '../../../redux/api/generated/endpoints';
 import { limits } from '../../../redux/api/generated/limits';
@@ -63,7 +63,7 @@ export function PasswordForm({ title, onSaved, emptyAction, children }) {
         offlineMessage="You're offline. Reconnect to save."
       />
       <Banner isFullWidth message={error && error.code !== 'wrong_password' && getErrorMessage(error)} />
-      <QueryContent query={statusQuery} subject="your account" skeleton={<ListSkeleton rowCount={2} />}>
+      <QueryContent query={statusQuery} subject="your account" skeleton={<FormSkeleton fieldCount={2} />}>
         {({ requiresCurrentPassword }) => (
           <ScrollContent>
             {children}
@@ -81,7 +81,7 @@ export function PasswordForm({ title, onSaved, emptyAction, children }) {
               control={form.control}
               name="newPassword"
               label="New password"
-              hint={`At least ${minLength} characters. Your other devices will be signed out.`}
+              hint={`At least ${minLength} characters. Signs out your other devices.`}
               autoComplete="new-password"
               enterKeyHint="done"
               onSubmitEditing={submitForm}

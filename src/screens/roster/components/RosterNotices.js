@@ -31,7 +31,7 @@ export function RosterNotices({ roster, sheets }) {
           icon={CalendarClock}
           message={
             isAdmin
-              ? 'No weekly hours yet. Sessions can only be assigned inside them.'
+              ? 'No weekly hours yet. Sessions must fit in them.'
               : 'No weekly hours yet. Ask an admin to add yours.'
           }
           action={isAdmin && { label: 'Add hours', onPress: () => sheets.openBlockEditor(0) }}

@@ -11,14 +11,21 @@ import { layOutSegments } from './overlapLayout';
 
 const DOT_SIZE = 8;
 
+/** Solid behind the sessions and faint in front of them, so that it does not strike through a title. */
 function CurrentTimeLine() {
   const styles = useStyles();
   const minute = getWallMinute(useCurrentTime(), useWorkspace().timeZone);
+  const position = { top: toOffset(minute) - DOT_SIZE / 2 };
   return (
-    <View testID="current-time" style={[styles.currentTime, { top: toOffset(minute) - DOT_SIZE / 2 }]}>
-      <View style={styles.dot} />
-      <View style={styles.line} />
-    </View>
+    <>
+      <View testID="current-time" style={[styles.currentTime, position]}>
+        <View style={styles.line} />
+      </View>
+      <View style={[styles.currentTime, styles.foreground, position]}>
+        <View style={styles.dot} />
+        <View style={[styles.line, styles.faint]} />
+      </View>
+    </>
   );
 }
 
@@ -56,6 +63,7 @@ export const DayColumn = memo(function DayColumn(props) {
       {listHours(startHour, endHour).map((hour) => (
         <EmptySlot key={hour} date={date} hour={hour} onCreateSession={onCreateSession} />
       ))}
+      {isToday && <CurrentTimeLine />}
       {mountedBlocks.map((block) => (
         <SessionBlock
           key={block.sessions[0].id}
@@ -65,7 +73,6 @@ export const DayColumn = memo(function DayColumn(props) {
           onOpenSessions={onOpenSessions}
         />
       ))}
-      {isToday && <CurrentTimeLine />}
     </View>
   );
 });
@@ -77,11 +84,14 @@ const useStyles = createStyles(({ colors, radii }) => ({
   currentTime: {
     alignItems: 'center',
     flexDirection: 'row',
-    left: -1,
+    height: DOT_SIZE,
+    left: -DOT_SIZE / 2,
     pointerEvents: 'none',
     position: 'absolute',
     right: 0,
   },
+  foreground: { zIndex: 1 },
   dot: { backgroundColor: colors.danger, borderRadius: radii.pill, height: DOT_SIZE, width: DOT_SIZE },
   line: { backgroundColor: colors.danger, flex: 1, height: 2 },
+  faint: { opacity: 0.25 },
 }));

@@ -21,6 +21,7 @@ export function Attendees({ session }) {
   const [isAdding, setIsAdding] = useState(false);
   const [selection, setSelection] = useState({ booking: null, sheet: null });
   const isCancelled = session.status === 'cancelled';
+  const title = isCancelled ? 'Cancelled bookings' : 'Attendees';
   const isCheckInOpen = !isCancelled && currentTime >= Date.parse(session.start) - CHECK_IN_LEAD_MS;
   const addAction = {
     label: session.availableSeatCount > 0 || session.status === 'completed' ? 'Add' : 'Add to waitlist',
@@ -30,11 +31,11 @@ export function Attendees({ session }) {
   const selectedBooking = session.bookings.find(({ id }) => id === selection.booking?.id) ?? selection.booking;
 
   return (
-    <Section title="Attendees" action={!isCancelled && addAction}>
+    <Section title={title} action={!isCancelled && addAction}>
       {!isCancelled && <SeatMeter usedSeatCount={session.usedSeatCount} capacity={session.capacity} />}
       {session.bookings.length > 0 ? (
         <AttendeeCard
-          title="Attendees"
+          title={title}
           items={session.bookings}
           getName={getCustomerName}
           renderRow={(booking) => (
@@ -51,7 +52,7 @@ export function Attendees({ session }) {
         />
       ) : (
         <Card isPadded>
-          <Text color="textSecondary">Nobody is booked.</Text>
+          <Text color="textSecondary">Nobody {isCancelled ? 'was' : 'is'} booked.</Text>
         </Card>
       )}
       <AddAttendeeSheets isPicking={isAdding} onClosePicker={() => setIsAdding(false)} session={session} />

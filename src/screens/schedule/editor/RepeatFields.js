@@ -43,7 +43,7 @@ function SeriesPreview({ control, sessionId }) {
   }
   return (
     <>
-      <Banner tone="warning" message={`${summary} ${formatCount(failingCount, 'has', 'have')} a conflict:`} />
+      <Banner tone="warning" message={`${summary} Conflicts on ${failingCount} of them:`} />
       <ConflictList conflicts={occurrences.flatMap((occurrence) => occurrence.conflicts)} />
     </>
   );

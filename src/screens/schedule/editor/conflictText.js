@@ -15,5 +15,5 @@ export function formatConflictReason({ kind, session }, timeZone) {
   if (kind in UNAVAILABILITY_REASONS) {
     return UNAVAILABILITY_REASONS[kind];
   }
-  return `${kind === 'roomOverlap' ? 'In use for' : 'Already in'} ${session.title}, ${formatHours(session, timeZone)}`;
+  return `${kind === 'roomOverlap' ? 'In use' : 'Busy'} ${formatHours(session, timeZone)} with ${session.title}`;
 }
