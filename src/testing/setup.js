@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
@@ -36,6 +37,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 setUpTests();
+// The preset's fontScale of 2 would select the large-text layouts.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 configure({ asyncUtilTimeout: 10_000 });
 
 const consoleWarning = jest.spyOn(console, 'warn');
