@@ -46,3 +46,21 @@ test('removes the outbox and its files', async () => {
   await waitFor(() => expect(services.files.clearOutbox).toHaveBeenCalled());
   expect(await AsyncStorage.getItem(OTHER_OUTBOX_KEY)).toBeNull();
 });
+
+test('warns after signing out if the stored data cannot be erased', async () => {
+  AsyncStorage.multiRemove.mockRejectedValueOnce(new Error('disk I/O error'));
+
+  await renderAndPress('Leave', 'Delete and sign out');
+
+  expect(await screen.findByText(/^Signed out, but/)).toBeOnTheScreen();
+});
+
+test('warns of unsent messages if the stored outboxes cannot be read', async () => {
+  const { user } = await renderAndPress();
+  const button = await screen.findByRole('button', { name: 'Leave' });
+  AsyncStorage.getAllKeys.mockRejectedValueOnce(new Error('disk I/O error'));
+
+  await user.press(button);
+
+  expect(await screen.findByText(/^Signing out deletes unsent messages/)).toBeOnTheScreen();
+});

@@ -8,7 +8,7 @@ import { createAttachment } from '../../testing/fakeFiles';
 import { emitSocketEvent } from '../../testing/fakeSocket';
 import { members } from '../../testing/team';
 
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 const RETRY_ROUTE = `POST ${CONVERSATION_PATH}/messages/failed/retry`;
 const failedReply = createReply({ id: 'failed', status: 'failed', failureCode: 'platform_unavailable' });

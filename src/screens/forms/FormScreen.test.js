@@ -45,6 +45,15 @@ test('copies the link', async () => {
   expect(setStringAsync).toHaveBeenCalledWith(form.publicUrl);
 });
 
+test('reports a failed copy', async () => {
+  const { user } = await renderForm();
+  setStringAsync.mockRejectedValueOnce(new Error('The clipboard is unavailable'));
+
+  await user.press(screen.getByRole('button', { name: 'Copy link' }));
+
+  expect(await screen.findByText("Couldn't copy. Try again.")).toBeVisible();
+});
+
 test('opens the link in the browser', async () => {
   const { user } = await renderForm();
 

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { openBrowserAsync } from 'expo-web-browser';
 import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -9,17 +8,15 @@ import { Card } from '../../../components/Card';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
+import { useCopyText } from '../../../hooks/useCopyText';
 import { createStyles } from '../../../theme/ThemeProvider';
 import { formatCount } from '../../../utils/text';
 
 export function FormLink({ form }) {
   const styles = useStyles();
   const showToast = useToast();
-
-  async function copyLink() {
-    await setStringAsync(form.publicUrl);
-    showToast({ message: 'Link copied' });
-  }
+  const copyText = useCopyText();
+  const copyLink = () => copyText(form.publicUrl, 'Link copied');
 
   function openLink() {
     openBrowserAsync(form.publicUrl).catch(() =>
