@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useToast } from '../components/Toast';
 import { applyChanges } from '../utils/applyChanges';
 import { getErrorMessage } from '../utils/errorMessages';
@@ -23,11 +23,22 @@ export function useVersionConflict({
   const showToast = useToast();
   const { isDirty, defaultValues } = form.formState;
 
+  function rebaseForm(latestRecord) {
+    const latestValues = toValues(latestRecord);
+    const edits = pickEdits(form.getValues(), defaultValues, latestValues);
+    form.reset(latestValues);
+    applyChanges(form, edits);
+  }
+
+  // The stored cache can hold a record without a version. Saving its values would skip the server's check.
+  const isUnversioned = defaultValues.version === undefined;
+  const isOutdated = record?.version > (defaultValues.version ?? 0);
+  const followRecord = useEffectEvent(() => (isDirty ? rebaseForm(record) : form.reset(toValues(record))));
   useEffect(() => {
-    if (!isDirty && record?.version > defaultValues.version) {
-      form.reset(toValues(record));
+    if (isOutdated && (!isDirty || isUnversioned)) {
+      followRecord();
     }
-  }, [defaultValues.version, form, isDirty, record, toValues]);
+  }, [isDirty, isOutdated, isUnversioned]);
 
   async function reloadRecord() {
     const result = await refetch();
@@ -35,10 +46,7 @@ export function useVersionConflict({
       showToast({ message: getErrorMessage(result.error), tone: 'danger' });
       return;
     }
-    const latestValues = toValues(result.data);
-    const edits = pickEdits(form.getValues(), defaultValues, latestValues);
-    form.reset(latestValues);
-    applyChanges(form, edits);
+    rebaseForm(result.data);
     clearError();
     showToast({ message: 'Reloaded. Your own edits are still here to save.' });
   }
