@@ -14,6 +14,7 @@ export function createMessage(fields) {
     details: null,
     status: 'delivered',
     failureCode: null,
+    isUndelivered: false,
     clientMessageId: null,
     replyTo: null,
     reaction: null,

@@ -8,6 +8,7 @@ export function createCustomer(fields) {
     notes: '',
     tags: [],
     isOptedOut: false,
+    version: 1,
     ...fields,
   };
 }

@@ -33,3 +33,4 @@ class Customer(WorkspaceRecord, table=True):
     is_opted_out: bool = False
     search_tokens: list[str] = Field(default_factory=list, sa_type=SEARCH_VECTOR_TYPE)
     deleted_at: datetime | None = None
+    version: int = 1

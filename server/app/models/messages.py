@@ -66,6 +66,8 @@ class Message(WorkspaceRecord, table=True):
     details: dict[str, Any] | None = Field(default=None, sa_type=JSON_TYPE)
     status: MessageStatus = Field(sa_type=create_enum_type(MessageStatus))
     failure_code: str | None = None
+    # True if the message failed and the customer certainly has no part of it.
+    is_undelivered: bool = False
     external_id: str | None = None
     client_message_id: UUID | None = None
     reply_to_message_id: UUID | None = None

@@ -6,7 +6,7 @@ from pydantic import AfterValidator, Field, StringConstraints, computed_field
 
 from app.core.phones import MAX_TYPED_PHONE_LENGTH, format_phone
 from app.models.connections import Platform
-from app.schemas.base import Name, Schema
+from app.schemas.base import Name, Schema, VersionedUpdate
 
 MAX_PHONE_COUNT = 10
 MAX_HANDLE_COUNT = 10
@@ -47,7 +47,7 @@ class CustomerCreate(CustomerDetails):
     conversation_id: UUID | None = Field(default=None, description="A conversation to link to the new customer.")
 
 
-class CustomerUpdate(Schema):
+class CustomerUpdate(VersionedUpdate):
     """An omitted or null field keeps its value."""
 
     name: Name | None = None
@@ -79,6 +79,7 @@ class CustomerRead(CustomerSummary):
     notes: str
     is_opted_out: bool
     created_at: datetime
+    version: int
 
 
 class CustomerCount(Schema):

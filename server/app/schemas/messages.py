@@ -71,6 +71,7 @@ class MessageRead(Schema):
     details: MessageDetails | None
     status: MessageStatus
     failure_code: FailureCode | None
+    is_undelivered: bool
     client_message_id: UUID | None
     reply_to: MessagePreview | None
     reaction: str | None

@@ -37,6 +37,14 @@ def test_update_keeps_omitted_fields(staff_client, create_customer):
     assert (updated["isOptedOut"], updated["notes"], updated["phones"]) == (True, "Prefers mornings", ["+6585550117"])
 
 
+def test_update_from_an_outdated_version_is_rejected(staff_client, customer):
+    staff_client.patch(f"/customers/{customer.id}", json={"notes": "Knee injury", "version": 1})
+
+    response = staff_client.patch(f"/customers/{customer.id}", json={"notes": "Mornings", "version": 1})
+
+    assert (response.status_code, response.json().get("code")) == (409, "version_conflict")
+
+
 def test_update_makes_other_devices_refetch(staff_client, customer, published_events):
     staff_client.patch(f"/customers/{customer.id}", json={"notes": "New"})
 

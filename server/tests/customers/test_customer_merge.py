@@ -28,6 +28,10 @@ def test_merge_combines_details_and_deletes_the_duplicate(owner_client, create_c
     assert owner_client.get(f"/customers/{source.id}").status_code == 404
 
 
+def test_merge_increments_the_version(customer, duplicate, merge_customers):
+    assert merge_customers(customer, duplicate).json()["version"] == 2
+
+
 def test_merge_keeps_conversations(owner_client, customer, duplicate, create_conversation, merge_customers):
     for linked_customer in (customer, duplicate):
         create_conversation(customer_id=linked_customer.id, contact_name=None)

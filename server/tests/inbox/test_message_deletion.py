@@ -98,6 +98,15 @@ def test_partly_sent_reply_cannot_be_deleted(staff_client, send_with_fault, uplo
     assert delete_message(staff_client, message).json()["code"] == "message_not_deletable"
 
 
+@pytest.mark.parametrize(("failing_call_number", "is_undelivered"), [(1, True), (2, False)])
+def test_failed_reply_is_undelivered_only_if_no_part_was_sent(
+    failing_call_number, is_undelivered, staff_client, send_with_fault, upload_attachment, list_thread
+):
+    send_with_fault(call_number=failing_call_number, attachmentIds=[upload_attachment(staff_client)["id"]])
+
+    assert list_thread()[-1]["isUndelivered"] is is_undelivered
+
+
 def test_unconfirmed_reply_cannot_be_deleted(staff_client, send_with_fault, advance_time):
     message = send_with_fault("gateway_timeout")
     advance_time(minutes=2)

@@ -8,7 +8,14 @@ import { advanceTime } from '../../testing/renderScreen';
 const DELETE_ROUTE = `DELETE ${CONVERSATION_PATH}/messages/message-2`;
 const BODY = 'Owes us for two classes';
 const note = createReply({ id: 'message-2', sequence: 2, body: BODY, direction: 'internal', kind: 'internalNote' });
-const failedReply = { ...note, direction: 'out', kind: 'standard', status: 'failed', failureCode: 'rate_limited' };
+const failedReply = {
+  ...note,
+  direction: 'out',
+  kind: 'standard',
+  status: 'failed',
+  failureCode: 'rate_limited',
+  isUndelivered: true,
+};
 
 const markDeleted = (message) => ({ ...message, body: '', deletedAt: message.createdAt, revision: 2 });
 
@@ -53,13 +60,13 @@ test("offers staff no deletion of a colleague's message", async () => {
   expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
 });
 
-test('offers no deletion of a reply that may have been delivered', async () => {
-  await renderWithMessage({ ...failedReply, failureCode: 'unconfirmed' });
+test('offers no deletion of a partly delivered reply', async () => {
+  await renderWithMessage({ ...failedReply, isUndelivered: false });
 
   expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
 });
 
-test('explains why a partly delivered reply stays', async () => {
+test('explains a deletion that the server refuses', async () => {
   const deleteResponse = createErrorResponse(409, 'message_not_deletable');
   const { user } = await renderWithMessage(failedReply, { deleteResponse });
   await pressButton(user, 'Delete');

@@ -27,7 +27,13 @@ export function CustomerEditorScreen({ route }) {
   const details = customerQuery.currentData ?? (conversation ? getSenderDetails(conversation) : {});
   return (
     <Screen>
-      <CustomerForm title={title} details={details} customerId={customerId} conversationId={conversationId} />
+      <CustomerForm
+        title={title}
+        details={details}
+        customerId={customerId}
+        conversationId={conversationId}
+        refetch={customerQuery.refetch}
+      />
     </Screen>
   );
 }

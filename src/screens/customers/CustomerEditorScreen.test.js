@@ -29,7 +29,28 @@ test('sends only the edited fields', async () => {
   expect(api.listRequests('PATCH /customers/customer-1')[0].body).toEqual({
     tags: ['Member', 'VIP'],
     isOptedOut: true,
+    version: 1,
   });
+});
+
+test("keeps a colleague's notes and the user's own after a conflict", async () => {
+  const { api, user } = await renderScreen(CustomerEditorScreen, {
+    params: { customerId: 'customer-1' },
+    responses: { 'GET /customers/customer-1': createCustomer() },
+  });
+  await user.paste(await screen.findByLabelText('Notes'), 'Mornings');
+  api.responses['GET /customers/customer-1'] = createCustomer({ notes: 'Knee injury', version: 2 });
+  api.responses['PATCH /customers/customer-1'] = ({ body }) =>
+    body.version === 1 ? createErrorResponse(409, 'version_conflict') : createCustomer();
+  await pressSave(user);
+
+  await user.press(await screen.findByRole('button', { name: 'Reload' }));
+  await screen.findByText(/^Reloaded/);
+  await pressSave(user);
+
+  await screen.findByText('Changes saved');
+  const { body } = api.listRequests('PATCH /customers/customer-1')[1];
+  expect(body).toEqual({ notes: 'Knee injury\n\nMornings', version: 2 });
 });
 
 test('marks a rejected phone and keeps the input', async () => {

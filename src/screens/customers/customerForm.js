@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { limits } from '../../redux/api/generated/limits';
+import { pickChangedFields } from '../../utils/pickChangedFields';
 import { createTextSchema } from '../../utils/validation';
 
 export const customerLimits = limits.CustomerCreate;
@@ -35,13 +36,22 @@ export const customerSchema = z.object({
     ),
   notes: createTextSchema(customerLimits.notes),
   isOptedOut: z.boolean(),
+  version: z.number().optional(),
 });
 
 const isInstagramHandle = (handle) => handle.platform === 'instagram';
 const toListValues = (values) => (values.length > 0 ? values : ['']).map((value) => ({ value }));
 const fromListValues = (items) => items.map((item) => item.value).filter(Boolean);
 
-export function toFormValues({ name = '', displayPhones = [], handles = [], tags = [], notes = '', isOptedOut }) {
+export function toFormValues({
+  name = '',
+  displayPhones = [],
+  handles = [],
+  tags = [],
+  notes = '',
+  isOptedOut,
+  version,
+}) {
   return {
     name,
     phones: toListValues(displayPhones),
@@ -49,7 +59,27 @@ export function toFormValues({ name = '', displayPhones = [], handles = [], tags
     tags: tags.join(', '),
     notes,
     isOptedOut: Boolean(isOptedOut),
+    version,
   };
+}
+
+/** Puts the user's text after a colleague's. Of notes that the user only extended, that is the extension. */
+function mergeNotes(editedNotes, previousNotes, latestNotes) {
+  const addition = (
+    editedNotes.startsWith(previousNotes) ? editedNotes.slice(previousNotes.length) : editedNotes
+  ).trim();
+  return [latestNotes, addition].filter(Boolean).join('\n\n');
+}
+
+/** Returns the values to apply over `latestValues`. Notes that both the user and a colleague changed keep both texts. */
+export function pickCustomerEdits(values, previousValues, latestValues) {
+  const edits = pickChangedFields(values, previousValues);
+  // The latest notes equal the user's after a save whose response was lost.
+  const hasNotesConflict =
+    'notes' in edits && ![previousValues.notes, values.notes.trim()].includes(latestValues.notes);
+  return hasNotesConflict
+    ? { ...edits, notes: mergeNotes(values.notes, previousValues.notes, latestValues.notes) }
+    : edits;
 }
 
 /** The form edits Instagram handles only, so the other `existingHandles` are kept. */

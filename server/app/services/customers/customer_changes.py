@@ -30,6 +30,7 @@ from app.services.notifications.notifications import delete_notifications
 from app.services.outbound.delivery import cancel_scheduled_message
 from app.services.scheduling.customer_bookings import cancel_future_bookings, transfer_bookings
 from app.services.scoping import get_many_in_workspace
+from app.services.versions import increment_version
 
 # The OpenAPI tags of the routes that show a customer.
 AFFECTED_TAGS = ("customers", "conversations", "sessions", "forms")
@@ -80,6 +81,7 @@ def create_customer(db: DatabaseSession, *, workspace_id: UUID, payload: Custome
 
 def update_customer(db: DatabaseSession, customer_id: UUID, *, workspace_id: UUID, payload: CustomerUpdate) -> Customer:
     customer = get_customer(db, customer_id, workspace_id=workspace_id, lock=True)
+    increment_version(customer, payload.version)
     old_name, old_phones = customer.name, set(customer.phones)
     normalize_customer(customer.sqlmodel_update(dump_details(db, payload, workspace_id=workspace_id)))
     for conversation in lock_involved_conversations(db, [customer]):
@@ -142,6 +144,7 @@ def merge_customers(db: DatabaseSession, *, workspace_id: UUID, target_id: UUID,
     customers = get_customers(db, [target_id, source_id], workspace_id=workspace_id, lock=True)
     target, source = sorted(customers, key=lambda customer: customer.id == source_id)
     combine_details(target, source)
+    increment_version(target, expected_version=None)
     transfer_bookings(db, source=source, target=target)
     for conversation in lock_involved_conversations(db, customers):
         rename_in_booking_events(db, conversation, old_name=source.name, new_name=target.name)

@@ -5,26 +5,16 @@ from uuid import UUID
 from app.core.database import DatabaseSession
 from app.core.errors import ConflictError, ForbiddenError
 from app.models.conversations import Conversation
-from app.models.delivery import FailureCode, PartStatus
-from app.models.messages import Message, MessageKind, MessageStatus
+from app.models.messages import Message, MessageKind
 from app.models.workspaces import Member
 from app.services.inbox.conversation_notifications import match_message_notifications
 from app.services.inbox.thread_pages import get_thread_message
 from app.services.notifications.notifications import delete_notifications
 from app.services.outbound.delivery import erase_message
-from app.services.outbound.part_statuses import list_parts
 
 
 class MessageNotDeletableError(ConflictError):
     code = "message_not_deletable"
-
-
-def is_undelivered(db: DatabaseSession, message: Message) -> bool:
-    """Return whether every part certainly failed. An unconfirmed part may have been delivered."""
-    return message.status == MessageStatus.FAILED and all(
-        part.status == PartStatus.FAILED and part.failure_code != FailureCode.UNCONFIRMED
-        for part in list_parts(db, message.id)
-    )
 
 
 def delete_message(db: DatabaseSession, *, conversation: Conversation, member: Member, message_id: UUID) -> Message:
@@ -32,7 +22,7 @@ def delete_message(db: DatabaseSession, *, conversation: Conversation, member: M
     message = get_thread_message(db, conversation, message_id)
     if message.sender_member_id != member.id and not member.is_admin:
         raise ForbiddenError(f"only the author or an admin can delete message {message.id}")
-    if message.kind != MessageKind.INTERNAL_NOTE and not is_undelivered(db, message):
+    if message.kind != MessageKind.INTERNAL_NOTE and not message.is_undelivered:
         raise MessageNotDeletableError(f"message {message.id} is neither a note nor certainly undelivered")
     if message.deleted_at is None:
         delete_notifications(db, match_message_notifications(message), workspace_id=message.workspace_id)

@@ -34,11 +34,17 @@ def get_message_status(parts: Sequence[MessagePart]) -> MessageStatus:
     return MessageStatus(status) if status in ACCEPTED_STATUSES else MessageStatus.QUEUED
 
 
+def is_undelivered(part: MessagePart) -> bool:
+    """An unconfirmed part has failed, but may have been delivered."""
+    return part.status == PartStatus.FAILED and part.failure_code != FailureCode.UNCONFIRMED
+
+
 def update_message_status(db: DatabaseSession, conversation: Conversation, message_id: UUID) -> None:
     parts = list_parts(db, message_id)
     message = get_in_workspace(db, Message, message_id, workspace_id=conversation.workspace_id)
     message.status = get_message_status(parts)
     message.failure_code = next((part.failure_code for part in parts if part.failure_code), None)
+    message.is_undelivered = all(map(is_undelivered, parts))
     message.external_id = parts[0].external_id
     if db.is_modified(message):
         save_message_change(db, conversation=conversation, message=message)

@@ -3,8 +3,6 @@ import { useResultToast } from '../../../hooks/useResultToast';
 import { useCurrentMember, useIsAdmin } from '../../../hooks/useWorkspace';
 import { useDeleteMessageMutation } from '../../../redux/api/messagesApi';
 
-/** The customer may have received a message that failed with one of these. The server checks its other parts. */
-const POSSIBLY_DELIVERED_CODES = ['partly_sent', 'unconfirmed'];
 const ERROR_MESSAGES = { message_not_deletable: "The customer may have some of this message, so it can't be deleted." };
 const NOTE_DIALOG = {
   title: 'Delete this note?',
@@ -18,8 +16,6 @@ const MESSAGE_DIALOG = {
 };
 
 const isNote = (message) => message.kind === 'internalNote';
-const isUndelivered = ({ status, failureCode }) =>
-  status === 'failed' && !POSSIBLY_DELIVERED_CODES.includes(failureCode);
 
 /** Returns `canDelete(message)` and `deleteMessage(message)`, which asks first, for messages that the server has. */
 export function useMessageDeletion() {
@@ -30,7 +26,7 @@ export function useMessageDeletion() {
   const [sendDeletion] = useDeleteMessageMutation({ selectFromResult: () => ({}) });
 
   function canDelete(message) {
-    return (isAdmin || message.senderMemberId === memberId) && (isNote(message) || isUndelivered(message));
+    return (isAdmin || message.senderMemberId === memberId) && (isNote(message) || message.isUndelivered);
   }
 
   async function deleteMessage(message) {

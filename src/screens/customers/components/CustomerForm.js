@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { ControlledSwitchRow } from '../../../components/ControlledSwitchRow';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -9,6 +9,7 @@ import { ScrollContent } from '../../../components/ScrollContent';
 import { ControlledTextField } from '../../../components/TextField';
 import { useToast } from '../../../components/Toast';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
+import { useVersionConflict } from '../../../hooks/useVersionConflict';
 import { useCreateCustomerMutation, useUpdateCustomerMutation } from '../../../redux/api/customersApi';
 import { getErrorMessage } from '../../../utils/errorMessages';
 import { pickChangedFields } from '../../../utils/pickChangedFields';
@@ -17,39 +18,47 @@ import {
   customerSchema,
   findInvalidPhoneIndex,
   INVALID_PHONE_MESSAGE,
+  pickCustomerEdits,
   toCustomerBody,
   toFormValues,
 } from '../customerForm';
 import { TextListField } from './TextListField';
 
-export function CustomerForm({ title, details, customerId, conversationId }) {
+/** With `customerId`, `details` is that customer's live record, which `refetch` reloads. */
+export function CustomerForm({ title, details, customerId, conversationId, refetch }) {
   const navigation = useNavigation();
   const showToast = useToast();
   const [createCustomer] = useCreateCustomerMutation();
-  const [updateCustomer] = useUpdateCustomerMutation();
-  const [defaultValues] = useState(() => toFormValues(details));
-  const { control, formState, handleSubmit, setError, setFocus } = useForm({
-    resolver: zodResolver(customerSchema),
-    defaultValues,
-  });
+  const [updateCustomer, update] = useUpdateCustomerMutation();
+  const form = useForm({ resolver: zodResolver(customerSchema), defaultValues: toFormValues(details) });
+  const { control, formState, handleSubmit, setError, setFocus } = form;
   const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
+  const conflictBanner = useVersionConflict({
+    form,
+    record: details,
+    toValues: toFormValues,
+    refetch,
+    error: update.error,
+    clearError: update.reset,
+    pickEdits: pickCustomerEdits,
+  });
 
   function saveCustomer(values) {
     const body = toCustomerBody(values, details.handles);
     if (!customerId) {
       return createCustomer({ customerCreate: { ...body, conversationId } });
     }
-    // Sending only the edits keeps what a colleague changed in other fields meanwhile.
-    const customerUpdate = pickChangedFields(body, toCustomerBody(defaultValues, details.handles));
-    return updateCustomer({ customerId, customerUpdate });
+    // Sending only the edits keeps an opt-out by the customer's own reply, which does not change the version.
+    const edits = pickChangedFields(body, toCustomerBody(formState.defaultValues, details.handles));
+    return updateCustomer({ customerId, customerUpdate: { ...edits, version: values.version } });
   }
 
   function showError(error, values) {
     const phoneIndex = findInvalidPhoneIndex(error, values.phones);
-    if (phoneIndex === undefined) {
-      showToast({ message: getErrorMessage(error), tone: 'danger' });
-    } else {
+    if (phoneIndex !== undefined) {
       setError(`phones.${phoneIndex}.value`, { message: INVALID_PHONE_MESSAGE }, { shouldFocus: true });
+    } else if (error.code !== 'version_conflict') {
+      showToast({ message: getErrorMessage(error), tone: 'danger' });
     }
   }
 
@@ -75,6 +84,7 @@ export function CustomerForm({ title, details, customerId, conversationId }) {
         action={{ label: 'Save', isBusy: formState.isSubmitting, onPress: submitForm }}
         offlineMessage="You're offline. Reconnect to save this customer."
       />
+      <Banner isFullWidth {...conflictBanner} />
       <ScrollContent>
         <ControlledTextField
           control={control}
