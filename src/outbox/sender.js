@@ -5,7 +5,7 @@ export const RETRY_DELAY_MS = 3000;
 /** The client errors after which the same request can still succeed. */
 const TRANSIENT_STATUSES = [401, 408, 429];
 
-function isPermanentError({ status }) {
+export function isPermanentError({ status }) {
   return status >= 400 && status < 500 && !TRANSIENT_STATUSES.includes(status);
 }
 

@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
+import { catchFailure } from '../services/catchFailure';
 import { baseApi } from './api/baseApi';
 import { cachePersistConfig } from './api/cachePersistence';
 import { createHttpClient } from './api/httpClient';
@@ -7,19 +8,20 @@ import './api/mutationTags';
 import { createPersistedReducer, MIDDLEWARE_OPTIONS } from './persistence';
 import { calendarViewSlice } from './slices/calendarView';
 import { draftsSlice, selectDraftFiles } from './slices/drafts';
+import { firstMessagesSlice } from './slices/firstMessages';
 import { outboxSlice, selectOutboxEntries } from './slices/outbox';
 import { staleQueriesMiddleware, staleQueriesPersistConfig, staleQueriesSlice } from './slices/staleQueries';
 import { syncSlice } from './slices/sync';
 import { createWorkspaceStorage } from './workspaceStorage';
 
 /** Each is persisted under its own key, apart from the bounded API cache. */
-const PERSISTED_SLICES = [calendarViewSlice, draftsSlice, outboxSlice, syncSlice];
+const PERSISTED_SLICES = [calendarViewSlice, draftsSlice, firstMessagesSlice, outboxSlice, syncSlice];
 
 /** Erases what the device stores for the workspace, and returns the number of unsent messages in it. */
 function eraseWorkspaceData(_dispatch, getState, { services, storage }) {
   const entries = selectOutboxEntries(getState());
   const files = [...entries.flatMap((entry) => entry.files), ...selectDraftFiles(getState())];
-  storage.eraseWorkspace();
+  catchFailure(storage.eraseWorkspace)();
   files.forEach((file) => services.files.deleteFile(file.uri));
   services.files.clearCache();
   return entries.length;

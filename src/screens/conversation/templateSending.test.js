@@ -83,6 +83,17 @@ test('keeps the composer text when a template is sent', async () => {
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('One more thing');
 });
 
+test('keeps an overlong template in its form', async () => {
+  const { api, user } = await renderWithTemplate();
+  api.responses[TEMPLATES_ROUTE] = createPage([createTemplate({ body: `Hi {{1}}, ${'x'.repeat(1010)}{{2}}` })]);
+  await composeTemplate(user);
+
+  await pressButton(user, 'Send template');
+
+  expect(await screen.findByText('Too long for WhatsApp. Remove 1 character')).toBeOnTheScreen();
+  expect(listSentBodies(api)).toEqual([]);
+});
+
 test('explains a refused template under its bubble', async () => {
   const { user } = await renderWithTemplate(createErrorResponse(409, 'template_unavailable'));
   await composeTemplate(user);

@@ -1,26 +1,21 @@
 import { useState } from 'react';
 import { ChoiceChips } from '../../../components/ChoiceChips';
 import { Text } from '../../../components/Text';
-import { useStartConversationMutation } from '../../../redux/api/templatesApi';
 import { listNumberOptions } from '../../connections/connectionText';
+import { useFirstMessage } from '../useFirstMessage';
 import { TemplateComposer } from './TemplateComposer';
+import { UnconfirmedMessage } from './UnconfirmedMessage';
 
 /** `connections` and the customer's phones are not empty. `onSent` takes the created message. */
 export function FirstMessageComposer({ customer, connections, onSent }) {
-  const [startConversation] = useStartConversationMutation();
+  const { sendMessage, unconfirmedProps } = useFirstMessage(customer.id, onSent);
   const [connectionId, setConnectionId] = useState(connections[0].id);
   const [phone, setPhone] = useState(customer.phones[0]);
   const phoneOptions = customer.phones.map((value, index) => ({ value, label: customer.displayPhones[index] }));
 
-  async function handleSend(message) {
-    const firstMessageCreate = { ...message, connectionId, phone };
-    const { data, error } = await startConversation({ customerId: customer.id, firstMessageCreate });
-    if (data) {
-      onSent(data);
-    }
-    return error;
+  if (unconfirmedProps) {
+    return <UnconfirmedMessage {...unconfirmedProps} />;
   }
-
   return (
     <>
       {phoneOptions.length > 1 ? (
@@ -40,7 +35,7 @@ export function FirstMessageComposer({ customer, connections, onSent }) {
         key={connectionId}
         connectionId={connectionId}
         customerName={customer.name}
-        onSend={handleSend}
+        onSend={(message, body) => sendMessage({ ...message, connectionId, phone }, body)}
       />
     </>
   );

@@ -3,14 +3,12 @@ import { randomUUID } from 'expo-crypto';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Section } from '../../../components/Section';
 import { ControlledTextField } from '../../../components/TextField';
-import { limits } from '../../../redux/api/generated/limits';
 import { getErrorMessage } from '../../../utils/errorMessages';
-import { createTextSchema } from '../../../utils/validation';
+import { createTemplateSchema } from '../templateSchema';
 import {
   formatIdentifier,
   formatTemplate,
@@ -20,15 +18,13 @@ import {
 } from '../templateText';
 import { TemplatePreview } from './TemplatePreview';
 
-const valueSchema = createTextSchema({ ...limits.TemplateValue.text, minLength: 1 }, 'Fill this in');
-
 /** `onSend` takes a TemplateMessageCreate and its rendered text, and can resolve to an error to show. */
 export function TemplateForm({ template, firstName, onSend, onBack }) {
-  // One id for every attempt, so that neither a double tap nor repeating a request whose response was lost sends twice.
+  // One id for every attempt, so that a double tap sends once.
   const [clientMessageId] = useState(randomUUID);
   const [error, setError] = useState(null);
   const { control, formState, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(z.record(z.string(), valueSchema)),
+    resolver: zodResolver(createTemplateSchema(template)),
     defaultValues: getInitialValues(template, firstName),
   });
   const values = useWatch({ control });

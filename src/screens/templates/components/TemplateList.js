@@ -21,7 +21,12 @@ const UNSUPPORTED_MESSAGES = {
 function getRowProps(template, onSelect) {
   return template.isSupported
     ? { icon: FileText, subtitle: formatComponent(template, 'body'), onPress: () => onSelect(template) }
-    : { icon: Ban, hue: hues.amber, subtitle: UNSUPPORTED_MESSAGES[template.unsupportedFeature], subtitleLineCount: 4 };
+    : {
+        icon: Ban,
+        hue: hues.amber,
+        subtitle: UNSUPPORTED_MESSAGES[template.unsupportedFeature ?? 'other'],
+        subtitleLineCount: 4,
+      };
 }
 
 function getTitle(template, templates) {
