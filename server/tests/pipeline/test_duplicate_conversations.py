@@ -95,3 +95,12 @@ def test_late_number_change_releases_the_previous_number(receive_webhooks, list_
     receive_webhooks(*LATE_NUMBER_CHANGE, build_text("next-owner", phone=PHONE, user_id="US.9", seconds=40))
 
     assert list_entries("in")[PHONE] == ["next-owner"]
+
+
+def test_number_change_releases_the_number_of_a_linked_conversation(receive_webhooks, list_entries):
+    change = build_whatsapp_message("wamid.change", "system", CHANGE, seconds=20)
+    next_owner_text = build_text("next-owner", phone=PHONE, user_id="US.9", seconds=40)
+
+    receive_webhooks(BY_USER_ID, BY_PHONE, BY_BOTH, change, next_owner_text)
+
+    assert list_entries("in") == {NEW_PHONE: ["by-user-id", "by-both"], "US.2": ["by-phone"], PHONE: ["next-owner"]}

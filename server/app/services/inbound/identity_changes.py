@@ -15,18 +15,18 @@ from app.services.inbound.contacts import (
     lock_contact_conversation,
     lock_known_conversation,
 )
-from app.services.inbound.duplicate_conversations import link_conversations
+from app.services.inbound.duplicate_conversations import link_conversations, lock_previous_conversations
 from app.services.inbound.webhook_queue import Deferral
+from app.services.inbox.threads import save_conversation_change
 
 
-def supersede_conversation(
+def readdress_conversation(
     db: DatabaseSession, *, previous: Conversation, current: Conversation, new_user_id: str | None
 ) -> None:
-    """Link previous to current, which the new identity started before the change was reported."""
-    link_conversations(db, previous=previous, current=current)
-    # A reply in previous must not go to the old number, and current has the new one.
+    """A reply in previous must not go to the old number, and current has the new one as its routing id."""
     if new_user_id and not is_routing_id_taken(db, previous, new_user_id):
         previous.sqlmodel_update({"external_thread_id": new_user_id, "contact_phone": current.contact_phone})
+        save_conversation_change(db, previous)
 
 
 def apply_identity_change(
@@ -41,9 +41,14 @@ def apply_identity_change(
     add_aliases(db, previous or current, previous_ids)
     change_routing_id(db, current, event.new_contact)
     if previous and previous.id != current.id:
-        supersede_conversation(db, previous=previous, current=current, new_user_id=event.new_contact.user_id)
+        # The new identity started a conversation before the change was reported.
+        link_conversations(db, previous=previous, current=current)
+        readdress_conversation(db, previous=previous, current=current, new_user_id=event.new_contact.user_id)
     # The previous number can be reassigned, and its next owner's messages do not belong in this conversation.
     released_ids = {*filter(str.isdigit, list_contact_ids(Contact(phone=previous_phone)))} - {*new_ids}
+    for linked in lock_previous_conversations(db, current):
+        if linked.external_thread_id in released_ids:
+            readdress_conversation(db, previous=linked, current=current, new_user_id=event.new_contact.user_id)
     is_released = col(ContactAlias.external_id).in_(released_ids)
     db.exec(delete(ContactAlias).where(col(ContactAlias.conversation_id) == current.id, is_released))
     return None
