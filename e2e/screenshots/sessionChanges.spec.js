@@ -90,6 +90,7 @@ test('a waitlist entry that fits', async ({ owner, openApp }) => {
   await getButton(page, 'Cancel booking').click();
   await getButton(page.getByRole('alertdialog'), 'Cancel booking').click();
   await getButton(page, 'Book Sofia Reyes').waitFor();
+  await page.getByText('Booking cancelled').waitFor({ state: 'detached' });
   await captureNarrowScreen(page, 'session-waitlist-fits');
   await getButton(page, 'Remove Sofia Reyes').click();
   await captureScreen(page, 'session-waitlist-remove');
