@@ -33,6 +33,7 @@ test('first form', async ({ openApp, owner }) => {
   await getField(page, 'Options').fill('Beginner\nAdvanced');
   await getButton(page, 'Save').click();
   await getVisibleText(page, 'No submissions yet').waitFor();
+  await page.getByText('Form saved').waitFor({ state: 'hidden' });
   await captureNarrowScreen(page, 'form-empty');
 });
 

@@ -11,11 +11,15 @@ test('inbox', async ({ openApp }) => {
   await getButton(page, 'Filters').click();
   await captureScreen(page, 'inbox-filters');
   await getButton(page, 'Close').click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
   await getConversationRow(page, 'Sofia Reyes').click({ delay: 800 });
   await captureScreen(page, 'inbox-menu');
   await getButton(page, 'Close').click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
   await setOffline(page, true);
   await captureScreen(page, 'inbox-offline');
+  await setOffline(page, false);
+  await page.getByText(/^You're offline/).waitFor({ state: 'hidden' });
   await startSwipe(page, getConversationRow(page, 'Liam Walsh'));
   await captureScreen(page, 'inbox-swipe');
 });
