@@ -22,7 +22,8 @@ export function MessageActionsSheet({ isVisible, onClose, message, onQuote, onDe
       onPress: () => (message.outboxEntry ? deleteEntry(message.outboxEntry) : onDelete(message)),
     },
   ];
+  const title = message.direction === 'internal' ? 'Team note' : 'Message';
   return (
-    <ActionSheet isVisible={isVisible && actions.some(Boolean)} onClose={onClose} title="Message" actions={actions} />
+    <ActionSheet isVisible={isVisible && actions.some(Boolean)} onClose={onClose} title={title} actions={actions} />
   );
 }

@@ -34,7 +34,7 @@ function Conversation({ conversation, targetMessageId }) {
   return (
     <>
       <BarTextScale>
-        <ConversationHeader conversation={conversation} />
+        <ConversationHeader conversation={conversation} isDisconnected={block === 'connection'} />
         <OfflineBanner message="You're offline. Showing saved messages." />
       </BarTextScale>
       <NextBookingBanner customerId={conversation.customerId} />

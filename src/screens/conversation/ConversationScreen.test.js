@@ -128,6 +128,21 @@ test('tells staff that an admin must reconnect', async () => {
   expect(screen.getByText(/until an admin reconnects it/)).toBeOnTheScreen();
 });
 
+test('shows no reply window in the header while the channel is disconnected', async () => {
+  await renderConversation({ connectionStatus: 'disconnected' });
+
+  expect(screen.getByText(/^(WhatsApp · d|D)isconnected$/)).toBeOnTheScreen();
+});
+
+test('titles the actions of a note as a team note', async () => {
+  const note = createMessage({ body: 'Knee injury', direction: 'internal', kind: 'internalNote' });
+  const { user } = await renderConversation({ messages: [note] });
+
+  await user.longPress(screen.getByText('Knee injury'));
+
+  expect(screen.getByRole('heading', { name: 'Team note' })).toBeOnTheScreen();
+});
+
 test('says that a missing conversation cannot be found', async () => {
   const responses = { [`GET ${CONVERSATION_PATH}`]: createErrorResponse(404, 'not_found') };
 

@@ -18,17 +18,17 @@ import { ConversationMenu } from './ConversationMenu';
 /** On a narrower screen only the avatar's badge names the platform. */
 const MIN_WIDTH_FOR_PLATFORM_NAME = 375;
 
-export function ConversationHeader({ conversation }) {
+export function ConversationHeader({ conversation, isDisconnected }) {
   const navigation = useNavigation();
   const currentTime = useCurrentTime();
   const [isLinkSheetVisible, setIsLinkSheetVisible] = useState(false);
   const { customerId, displayName, platform } = conversation;
   const { width, fontScale } = useWindowDimensions();
-  const windowText = describeReplyWindow(conversation, currentTime);
+  const statusText = isDisconnected ? 'disconnected' : describeReplyWindow(conversation, currentTime);
   const subtitle =
     width / fontScale >= MIN_WIDTH_FOR_PLATFORM_NAME
-      ? `${PLATFORM_NAMES[platform]} · ${windowText}`
-      : capitalize(windowText);
+      ? `${PLATFORM_NAMES[platform]} · ${statusText}`
+      : capitalize(statusText);
   const showLinkSheet = () => setIsLinkSheetVisible(true);
   const openCustomer = () => navigation.navigate('Customer', { customerId });
 
