@@ -51,7 +51,7 @@ test("both services of a session show on its detail and in the customer's histor
   await expect(getVisibleText(page, '10:00 – 11:30')).toBeVisible();
   await expect(getVisibleText(page, /^(Physio|Massage)$/)).toHaveCount(2);
   await getButton(page, /^Maya Tan/).click();
-  await getButton(page, 'Open customer').click();
+  await getButton(page, 'View customer').click();
   await expect(getButton(page, /Recovery/)).toContainText(/Physio.*Massage/);
 });
 

@@ -6,11 +6,12 @@ import { getInitials } from '../utils/text';
 import { PlatformIcon } from './PlatformIcon';
 import { Text } from './Text';
 
-/** Initials in a color derived from `name`, with an optional `platform` badge. Screen readers skip it. */
+/** Initials in a color derived from `name`, or a gray icon, and an optional `platform` badge. Screen readers skip it. */
 export function Avatar({ name, size = 40, platform }) {
   const styles = useStyles();
-  const { background, foreground } = useTheme().getTint(selectHue(name));
+  const { getTint, tones } = useTheme();
   const initials = getInitials(name);
+  const { background, foreground } = initials ? getTint(selectHue(name)) : tones.neutral;
   const fontSize = Math.max(10, Math.round(size * 0.35));
   return (
     <View aria-hidden style={[styles.circle, { backgroundColor: background, height: size, width: size }]}>

@@ -1,4 +1,5 @@
 import { ActivityIndicator } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { createStyles, useTheme } from '../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE } from '../theme/tokens';
 import { Text } from './Text';
@@ -10,6 +11,8 @@ const LABEL_COLORS = { primary: 'onAccent', secondary: 'text', danger: 'danger',
 export function Button({ label, onPress, variant = 'primary', icon: Icon, isBusy = false, style, ...props }) {
   const styles = useStyles();
   const color = useTheme().colors[LABEL_COLORS[variant]];
+  // A label that wraps would push the icon to the button's edge.
+  const hasIcon = !useIsLargeText() && Boolean(Icon);
   return (
     <Touchable
       aria-label={label}
@@ -18,7 +21,7 @@ export function Button({ label, onPress, variant = 'primary', icon: Icon, isBusy
       style={[styles.button, styles[variant], style]}
       {...props}
     >
-      {isBusy ? <ActivityIndicator size="small" color={color} /> : Icon && <Icon size={18} color={color} />}
+      {isBusy ? <ActivityIndicator size="small" color={color} /> : hasIcon && <Icon size={18} color={color} />}
       <Text
         variant={variant === 'link' ? 'body' : 'headline'}
         weight={variant === 'primary' ? 700 : 600}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { createStyles, useTheme } from '../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE } from '../theme/tokens';
-import { Text } from './Text';
+import { BarTextScale, Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A pill for a filter, choice or shortcut. `isSelected` fills it; `isHighlighted` tints it. */
@@ -44,7 +44,7 @@ export function ChipRow({ style, children }) {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.row}
       >
-        {children}
+        <BarTextScale>{children}</BarTextScale>
       </ScrollView>
     </View>
   );

@@ -9,6 +9,7 @@ import { Touchable } from './Touchable';
 
 /**
  * A row that starts with an `icon` tile in `hue`, or a `leading` element. It is pressable if it has `onPress`.
+ * `isFullWidth` aligns a row that is outside a Card with the margins of the screen or sheet.
  * With large text it omits the tile, allows twice the lines, and moves a wide `trailing` element below the text.
  */
 export function ListRow({
@@ -21,6 +22,7 @@ export function ListRow({
   onPress,
   hasChevron = Boolean(onPress),
   isDestructive = false,
+  isFullWidth = false,
   subtitleLineCount = 2,
   style,
   ...props
@@ -31,7 +33,7 @@ export function ListRow({
   const lineFactor = isLargeText ? 2 : 1;
   const Container = onPress ? Touchable : View;
   return (
-    <Container onPress={onPress} style={[styles.row, style]} {...props}>
+    <Container onPress={onPress} style={[styles.row, isFullWidth && styles.fullWidth, style]} {...props}>
       {icon ? !isLargeText && <IconTile icon={icon} hue={isDestructive ? hues.coral : hue} /> : leading}
       <View style={[styles.body, isLargeText && styles.wrapping]}>
         <View style={[styles.text, isLargeText && styles.largeText]}>
@@ -70,6 +72,7 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
+  fullWidth: { paddingHorizontal: spacing.lg },
   body: { alignItems: 'center', columnGap: spacing.md, flex: 1, flexDirection: 'row', rowGap: spacing.xs },
   wrapping: { flexWrap: 'wrap' },
   text: { flexBasis: 0, flexGrow: 1, flexShrink: 1, gap: 1 },

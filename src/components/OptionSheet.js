@@ -12,15 +12,17 @@ import { Sheet } from './Sheet';
 
 /**
  * Chooses one of `options`, each `{ value, label, description?, leading?, keywords? }`.
- * With `searchPlaceholder` the list is searchable and virtualized.
+ * With `searchPlaceholder` the list is searchable and virtualized, and starts with the selected option.
  */
 export function OptionSheet({ isVisible, onClose, title, options, selectedValue, onSelect, searchPlaceholder }) {
+  const isSearchable = Boolean(searchPlaceholder);
   const renderOption = (option) => (
     <OptionRow
       key={option.value}
       title={option.label}
       subtitle={option.description}
       leading={option.leading}
+      isFullWidth={isSearchable}
       isSelected={option.value === selectedValue}
       onPress={() => {
         onClose();
@@ -29,9 +31,14 @@ export function OptionSheet({ isVisible, onClose, title, options, selectedValue,
     />
   );
   return (
-    <Sheet isVisible={isVisible} onClose={onClose} title={title} isTall={Boolean(searchPlaceholder)}>
-      {searchPlaceholder ? (
-        <SearchableOptions options={options} placeholder={searchPlaceholder} renderOption={renderOption} />
+    <Sheet isVisible={isVisible} onClose={onClose} title={title} isTall={isSearchable}>
+      {isSearchable ? (
+        <SearchableOptions
+          options={options}
+          selectedValue={selectedValue}
+          placeholder={searchPlaceholder}
+          renderOption={renderOption}
+        />
       ) : (
         <Card>{options.map(renderOption)}</Card>
       )}
@@ -46,12 +53,12 @@ export function OptionRow({ isSelected, role = 'radio', ...props }) {
   return <ListRow role={role} aria-checked={isSelected} trailing={checkMark} hasChevron={false} {...props} />;
 }
 
-function SearchableOptions({ options, placeholder, renderOption }) {
+function SearchableOptions({ options, selectedValue, placeholder, renderOption }) {
   const styles = useStyles();
   const [query, setQuery] = useState('');
-  const matches = options.filter(({ label, description = '', keywords = '' }) =>
-    matchesQuery(`${label} ${description} ${keywords}`, query),
-  );
+  const matches = options
+    .filter(({ label, description = '', keywords = '' }) => matchesQuery(`${label} ${description} ${keywords}`, query))
+    .sort((first, second) => (second.value === selectedValue) - (first.value === selectedValue));
   return (
     <>
       <SearchField value={query} onChangeText={setQuery} placeholder={placeholder} style={styles.search} />
@@ -70,7 +77,6 @@ function SearchableOptions({ options, placeholder, renderOption }) {
         }
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
       />
     </>
   );
@@ -78,5 +84,4 @@ function SearchableOptions({ options, placeholder, renderOption }) {
 
 const useStyles = createStyles(({ spacing }) => ({
   search: { marginBottom: spacing.sm, marginHorizontal: spacing.lg },
-  list: { paddingHorizontal: spacing.xs },
 }));

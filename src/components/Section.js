@@ -28,5 +28,5 @@ const useStyles = createStyles(({ spacing }) => ({
   section: { gap: spacing.sm, paddingTop: spacing.xs },
   header: { alignItems: 'center', flexDirection: 'row' },
   title: { flex: 1, letterSpacing: 0.8, textTransform: 'uppercase' },
-  action: { marginVertical: -spacing.md },
+  action: { justifyContent: 'flex-end', marginVertical: -spacing.md, paddingHorizontal: 0 },
 }));

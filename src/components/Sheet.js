@@ -17,8 +17,18 @@ export const IsInSheetContext = createContext(false);
 // Screen readers would stop on the library's backdrop, background and handle, none of which they can operate.
 const UNLABELLED_PROPS = { accessible: false, accessibilityLabel: null, accessibilityRole: null };
 
-function renderBackdrop(props) {
-  return <BottomSheetBackdrop {...props} {...UNLABELLED_PROPS} appearsOnIndex={0} disappearsOnIndex={-1} />;
+function SheetBackdrop({ style, ...props }) {
+  const styles = useStyles();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      {...UNLABELLED_PROPS}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[style, styles.backdrop]}
+    />
+  );
 }
 
 function SheetBackground({ style }) {
@@ -105,7 +115,7 @@ export function Sheet({ isVisible, onClose, title, isTall = false, children }) {
     <BottomSheetModal
       ref={modalRef}
       {...UNLABELLED_PROPS}
-      backdropComponent={renderBackdrop}
+      backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       enableDynamicSizing={!isTall}
       handleComponent={SheetHandle}
@@ -136,6 +146,7 @@ export function Sheet({ isVisible, onClose, title, isTall = false, children }) {
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  backdrop: { backgroundColor: colors.backdrop },
   background: {
     backgroundColor: colors.background,
     borderColor: colors.border,

@@ -1,4 +1,4 @@
-import { Platform, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { CountBadge } from '../components/CountBadge';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -7,9 +7,13 @@ import { createStyles, useTheme } from '../theme/ThemeProvider';
 /** iOS gives the roles tablist and tab no trait. */
 const ROLES = Platform.OS === 'ios' ? { bar: 'tabbar', tab: 'button' } : { bar: 'tablist', tab: 'tab' };
 
+/** On a narrower screen, neighboring labels of the regular size would almost touch. */
+const MIN_WIDTH_FOR_REGULAR_LABELS = 360;
+
 export function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
   const { colors, spacing } = useTheme();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_REGULAR_LABELS;
 
   function selectTab(route) {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -43,7 +47,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
               color={color}
               numberOfLines={1}
               allowFontScaling={false}
-              style={styles.label}
+              style={[styles.label, isNarrow && styles.narrowLabel]}
             >
               {route.name}
             </Text>
@@ -68,5 +72,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   },
   tab: { alignItems: 'center', flex: 1, gap: 3, paddingBottom: spacing.xs, paddingTop: spacing.md },
   label: { fontSize: 11, letterSpacing: -0.2 },
+  narrowLabel: { fontSize: 10 },
   badge: { left: '56%', position: 'absolute', top: 5 },
 }));

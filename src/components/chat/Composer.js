@@ -155,7 +155,7 @@ export function Composer({
 const useStyles = createStyles(({ colors, spacing }) => ({
   composer: { gap: 6, paddingBottom: spacing.sm, paddingTop: 6 },
   error: { paddingHorizontal: spacing.lg },
-  row: { alignItems: 'flex-end', flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.md },
+  row: { alignItems: 'flex-end', flexDirection: 'row', gap: 6, paddingHorizontal: spacing.lg },
   field: {
     alignItems: 'flex-end',
     backgroundColor: colors.surface,

@@ -13,7 +13,8 @@ import { useKeyboardScroll } from './useKeyboardScroll';
 
 const PRELOAD_ROW_COUNT = 8;
 const VIEWABILITY_CONFIG = { minimumViewTime: 0, itemVisiblePercentThreshold: 5 };
-const FOLLOW_NEW_MESSAGES = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.15 };
+/** The threshold exceeds the height of the attachment tray, which shortens the list in one step. */
+const FOLLOW_NEW_MESSAGES = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 const HOLD_POSITION = { startRenderingFromBottom: true };
 
 const getRowKey = (row) => getMessageKey(row.message);

@@ -1,10 +1,11 @@
 import Camera from 'lucide-react-native/icons/camera';
-import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import Video from 'lucide-react-native/icons/video';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useListFileRulesQuery } from '../../redux/api/generated/endpoints';
-import { hues } from '../../theme/tokens';
+import { hues, spacing } from '../../theme/tokens';
 import { formatFileSize } from '../../utils/files';
 import { ActionList } from '../ActionSheet';
 import { Banner } from '../Banner';
@@ -20,7 +21,7 @@ const SOURCES = [
   { title: 'Photos and videos', icon: Images, hue: hues.cyan, source: 'library', mediaType: 'mixed' },
   { title: 'Take a photo', icon: Camera, hue: hues.pink, source: 'camera', mediaType: 'photo' },
   { title: 'Record a video', icon: Video, hue: hues.violet, source: 'camera', mediaType: 'video' },
-  { title: 'Files', icon: FileText, hue: hues.amber, source: 'documents' },
+  { title: 'Files', icon: Paperclip, hue: hues.blue, source: 'documents' },
 ];
 
 function AttachOptions({ currentCount, platformRules, onPick, onClose }) {
@@ -63,7 +64,7 @@ function AttachOptions({ currentCount, platformRules, onPick, onClose }) {
           />
         ))}
       </Card>
-      <Text variant="footnote" color="textSecondary" isCentered>
+      <Text variant="footnote" color="textSecondary" style={styles.limits}>
         {`${currentCount} of ${MAX_FILE_COUNT} attached · ${formatFileSize(MAX_FILE_BYTES)} each at most`}
       </Text>
     </>
@@ -82,9 +83,11 @@ export function AttachSheet({ isVisible, onClose, platform, currentCount, onPick
   });
   const platformRules = data?.items.find((item) => item.platform === platform);
   return (
-    <Sheet isVisible={isVisible} onClose={onClose} title="Attach">
+    <Sheet isVisible={isVisible} onClose={onClose} title="Add to message">
       <AttachOptions currentCount={currentCount} platformRules={platformRules} onPick={onPick} onClose={onClose} />
       {extraActions.some(Boolean) && <ActionList actions={extraActions} onClose={onClose} />}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ limits: { marginTop: -spacing.sm } });

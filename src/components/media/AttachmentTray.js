@@ -68,7 +68,7 @@ export function AttachmentTray({ files, gifUrl, onRemove, onRemoveSticker }) {
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   tray: { flexGrow: 0 },
-  items: { gap: 2, paddingHorizontal: spacing.md },
+  items: { gap: 2, paddingHorizontal: spacing.lg },
   item: { paddingRight: spacing.sm, paddingTop: spacing.sm },
   preview: {
     borderColor: colors.border,

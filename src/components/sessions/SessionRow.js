@@ -5,7 +5,7 @@ import { SeatTag } from './SeatTag';
 import { ServiceDot } from './ServiceDot';
 import { formatHours, getSessionColor } from './sessionText';
 
-/** A session in a list of one day. `onSelect` receives the session. */
+/** A session in a sheet's list of one day. `onSelect` receives the session. */
 export const SessionRow = memo(function SessionRow({ session, onSelect }) {
   const { timeZone } = useWorkspace();
   return (
@@ -14,6 +14,7 @@ export const SessionRow = memo(function SessionRow({ session, onSelect }) {
       subtitle={[formatHours(session, timeZone), session.location].filter(Boolean).join(' · ')}
       leading={<ServiceDot color={getSessionColor(session)} />}
       trailing={<SeatTag availableSeatCount={session.availableSeatCount} />}
+      isFullWidth
       onPress={() => onSelect(session)}
     />
   );

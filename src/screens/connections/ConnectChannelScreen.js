@@ -38,7 +38,7 @@ export function ConnectChannelScreen({ navigation, route }) {
           <Text color="textSecondary" isCentered>
             {usesToken
               ? "The token must be made for your Foyer server's Meta app. It's stored encrypted and never shown again."
-              : 'You sign in on Meta’s own page, so Foyer never sees your password.'}
+              : "You sign in on Meta's own page, so Foyer never sees your password."}
           </Text>
         </View>
         <Method {...route.params} onConnected={handleConnected} />

@@ -27,7 +27,7 @@ export const PLATFORM_GUIDES = {
     summary: 'Direct messages and story replies',
     steps: [
       'Make sure your Instagram account is a professional account.',
-      'In Instagram’s message settings, allow connected tools to access messages.',
+      "In Instagram's message settings, allow connected tools to access messages.",
       'Sign in with Meta and choose the account.',
     ],
     accountIdLabel: 'Instagram account ID',

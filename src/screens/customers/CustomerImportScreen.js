@@ -48,7 +48,7 @@ export function CustomerImportScreen({ navigation }) {
         <View style={styles.introduction}>
           <HeroIcon icon={FileSpreadsheet} />
           <Text color="textSecondary" isCentered>
-            Save your spreadsheet as CSV UTF-8. You’ll see a preview before anyone is added.
+            Save your spreadsheet as CSV UTF-8. You&apos;ll see a preview before anyone is added.
           </Text>
         </View>
         {errorBanner}

@@ -30,7 +30,7 @@ export function CustomerSessionsScreen({ route }) {
   return (
     <Screen>
       <ScreenHeader title={customer?.name ?? 'Sessions'} />
-      <ChipRow>
+      <ChipRow style={styles.periods}>
         {Object.entries(PERIODS).map(([value, { label }]) => (
           <Chip key={value} label={label} isSelected={value === period} onPress={() => setPeriod(value)} />
         ))}
@@ -39,7 +39,7 @@ export function CustomerSessionsScreen({ route }) {
         query={query}
         subject="their sessions"
         emptyState={<EmptyState icon={CalendarDays} title={emptyTitle} message={emptyMessage} />}
-        renderItem={({ item }) => <BookingRow booking={item} style={styles.row} />}
+        renderItem={({ item }) => <BookingRow booking={item} isFullWidth />}
         ItemSeparatorComponent={InsetDivider}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       />
@@ -47,4 +47,4 @@ export function CustomerSessionsScreen({ route }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({ row: { paddingHorizontal: spacing.lg } }));
+const useStyles = createStyles(({ spacing }) => ({ periods: { paddingBottom: spacing.xs } }));

@@ -62,7 +62,7 @@ export function CustomersScreen({ navigation }) {
         query={query}
         subject="customers"
         emptyState={emptyState}
-        renderItem={({ item }) => <CustomerRow customer={item} onPress={openCustomer} style={styles.row} />}
+        renderItem={({ item }) => <CustomerRow customer={item} onPress={openCustomer} isFullWidth />}
         ItemSeparatorComponent={InsetDivider}
         contentContainerStyle={styles.list}
       />
@@ -89,5 +89,4 @@ export function CustomersScreen({ navigation }) {
 const useStyles = createStyles(({ spacing }) => ({
   search: { marginBottom: spacing.sm, marginHorizontal: spacing.lg, marginTop: spacing.xs },
   list: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
-  row: { paddingHorizontal: spacing.lg },
 }));

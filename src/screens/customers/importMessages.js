@@ -32,12 +32,12 @@ export function describeRowError({ code, value }) {
 export function describeImportError(error) {
   return getErrorMessage(error, {
     body_too_large: TOO_LARGE_MESSAGE,
-    csv_header_missing: 'We couldn’t find a “Name” column. Add a row of headings, such as Name and Phone, at the top.',
+    csv_header_missing: "We couldn't find a “Name” column. Add a row of headings, such as Name and Phone, at the top.",
     csv_malformed: `Row ${error.details?.rowNumber} has a quotation mark out of place. Fix it, then choose the file again.`,
     csv_not_utf8:
-      'This file isn’t saved as CSV UTF-8. In Excel, choose Save As, then “CSV UTF-8”. In Google Sheets, choose File, Download, then CSV.',
+      "This file isn't saved as CSV UTF-8. In Excel, choose Save As, then “CSV UTF-8”. In Google Sheets, choose File, Download, then CSV.",
     csv_too_large: TOO_LARGE_MESSAGE,
-    file_missing: 'We couldn’t open that file. Choose it again.',
+    file_missing: "We couldn't open that file. Choose it again.",
     not_found: 'This preview has expired. Choose the file again.',
   });
 }

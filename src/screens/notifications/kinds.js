@@ -15,12 +15,17 @@ export const NOTIFICATION_KINDS = {
     label: 'Bookings',
     description: 'Including waitlist openings',
   },
-  cancellation: { icon: CalendarX, hue: hues.coral, label: 'Cancellations', description: 'Of bookings and sessions' },
+  cancellation: {
+    icon: CalendarX,
+    hue: hues.coral,
+    label: 'Cancellations',
+    description: 'Bookings and whole sessions',
+  },
   submission: {
     icon: ClipboardList,
     hue: hues.pink,
     label: 'Form answers',
-    description: 'That make no new booking',
+    description: 'Sent without a new booking',
     isAdminOnly: true,
   },
   sessionAlert: {

@@ -2,7 +2,6 @@ import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import { useState } from 'react';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { DateSheet } from '../../../components/DateSheet';
-import { BarTextScale } from '../../../components/Text';
 import { formatWallDate, listDates } from '../../../utils/wallClock';
 import { UPCOMING_DAY_COUNT } from '../hooks/useDayRange';
 
@@ -15,26 +14,25 @@ export function DayChips({ range: { today, date, selectDate } }) {
   const isOtherDate = date !== null && !shortcutDates.includes(date);
   return (
     <>
-      <BarTextScale>
-        <ChipRow>
+      <ChipRow>
+        <Chip
+          icon={CalendarSearch}
+          label={isOtherDate ? formatWallDate(date, 'EEE d MMM') : undefined}
+          aria-label="Choose a date"
+          isSelected={isOtherDate}
+          onPress={() => setIsPickingDate(true)}
+        />
+        <Chip label={`Next ${UPCOMING_DAY_COUNT} days`} isSelected={date === null} onPress={() => selectDate(null)} />
+        {shortcutDates.map((shortcutDate) => (
           <Chip
-            icon={CalendarSearch}
-            label={isOtherDate ? formatWallDate(date, 'EEE d MMM') : undefined}
-            aria-label="Choose a date"
-            isSelected={isOtherDate}
-            onPress={() => setIsPickingDate(true)}
+            key={shortcutDate}
+            label={shortcutDate === today ? 'Today' : formatWallDate(shortcutDate, 'EEE d')}
+            isSelected={shortcutDate === date}
+            onPress={() => selectDate(shortcutDate)}
           />
-          <Chip label={`Next ${UPCOMING_DAY_COUNT} days`} isSelected={date === null} onPress={() => selectDate(null)} />
-          {shortcutDates.map((shortcutDate) => (
-            <Chip
-              key={shortcutDate}
-              label={shortcutDate === today ? 'Today' : formatWallDate(shortcutDate, 'EEE d')}
-              isSelected={shortcutDate === date}
-              onPress={() => selectDate(shortcutDate)}
-            />
-          ))}
-        </ChipRow>
-      </BarTextScale>
+        ))}
+      </ChipRow>
+
       <DateSheet
         isVisible={isPickingDate}
         onClose={() => setIsPickingDate(false)}

@@ -34,6 +34,6 @@ export function DayList({ items, getKey, renderRow, emptyState }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  content: { paddingBottom: spacing.lg, paddingHorizontal: spacing.xs },
-  heading: { letterSpacing: 0.8, paddingHorizontal: 14, paddingTop: spacing.lg, textTransform: 'uppercase' },
+  content: { paddingBottom: spacing.lg },
+  heading: { letterSpacing: 0.8, paddingHorizontal: spacing.lg, paddingTop: spacing.lg, textTransform: 'uppercase' },
 }));

@@ -36,6 +36,7 @@ export const SlotRow = memo(function SlotRow({ slot, isSelected, onToggle, onBoo
         subtitle={`${slot.serviceName} · ${availability}`}
         leading={<Icon size={22} color={isSelected ? colors.accentText : colors.textSecondary} />}
         hasChevron={false}
+        isFullWidth
         onPress={() => onToggle(slot)}
         style={styles.details}
       />
@@ -45,6 +46,6 @@ export const SlotRow = memo(function SlotRow({ slot, isSelected, onToggle, onBoo
 });
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row', paddingRight: spacing.md },
+  row: { alignItems: 'center', flexDirection: 'row', paddingRight: spacing.lg },
   details: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Tag } from '../../../components/Tag';
-import { Text } from '../../../components/Text';
+import { BarTextScale, Text } from '../../../components/Text';
 import { createStyles } from '../../../theme/ThemeProvider';
 
 export function SetupSteps({ steps }) {
@@ -10,7 +10,9 @@ export function SetupSteps({ steps }) {
     <Card>
       {steps.map((step, index) => (
         <View key={step} style={styles.step}>
-          <Tag label={String(index + 1)} style={styles.number} />
+          <BarTextScale>
+            <Tag label={String(index + 1)} style={styles.number} />
+          </BarTextScale>
           <Text style={styles.text}>{step}</Text>
         </View>
       ))}
@@ -20,6 +22,13 @@ export function SetupSteps({ steps }) {
 
 const useStyles = createStyles(({ spacing }) => ({
   step: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, padding: 14 },
-  number: { alignItems: 'center', minWidth: 28, paddingHorizontal: 0, paddingVertical: 6 },
+  number: {
+    alignItems: 'center',
+    height: 28,
+    justifyContent: 'center',
+    paddingHorizontal: 0,
+    paddingVertical: 0,
+    width: 28,
+  },
   text: { flex: 1 },
 }));

@@ -83,7 +83,7 @@ export function BlockedReplyNotice({ onAddNote, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  card: { margin: spacing.md, padding: 14 },
+  card: { marginHorizontal: spacing.lg, marginVertical: spacing.md, padding: 14 },
   row: { flexDirection: 'row', gap: spacing.md },
   text: { flex: 1, gap: 2 },
   action: { flex: 1, minHeight: 48 },

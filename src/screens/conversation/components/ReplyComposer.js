@@ -77,7 +77,7 @@ export function ReplyComposer({ conversation, onQueue, onAddNote, onChooseTempla
         <ReplyShortcuts conversation={conversation} />
         {replyTo && (
           <View style={styles.quoteRow}>
-            <QuotedMessage preview={replyTo} customerName={customerName} style={styles.quote} />
+            <QuotedMessage preview={replyTo} customerName={customerName} color="accentText" style={styles.quote} />
             <IconButton
               icon={X}
               label="Remove quote"
@@ -100,12 +100,6 @@ export function ReplyComposer({ conversation, onQueue, onAddNote, onChooseTempla
 }
 
 const styles = StyleSheet.create({
-  quoteRow: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: spacing.sm,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.md,
-  },
+  quoteRow: { alignItems: 'center', flexDirection: 'row', gap: 6, paddingHorizontal: spacing.lg },
   quote: { flex: 1 },
 });

@@ -24,7 +24,7 @@ function SavedReplyList({ customerName, onSelect, onManage }) {
 
   function renderRow({ item: { title, body } }) {
     const text = fillCannedResponse(body, customerName);
-    return <ListRow title={title} subtitle={text} hasChevron={false} onPress={() => onSelect(text)} />;
+    return <ListRow title={title} subtitle={text} isFullWidth hasChevron={false} onPress={() => onSelect(text)} />;
   }
 
   return (
@@ -55,7 +55,6 @@ function SavedReplyList({ customerName, onSelect, onManage }) {
               }
               ListFooterComponent={<Button variant="link" label="Manage saved replies" onPress={onManage} />}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.list}
             />
           </>
         )
@@ -88,5 +87,4 @@ export function SavedReplySheet({ isVisible, onClose, conversation }) {
 
 const styles = StyleSheet.create({
   search: { marginBottom: spacing.sm, marginHorizontal: spacing.lg },
-  list: { paddingHorizontal: spacing.xs },
 });

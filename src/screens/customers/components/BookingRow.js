@@ -18,7 +18,7 @@ function getStatusTag({ attendance, session, status }) {
   return isCancelled ? { label: 'Cancelled', tone: 'neutral' } : ATTENDANCE_TAGS[attendance];
 }
 
-export const BookingRow = memo(function BookingRow({ booking, style }) {
+export const BookingRow = memo(function BookingRow({ booking, isFullWidth }) {
   const navigation = useNavigation();
   const { timeZone } = useWorkspace();
   const { guestCount, session } = booking;
@@ -38,7 +38,7 @@ export const BookingRow = memo(function BookingRow({ booking, style }) {
       subtitleLineCount={0}
       trailing={statusTag && <Tag {...statusTag} />}
       hasChevron={!statusTag}
-      style={style}
+      isFullWidth={isFullWidth}
       onPress={() => navigation.navigate('Session', { sessionId: session.id })}
     />
   );

@@ -33,6 +33,7 @@ export function CustomerSearchList({ suggestedPhone, excludedIds = [], onSelect,
     <>
       <SearchField {...searchFieldProps} style={styles.search} />
       {renderActions?.(searchTerm)}
+      {renderActions && <InsetDivider />}
       <QueryContent query={query} subject="customers">
         {(data) => (
           <BottomSheetFlatList
@@ -42,6 +43,7 @@ export function CustomerSearchList({ suggestedPhone, excludedIds = [], onSelect,
               <CustomerRow
                 customer={item}
                 hasChevron={false}
+                isFullWidth
                 trailing={isSuggested(item) ? <Tag label="Same phone" /> : null}
                 onPress={onSelect}
               />

@@ -34,6 +34,7 @@ export function LinkCustomerSheet({ isVisible, onClose, conversation }) {
           title={`Unlink from ${conversation.displayName}`}
           leading={<IconTile icon={Unlink} hue={hues.coral} size={44} />}
           hasChevron={false}
+          isFullWidth
           onPress={() => saveLink(null, 'Conversation unlinked')}
         />
       ) : null}

@@ -3,5 +3,5 @@ import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 
 export function NewCustomerRow(props) {
-  return <ListRow title="New customer" leading={<IconTile icon={UserRoundPlus} size={44} />} {...props} />;
+  return <ListRow title="New customer" leading={<IconTile icon={UserRoundPlus} size={44} />} isFullWidth {...props} />;
 }

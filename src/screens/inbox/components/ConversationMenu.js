@@ -1,6 +1,6 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import MailOpen from 'lucide-react-native/icons/mail-open';
+import MessageSquareCheck from 'lucide-react-native/icons/message-square-check';
 import MessageSquareDot from 'lucide-react-native/icons/message-square-dot';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
@@ -21,7 +21,7 @@ export function getUnreadAction(conversation, actions) {
     return null;
   }
   return conversation.unreadCount > 0
-    ? { label: 'Mark read', icon: MailOpen, onPress }
+    ? { label: 'Mark read', icon: MessageSquareCheck, onPress }
     : { label: 'Mark unread', icon: MessageSquareDot, onPress };
 }
 

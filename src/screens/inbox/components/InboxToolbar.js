@@ -31,7 +31,7 @@ export function InboxToolbar({ filters, onChangeFilters, searchText, onChangeSea
       <View style={styles.searchRow}>
         <SearchField
           aria-label="Search name, phone or message"
-          placeholder="Name, phone or text"
+          placeholder="Search conversations"
           maxLength={MAX_SEARCH_LENGTH}
           value={searchText}
           onChangeText={onChangeSearchText}

@@ -22,6 +22,7 @@ export function AffectedSessionsSheet({ isVisible, onClose, sessions, name }) {
       title={session.title}
       subtitle={formatTimeRange(session.start, session.end, timeZone)}
       trailing={session.usedSeatCount > 0 && <Tag label={`${session.usedSeatCount} booked`} tone="neutral" />}
+      isFullWidth
       onPress={() => {
         onClose();
         navigation.navigate('Session', { sessionId: session.id });
@@ -38,17 +39,15 @@ export function AffectedSessionsSheet({ isVisible, onClose, sessions, name }) {
         ItemSeparatorComponent={InsetDivider}
         ListHeaderComponent={
           <Text color="textSecondary" style={styles.message}>
-            {name} is still assigned to these sessions, but isn’t available then. Open one to change its staff, move it
-            or cancel it.
+            {name} is still assigned to these sessions, but isn&apos;t available then. Open one to change its staff,
+            move it or cancel it.
           </Text>
         }
-        contentContainerStyle={styles.list}
       />
     </Sheet>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  list: { paddingHorizontal: spacing.xs },
   message: { paddingBottom: spacing.md, paddingHorizontal: spacing.lg },
 }));

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { Avatar } from '../../../components/Avatar';
 import { Chip, ChipRow } from '../../../components/Chip';
-import { BarTextScale } from '../../../components/Text';
 import { useMembers } from '../../../hooks/useWorkspace';
 import { getFirstName } from '../../../utils/text';
 
@@ -17,18 +16,16 @@ export function MemberChips({ selectedId, onSelect }) {
   }
 
   return (
-    <BarTextScale>
-      <ChipRow>
-        {orderedMembers.map((member) => (
-          <Chip
-            key={member.id}
-            label={getLabel(member)}
-            leading={<Avatar name={member.name} size={24} />}
-            isSelected={member.id === selectedId}
-            onPress={() => onSelect(member.id)}
-          />
-        ))}
-      </ChipRow>
-    </BarTextScale>
+    <ChipRow>
+      {orderedMembers.map((member) => (
+        <Chip
+          key={member.id}
+          label={getLabel(member)}
+          leading={<Avatar name={member.name} size={24} />}
+          isSelected={member.id === selectedId}
+          onPress={() => onSelect(member.id)}
+        />
+      ))}
+    </ChipRow>
   );
 }

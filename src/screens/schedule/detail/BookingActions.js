@@ -71,7 +71,7 @@ export function BookingActions({ session, booking, hasStarted, onMove, onCancel,
         )}
         {conversationId ? (
           <ListRow
-            title="Open conversation"
+            title="View conversation"
             icon={MessageCircle}
             hue={hues.green}
             onPress={() => onOpenScreen('Conversation', { conversationId })}
@@ -79,7 +79,7 @@ export function BookingActions({ session, booking, hasStarted, onMove, onCancel,
         ) : null}
         {hasCustomer && (
           <ListRow
-            title="Open customer"
+            title="View customer"
             icon={UserRound}
             hue={hues.blue}
             onPress={() => onOpenScreen('Customer', { customerId })}

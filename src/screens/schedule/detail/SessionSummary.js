@@ -1,7 +1,7 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
@@ -39,7 +39,7 @@ export function SessionSummary({ session }) {
   return (
     <>
       <Banner icon={CalendarX} message={status === 'cancelled' && 'This session was cancelled.'} />
-      <View>
+      <View style={styles.heading}>
         <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
@@ -72,3 +72,5 @@ export function SessionSummary({ session }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ heading: { gap: 6 } });

@@ -35,7 +35,7 @@ function DeletionForm() {
     <>
       <Text color="textSecondary">
         Everyone loses access now and your channels disconnect. All messages, customers, sessions and files are erased
-        within 30 days. This can’t be undone.
+        within 30 days. This can&apos;t be undone.
       </Text>
       <TextField
         label={`Type “${name}” to confirm`}
