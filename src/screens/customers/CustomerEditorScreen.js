@@ -2,6 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { FormSkeleton } from '../../components/Skeleton';
 import { useGetConversationQuery } from '../../redux/api/conversationsApi';
 import { useGetCustomerQuery } from '../../redux/api/generated/endpoints';
 import { CustomerForm } from './components/CustomerForm';
@@ -19,7 +20,11 @@ export function CustomerEditorScreen({ route }) {
     return (
       <Screen>
         <ScreenHeader title={title} />
-        <QueryContent query={query} subject={customerId ? 'this customer' : 'this conversation'} />
+        <QueryContent
+          query={query}
+          subject={customerId ? 'this customer' : 'this conversation'}
+          skeleton={<FormSkeleton />}
+        />
       </Screen>
     );
   }

@@ -85,7 +85,7 @@ const useStyles = createStyles(({ colors, radii }) => ({
     alignItems: 'center',
     flexDirection: 'row',
     height: DOT_SIZE,
-    left: -DOT_SIZE / 2,
+    left: -1,
     pointerEvents: 'none',
     position: 'absolute',
     right: 0,
