@@ -137,3 +137,25 @@ test("the simulator's page plays the customer", async ({ openApp, owner, page: s
 
   await expect(getVisibleText(page, '👍')).toBeVisible();
 });
+
+test('a first message whose response was lost is sent once', async ({ openApp, owner }) => {
+  const channel = await connectChannel(owner);
+  const customer = await owner.api.post('/customers', { name: 'Hana Sato', phones: ['8555 0117'] });
+  const page = await openApp(owner, `/customers/${customer.id}`);
+  const dropResponse = (route) => route.fetch().then(() => route.abort());
+  await page.route(/template-messages$/, dropResponse, { times: 1 });
+  await getButton(page, 'Message').click();
+  await getButton(page, /^Say hello/).click();
+  await getButton(page, 'Send template').click();
+  await getButton(page, 'Try again').waitFor();
+  await getButton(page, 'Close').click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+
+  await getButton(page, 'New conversation').click();
+  await getButton(page, 'Try again').click();
+
+  await page.waitForURL(/conversations/);
+  const [conversation] = (await owner.api.get('/conversations')).items;
+  expect((await owner.api.get(`/conversations/${conversation.id}/messages`)).items).toHaveLength(1);
+  await expect.poll(() => listSentMessages(channel)).toHaveLength(1);
+});

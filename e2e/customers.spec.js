@@ -23,6 +23,26 @@ test('a customer is added, edited and deleted', async ({ openApp, owner }) => {
   await expect(getVisibleText(page, 'No customers yet')).toBeVisible();
 });
 
+test("an edit of a customer is saved together with a colleague's concurrent one", async ({ openApp, owner }) => {
+  const customer = await owner.api.post('/customers', { name: 'Maya Tan', notes: 'Knee injury.' });
+  const path = `/customers/${customer.id}`;
+  const page = await openApp(owner, path);
+  await getButton(page, 'Edit').click();
+  await getField(page, 'Notes').fill('Knee injury. Prefers mornings.');
+  await getButton(page, 'Add another phone').click();
+  await getField(page, 'Phone 2').fill('8555 0117');
+  await owner.api.patch(path, { name: 'Maya Lee', notes: 'Recovered.' });
+  await getButton(page, 'Save').click();
+
+  await getButton(page, 'Reload').click();
+  await expect(getField(page, 'Name')).toHaveValue('Maya Lee');
+  await getButton(page, 'Save').click();
+
+  await expect
+    .poll(() => owner.api.get(path))
+    .toMatchObject({ name: 'Maya Lee', phones: ['+6585550117'], notes: 'Recovered.\n\nPrefers mornings.' });
+});
+
 test('an unknown sender becomes a customer', async ({ openApp, owner }) => {
   const { path } = await receiveConversation(owner, { name: 'Dan', phone: '+6585550142', text: 'Any slots Friday?' });
   const page = await openApp(owner, path);
