@@ -47,6 +47,7 @@ export function createSession({ bookings = [], capacity = 6, ...fields } = {}) {
     bookings,
     waitlist: [],
     followingCount: 0,
+    followingBookingCounts: {},
     followingWeekdays: [],
     ...fields,
   };

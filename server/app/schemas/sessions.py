@@ -113,6 +113,9 @@ class SessionDetail(SessionRead):
     waitlist: list[WaitlistEntryRead]
     following_count: int = Field(description="The number of later scheduled sessions of the series.")
     following_weekdays: list[Weekday] = Field(description="The distinct weekdays of those sessions, ascending.")
+    following_booking_counts: dict[UUID, int] = Field(
+        description="The number of active bookings in those sessions, by the id of each attendee who has any."
+    )
 
 
 class SessionUpdateEvent(EventSchema):

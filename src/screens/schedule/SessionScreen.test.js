@@ -8,6 +8,7 @@ import { SessionScreen } from './SessionScreen';
 
 const STARTED_PERIOD = { start: '2027-01-12T02:30:00Z', end: '2027-01-12T03:30:00Z' };
 const SERIES = { seriesId: 'series-1', followingCount: 3 };
+const BOOKED_SERIES = { ...SERIES, followingBookingCounts: { 'customer-1': 3 } };
 
 async function renderSession(fields, responses) {
   const session = createSession({ bookings: [createBooking()], ...fields });
@@ -82,7 +83,7 @@ test('says that the session is full when a guest does not fit', async () => {
 
 test('cancels a booking and the following ones after confirmation', async () => {
   const route = 'POST /bookings/booking-1/cancel';
-  const { user, expectBody } = await renderSession(SERIES, { [route]: createBooking() });
+  const { user, expectBody } = await renderSession(BOOKED_SERIES, { [route]: createBooking() });
   await pressControl(user, /Maya Tan/);
   await pressControl(user, 'Cancel booking');
   await pressControl(user, /This and following/);
@@ -90,6 +91,24 @@ test('cancels a booking and the following ones after confirmation', async () => 
   await pressControl(user, 'Cancel booking');
 
   await expectBody(route, { scope: 'following' });
+});
+
+test('skips the scope choice when the attendee has no later booking in the series', async () => {
+  const { user } = await renderSession(SERIES);
+  await pressControl(user, /Maya Tan/);
+
+  await pressControl(user, 'Cancel booking');
+
+  expect(await screen.findByText('Cancel this booking?')).toBeVisible();
+});
+
+test('omits Book all remaining for an attendee who is booked on every later date', async () => {
+  const { user } = await renderSession(BOOKED_SERIES);
+
+  await pressControl(user, /Maya Tan/);
+
+  await screen.findByText('Cancel booking');
+  expect(screen.queryByText('Book all remaining')).toBeNull();
 });
 
 test('names the dates that were full after booking all remaining', async () => {
@@ -176,8 +195,8 @@ describe('moving a booking', () => {
 
 describe('the waitlist', () => {
   const waitlist = [
-    { id: 'entry-1', customerName: 'Liam Walsh', guestCount: 5, fits: false },
-    { id: 'entry-2', customerName: 'Hana Sato', guestCount: 0, fits: true },
+    { id: 'entry-1', customerId: 'customer-3', customerName: 'Liam Walsh', guestCount: 5, fits: false },
+    { id: 'entry-2', customerId: 'customer-2', customerName: 'Hana Sato', guestCount: 0, fits: true },
   ];
 
   test('books a customer who fits with one press', async () => {
@@ -186,6 +205,14 @@ describe('the waitlist', () => {
     await pressControl(user, 'Book Hana Sato');
 
     expect(await screen.findByText('Booked Hana Sato')).toBeVisible();
+  });
+
+  test('opens the record of a waiting customer', async () => {
+    const { user, navigations } = await renderSession({ waitlist });
+
+    await pressControl(user, /^Hana Sato/);
+
+    expect(navigations).toEqual([{ name: 'Customer', params: { customerId: 'customer-2' } }]);
   });
 
   test('is not offered for a full session that has ended', async () => {

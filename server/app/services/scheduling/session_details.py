@@ -79,15 +79,31 @@ def list_weekdays(db: DatabaseSession, instants: Sequence[datetime], *, workspac
     return sorted({get_local_date(instant, zone).weekday() for instant in instants})
 
 
+def count_following_bookings(db: DatabaseSession, session: Session, *, customer_ids: Sequence[UUID]) -> dict[UUID, int]:
+    """Count the active bookings of each of customer_ids in the later scheduled sessions of the series."""
+    if not session.series_id or not customer_ids:
+        return {}
+    statement = (
+        select(Booking.customer_id, func.count())
+        .join(Session, col(Session.id) == Booking.session_id)
+        .where(is_later_in_series(session), IS_ACTIVE_BOOKING, col(Booking.customer_id).in_(customer_ids))
+        .group_by(col(Booking.customer_id))
+    )
+    return dict(db.exec(statement).all())
+
+
 def get_session_detail(db: DatabaseSession, *, workspace_id: UUID, session_id: UUID) -> SessionDetail:
     session = get_in_workspace(db, Session, session_id, workspace_id=workspace_id)
     [summary] = list_session_reads(db, col(Session.id) == session_id, workspace_id=workspace_id)
     following_starts = db.exec(select(Session.start).where(is_later_in_series(session))).all()
+    bookings = list_session_bookings(db, workspace_id=workspace_id, session_id=session_id)
+    customer_ids = [booking.customer_id for booking in bookings]
     return SessionDetail(
         **dict(summary),
         notes=session.notes,
-        bookings=list_session_bookings(db, workspace_id=workspace_id, session_id=session_id),
+        bookings=bookings,
         waitlist=list_waitlist(db, session, available_seat_count=summary.available_seat_count),
         following_count=len(following_starts),
         following_weekdays=list_weekdays(db, following_starts, workspace_id=workspace_id),
+        following_booking_counts=count_following_bookings(db, session, customer_ids=customer_ids),
     )

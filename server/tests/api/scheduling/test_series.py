@@ -184,6 +184,16 @@ def test_booking_all_remaining_twice_is_rejected(staff_client, series_ids, custo
     assert get_error(book_remaining(staff_client, series_ids[0], customer)) == (409, "already_booked")
 
 
+def test_session_counts_the_later_active_bookings_of_an_attendee(staff_client, series_ids, customer):
+    book_remaining(staff_client, series_ids[0], customer)
+    [last_booking] = get_session(staff_client, series_ids[3])["bookings"]
+    post_json(staff_client, f"/bookings/{last_booking['id']}/cancel")
+
+    session = get_session(staff_client, series_ids[1])
+
+    assert session["followingBookingCounts"] == {str(customer.id): 1}
+
+
 def test_following_bookings_can_be_cancelled_together(staff_client, series_ids, customer):
     book_remaining(staff_client, series_ids[0], customer)
     [booking] = get_session(staff_client, series_ids[2])["bookings"]

@@ -19,6 +19,7 @@ export function BookingSheets({ session, booking, hasStarted, openSheet, onOpenS
   const [cancelBooking] = useCancelBookingMutation();
   const [moveBooking] = useMoveBookingMutation();
   const name = getCustomerName(booking);
+  const followingCount = session.followingBookingCounts[booking.customerId] ?? 0;
   const closeSheet = () => onOpenSheet(null);
 
   async function confirmCancellation(scope) {
@@ -60,7 +61,7 @@ export function BookingSheets({ session, booking, hasStarted, openSheet, onOpenS
           booking={booking}
           hasStarted={hasStarted}
           onMove={() => onOpenSheet('move')}
-          onCancel={() => (session.followingCount > 0 ? onOpenSheet('cancelScope') : confirmCancellation('this'))}
+          onCancel={() => (followingCount > 0 ? onOpenSheet('cancelScope') : confirmCancellation('this'))}
           onOpenScreen={openScreen}
         />
       </Sheet>
@@ -75,7 +76,7 @@ export function BookingSheets({ session, booking, hasStarted, openSheet, onOpenS
         isVisible={openSheet === 'cancelScope'}
         onClose={closeSheet}
         title="Cancel which bookings?"
-        followingCount={session.followingCount}
+        followingCount={followingCount}
         isDestructive
         onSelect={confirmCancellation}
       />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
@@ -12,7 +13,7 @@ import { spacing } from '../../../theme/tokens';
 import { formatCount } from '../../../utils/text';
 import { AttendeeCard } from '../components/AttendeeCard';
 
-function WaitlistRow({ entry }) {
+function WaitlistRow({ entry, onPress }) {
   const confirm = useConfirm();
   const action = useScheduleAction();
   const [bookEntry] = useBookWaitlistEntryMutation();
@@ -32,45 +33,45 @@ function WaitlistRow({ entry }) {
   }
 
   return (
-    <ListRow
-      title={name}
-      subtitle={`${fits ? 'Fits now ·' : 'Needs'} ${formatCount(guestCount + 1, 'place')}`}
-      leading={<Avatar name={name} />}
-      style={styles.row}
-      trailing={
-        <View style={styles.actions}>
-          {fits && (
-            <Button
-              variant="link"
-              label="Book"
-              aria-label={`Book ${name}`}
-              isBusy={action.pendingName === 'book'}
-              onPress={() =>
-                action.send(() => bookEntry({ entryId }), { name: 'book', successMessage: `Booked ${name}` })
-              }
-            />
-          )}
-          <IconButton icon={X} label={`Remove ${name}`} color="textSecondary" size={18} onPress={confirmRemoval} />
-        </View>
-      }
-    />
+    <View style={styles.row}>
+      <ListRow
+        title={name}
+        subtitle={`${fits ? 'Fits now ·' : 'Needs'} ${formatCount(guestCount + 1, 'place')}`}
+        leading={<Avatar name={name} />}
+        hasChevron={false}
+        onPress={onPress}
+        style={styles.details}
+      />
+      {fits && (
+        <Button
+          variant="link"
+          label="Book"
+          aria-label={`Book ${name}`}
+          isBusy={action.pendingName === 'book'}
+          onPress={() => action.send(() => bookEntry({ entryId }), { name: 'book', successMessage: `Booked ${name}` })}
+        />
+      )}
+      <IconButton icon={X} label={`Remove ${name}`} color="textSecondary" size={18} onPress={confirmRemoval} />
+    </View>
   );
 }
 
 export function Waitlist({ session }) {
+  const navigation = useNavigation();
+  const openCustomer = ({ customerId }) => navigation.navigate('Customer', { customerId }, { pop: true });
   return (
     <Section title="Waitlist">
       <AttendeeCard
         title="Waitlist"
         getName={(entry) => entry.customerName}
         items={session.waitlist}
-        renderRow={(entry) => <WaitlistRow key={entry.id} entry={entry} />}
+        renderRow={(entry) => <WaitlistRow key={entry.id} entry={entry} onPress={() => openCustomer(entry)} />}
       />
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingRight: spacing.sm },
-  actions: { alignItems: 'center', flexDirection: 'row' },
+  row: { alignItems: 'center', flexDirection: 'row', paddingRight: spacing.sm },
+  details: { flex: 1, paddingRight: spacing.xs },
 });
