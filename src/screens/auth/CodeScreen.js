@@ -60,7 +60,7 @@ export function CodeScreen({ route }) {
         <AuthHeading
           icon={MailCheck}
           title="Check your email"
-          message={`If ${email} has a Foyer account, we've sent it a six-digit code. It works for 10 minutes.`}
+          message={`If ${email} has a Foyer account or invitation, we've sent it a six-digit code. It works for 10 minutes.`}
         />
         <CodeInput key={resendCount} onChange={handleCodeChange} isInvalid={error?.code === 'wrong_code'} />
         <Banner message={error && getErrorMessage(error, ERROR_MESSAGES)} />

@@ -114,6 +114,12 @@ test('a session picker offers only public, active services', async () => {
   expect(await screen.findByRole('checkbox')).toHaveAccessibleName('Reformer');
 });
 
+test('says that a form without a session picker takes no bookings', async () => {
+  await renderBuilder();
+
+  expect(screen.getByText('To take bookings, add a Session picker.')).toBeVisible();
+});
+
 test('a session picker needs a service', async () => {
   const { pressButton } = await renderBuilder();
   await pressButton('Add a field');

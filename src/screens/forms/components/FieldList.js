@@ -28,7 +28,7 @@ export function FieldList({ control }) {
     .map(([type, { name, ...row }]) => ({ ...row, label: name, onPress: () => addField(type) }));
 
   return (
-    <Section title="Fields">
+    <Section title="Fields" footer={!hasSessionPicker && 'To take bookings, add a Session picker.'}>
       <Card>
         <ListRow icon={Lock} hue={hues.amber} title="Name and mobile number" subtitle="Every form asks for these" />
       </Card>

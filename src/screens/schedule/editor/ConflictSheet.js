@@ -10,13 +10,15 @@ import { isUnavailability } from './conflictText';
 const STATES_BY_CODE = {
   staff_unavailable: {
     title: 'Not available for booking',
-    getMessage: () =>
-      'Staff can take a session only in their bookable hours. Change the time, the staff or the roster.',
+    getMessage: ({ isAdmin }) =>
+      isAdmin
+        ? 'Staff can take a session only in their bookable hours. Change the time, the staff or the roster.'
+        : 'Staff can take a session only in their bookable hours. Change the time or the staff, or ask an admin to change the roster.',
     canOverride: () => false,
   },
   staff_overlap: {
     title: 'Overlapping sessions',
-    getMessage: (canOverride) =>
+    getMessage: ({ canOverride }) =>
       canOverride
         ? 'Saving puts someone in two sessions at once.'
         : 'Only an admin can put someone in two sessions at once. Change the time or the staff.',
@@ -55,7 +57,7 @@ export function ConflictSheet({ isVisible, onClose, error, dateCount, onRetry })
 
   return (
     <Sheet isVisible={isVisible} onClose={onClose} title={state.title}>
-      <Text color="textSecondary">{state.getMessage(canOverride)}</Text>
+      <Text color="textSecondary">{state.getMessage({ canOverride, isAdmin })}</Text>
       <ConflictList conflicts={conflicts} />
       {skippedDates.length < dateCount && (
         <Button

@@ -78,6 +78,15 @@ test('offers no override for unavailable staff', async () => {
   expect(screen.queryByRole('button', { name: 'Save anyway' })).toBeNull();
 });
 
+test('refers staff to an admin for a roster change', async () => {
+  const failures = [createConflictResponse('staff_unavailable', [{ kind: 'notRostered' }])];
+  const { user } = await renderEditor({ failures, role: 'staff' });
+
+  await pressControl(user, 'Save');
+
+  expect(await screen.findByText(/ask an admin to change the roster/)).toBeVisible();
+});
+
 test('lets an admin override an overlap', async () => {
   const failures = [createConflictResponse('staff_overlap', [{ kind: 'staffOverlap' }])];
   const { user, expectLastBody } = await renderEditor({ failures });

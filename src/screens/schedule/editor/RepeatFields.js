@@ -56,7 +56,7 @@ function RepeatWeekdaysField({ control }) {
   return (
     <WeekdayField
       label="Repeat on"
-      hint={`The start date is a ${WEEKDAY_NAMES[startWeekday]}, so that day stays on.`}
+      hint={`To leave out ${WEEKDAY_NAMES[startWeekday]}s, change the start date.`}
       value={[startWeekday, ...field.value]}
       onChange={(weekdays) => field.onChange(weekdays.filter((weekday) => weekday !== startWeekday))}
     />

@@ -5,6 +5,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { Avatar } from '../../../components/Avatar';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { Checkbox } from '../../../components/Checkbox';
 import { OptionRow } from '../../../components/OptionSheet';
 import { PickerField } from '../../../components/PickerField';
 import { Sheet } from '../../../components/Sheet';
@@ -22,6 +23,7 @@ function StaffRow({ member, reason, isSelected, onPress }) {
       title={member.name}
       subtitle={reason ?? (member.availability && 'Available')}
       leading={<Avatar name={member.name} />}
+      trailing={<Checkbox isChecked={isSelected} />}
       isSelected={isSelected}
       onPress={onPress}
     />
