@@ -1,12 +1,10 @@
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Checkbox } from '../../../components/Checkbox';
 import { Chip } from '../../../components/Chip';
 import { ListRow } from '../../../components/ListRow';
 import { formatHours } from '../../../components/sessions/sessionText';
 import { useMembers, useWorkspace } from '../../../hooks/useWorkspace';
-import { useTheme } from '../../../theme/ThemeProvider';
 import { spacing } from '../../../theme/tokens';
 import { formatCount, getFirstName } from '../../../utils/text';
 import { formatTimeRange } from '../../../utils/time';
@@ -21,11 +19,9 @@ function formatAvailability({ availableSeatCount, staffIds }, members) {
 
 /** An open slot, which can be ticked to offer it, or booked. */
 export const SlotRow = memo(function SlotRow({ slot, isSelected, onToggle, onBook }) {
-  const { colors } = useTheme();
   const { timeZone } = useWorkspace();
   const availability = formatAvailability(slot, useMembers());
   const description = `${slot.serviceName}, ${formatTimeRange(slot.start, slot.end, timeZone)}`;
-  const Icon = isSelected ? SquareCheck : Square;
   return (
     <View style={styles.row}>
       <ListRow
@@ -34,7 +30,7 @@ export const SlotRow = memo(function SlotRow({ slot, isSelected, onToggle, onBoo
         aria-label={`Offer ${description}, ${availability}`}
         title={formatHours(slot, timeZone)}
         subtitle={`${slot.serviceName} · ${availability}`}
-        leading={<Icon size={22} color={isSelected ? colors.accentText : colors.textSecondary} />}
+        leading={<Checkbox isChecked={isSelected} />}
         hasChevron={false}
         isFullWidth
         onPress={() => onToggle(slot)}

@@ -29,6 +29,7 @@ export function BookingActions({ session, booking, hasStarted, onMove, onCancel,
   const { id: bookingId, customerId, customerName, guestCount, contactConversationId: conversationId } = booking;
   const isActive = session.status !== 'cancelled';
   const hasCustomer = customerName !== null;
+  const unbookedDateCount = session.followingCount - (session.followingBookingCounts[customerId] ?? 0);
 
   function getAttendanceProps(attendance) {
     const isSelected = booking.attendance === attendance;
@@ -58,10 +59,10 @@ export function BookingActions({ session, booking, hasStarted, onMove, onCancel,
       <Card>
         {isActive && <GuestRow guestCount={guestCount} onChange={saveGuestCount} />}
         {hasCustomer && <ListRow title="Move to another session" icon={ArrowRightLeft} onPress={onMove} />}
-        {isActive && hasCustomer && session.followingCount > 0 && (
+        {isActive && hasCustomer && unbookedDateCount > 0 && (
           <ListRow
             title="Book all remaining"
-            subtitle={formatCount(session.followingCount, 'later date')}
+            subtitle={formatCount(unbookedDateCount, 'later date')}
             icon={Repeat}
             hue={hues.violet}
             hasChevron={false}
