@@ -15,7 +15,13 @@ WEBHOOK_QUEUE = "webhooks"
 def get_celery_app() -> Celery:
     celery_app = Celery("foyer", broker=get_settings().redis_url)
     celery_app.conf.update(
-        broker_transport_options={"global_keyprefix": build_redis_key(""), "max_retries": 1, **REDIS_TIMEOUT_OPTIONS},
+        broker_transport_options={
+            "global_keyprefix": build_redis_key(""),
+            "max_retries": 1,
+            # With it, kombu 5.7 crashes a worker that loses Redis while it holds an unacknowledged task.
+            "ack_emulation": False,
+            **REDIS_TIMEOUT_OPTIONS,
+        },
         broker_connection_max_retries=None,
         task_default_queue=DEFAULT_QUEUE,
         task_queues={DEFAULT_QUEUE: {}, WEBHOOK_QUEUE: {"exchange": WEBHOOK_QUEUE, "routing_key": WEBHOOK_QUEUE}},
