@@ -57,6 +57,16 @@ def test_booking_cancelled_in_time_is_not_confirmed(session, maya, schedule_acti
     assert send_notices_after(hours=30) == []
 
 
+def test_customer_who_has_checked_in_is_not_confirmed(
+    create_client, staff, session, maya, schedule_actions, send_notices_after
+):
+    booking = schedule_actions.book_session(session, maya)
+
+    create_client(staff).put(f"/bookings/{booking['id']}/attendance", json={"attendance": "checkedIn"})
+
+    assert send_notices_after(minutes=3) == []
+
+
 def test_booked_series_is_one_message(series, maya, schedule_actions, send_notices_after):
     schedule_actions.post(f"/sessions/{series[0].id}/series-bookings", customerId=str(maya.id))
 

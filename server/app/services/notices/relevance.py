@@ -7,7 +7,7 @@ from sqlmodel import col, select
 from app.core.clock import get_current_time
 from app.core.database import DatabaseSession
 from app.models.notices import CustomerNotice, NoticeKind, NoticeStatus
-from app.models.sessions import Booking, BookingStatus, Session, SessionStatus
+from app.models.sessions import AttendanceStatus, Booking, BookingStatus, Session, SessionStatus
 from app.services.notices.manual_confirmations import has_manual_confirmation
 from app.services.notices.queue import MIN_REMINDER_GAP
 
@@ -39,6 +39,9 @@ def is_notice_relevant(db: DatabaseSession, due_notice: DueNotice) -> bool:
         return False
     if notice.kind == NoticeKind.CANCELLATION:
         return True
+    # The customer has already arrived.
+    if booking.attendance == AttendanceStatus.CHECKED_IN:
+        return False
     announcement = find_current_announcement(db, booking, session)
     if notice.kind == NoticeKind.REMINDER:
         is_recently_announced = announcement and announcement.updated_at > get_current_time() - MIN_REMINDER_GAP
