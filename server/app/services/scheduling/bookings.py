@@ -8,8 +8,10 @@ from sqlmodel import col, delete, select
 from app.core.clock import get_current_time
 from app.core.database import DatabaseSession
 from app.core.errors import ConflictError
+from app.models.notifications import Notification
 from app.models.sessions import Booking, BookingSource, Session, SessionStatus, WaitlistEntry
 from app.schemas.bookings import BookingCreate, SeriesBookingRead, SeriesScope
+from app.services.notifications.notifications import mark_notifications_read
 from app.services.scheduling.capacity import check_capacity, count_available_seats
 from app.services.scheduling.schedule_announcements import ScheduleChange, announce_booking_change
 from app.services.scheduling.schedule_locks import (
@@ -40,14 +42,26 @@ def check_not_booked(db: DatabaseSession, sessions: Sequence[Session], *, custom
         raise AlreadyBookedError(message, details={"bookingId": bookings[0].id, "customerId": customer_id})
 
 
+def leave_waitlists(db: DatabaseSession, sessions: Sequence[Session], *, customer_id: UUID) -> None:
+    """Delete the customer's entries, and clear the notifications that seats were freed for them."""
+    is_in_sessions = col(WaitlistEntry.session_id).in_([session.id for session in sessions])
+    statement = delete(WaitlistEntry).where(is_in_sessions, col(WaitlistEntry.customer_id) == customer_id)
+    if session_ids := db.exec(statement.returning(col(WaitlistEntry.session_id))).scalars().all():
+        mark_notifications_read(
+            db,
+            col(Notification.target_id).in_(session_ids),
+            col(Notification.customer_id) == customer_id,
+            workspace_id=sessions[0].workspace_id,
+        )
+
+
 def reserve_seats(db: DatabaseSession, sessions: Sequence[Session], *, customer_id: UUID, guest_count: int) -> None:
     """Check that the customer can join each of the locked sessions, and remove them from the waitlists."""
     for session in sessions:
         check_not_cancelled(session)
     check_not_booked(db, sessions, customer_id=customer_id)
     check_capacity(db, sessions, seat_count=1 + guest_count)
-    is_in_sessions = col(WaitlistEntry.session_id).in_([session.id for session in sessions])
-    db.exec(delete(WaitlistEntry).where(is_in_sessions, col(WaitlistEntry.customer_id) == customer_id))
+    leave_waitlists(db, sessions, customer_id=customer_id)
 
 
 def get_booking_source(payload: BookingCreate, member_id: UUID | None) -> BookingSource:

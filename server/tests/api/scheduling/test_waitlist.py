@@ -62,6 +62,16 @@ def test_raising_capacity_tells_staff_who_fits(staff_client, owner, full_session
     assert list_titles(list_bell_entries(owner)) == ["A place opened for Liam Walsh"]
 
 
+def test_booking_a_waiting_customer_clears_their_notification(owner_client, full_session, add_to_waitlist):
+    entry = add_to_waitlist("Liam Walsh")
+    edit_session(owner_client, full_session.id, capacity=3)
+
+    post_json(owner_client, f"/sessions/{full_session.id}/bookings", customerId=entry["customerId"])
+
+    notifications = owner_client.get("/notifications").json()["items"]
+    assert [(item["title"], item["read"]) for item in notifications] == [("A place opened for Liam Walsh", True)]
+
+
 def test_nobody_is_notified_when_no_entry_fits(staff_client, owner, booking, add_to_waitlist, list_bell_entries):
     add_to_waitlist("Sofia Reyes", guest_count=1)
 
