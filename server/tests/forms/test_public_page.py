@@ -43,6 +43,19 @@ def test_session_shows_its_service_and_local_time_but_not_its_title(anonymous_cl
     assert "assessment" not in html
 
 
+def test_page_without_sessions_links_to_the_connected_whatsapp_number(
+    anonymous_client, booking_form, whatsapp_channel, save_record
+):
+    whatsapp_channel.connection.handle = "+65 6555 0100"
+    save_record(whatsapp_channel.connection)
+
+    assert 'href="https://wa.me/6565550100"' in anonymous_client.get(booking_form["publicUrl"]).text
+
+
+def test_page_has_no_whatsapp_link_without_a_connected_number(anonymous_client, booking_form):
+    assert "WhatsApp</a>" not in anonymous_client.get(booking_form["publicUrl"]).text
+
+
 def test_chosen_later_session_stays_visible_after_an_error(booking_form, create_session, submit_form):
     sessions = [create_session(start=FUTURE_START + timedelta(days=index)) for index in range(19)]
 

@@ -11,12 +11,14 @@ from sqlmodel import col, select
 from app.core.database import DatabaseSession
 from app.core.errors import NotFoundError
 from app.core.wall_clock import format_local_time, format_time_of_day
+from app.models.connections import ChannelConnection, ConnectionStatus, Platform
 from app.models.forms import Form
 from app.models.workspaces import Workspace
 from app.schemas.forms import FieldType, FormField
 from app.schemas.open_slots import OpenSlot
 from app.services.forms.definitions import PUBLIC_PATH_PREFIX
 from app.services.scheduling.open_slots import list_bookable_sessions
+from app.services.scoping import is_in_workspace
 
 
 @dataclass(frozen=True)
@@ -33,6 +35,7 @@ class PublicForm:
     business_name: str
     country: str
     time_zone: str
+    whatsapp_url: str | None
 
     @property
     def session_picker(self) -> FormField | None:
@@ -46,6 +49,17 @@ class PublicForm:
         """Return "Fri 15 Jan, 9:30 – 10:30" in the workspace's time zone."""  # noqa: RUF002
         zone = ZoneInfo(self.time_zone)
         return f"{format_local_time(start, zone)} – {format_time_of_day(end, zone)}"
+
+
+def find_whatsapp_url(db: DatabaseSession, workspace_id: UUID) -> str | None:
+    """Return the link that opens a chat with the workspace's oldest connected number."""
+    statement = select(ChannelConnection.handle).where(
+        is_in_workspace(ChannelConnection, workspace_id),
+        ChannelConnection.platform == Platform.WHATSAPP,
+        ChannelConnection.status == ConnectionStatus.CONNECTED,
+    )
+    phone = db.exec(statement.order_by(col(ChannelConnection.created_at))).first()
+    return f"https://wa.me/{''.join(filter(str.isdigit, phone))}" if phone else None
 
 
 def get_public_form(db: DatabaseSession, slug: str) -> PublicForm:
@@ -65,6 +79,7 @@ def get_public_form(db: DatabaseSession, slug: str) -> PublicForm:
         business_name=workspace.name,
         country=workspace.country,
         time_zone=workspace.time_zone,
+        whatsapp_url=find_whatsapp_url(db, workspace.id),
     )
 
 

@@ -36,6 +36,7 @@
   Message us to change or cancel. If you had already booked this session, you keep one booking, with the larger number of guests.
 </p>
 {% endif %}
+{% include "forms/whatsapp_link.html" %}
 {% if form.active %}<a class="link" href="{{ form.path }}">Make another booking</a>{% endif %}
 {% endif %}
 {% endblock %}

@@ -24,6 +24,7 @@
   {{ render_sessions(0) }}
   {% if not sessions %}
   <p class="card secondary">No sessions have places right now. Check back soon, or message us.</p>
+  {% include "forms/whatsapp_link.html" %}
   {% endif %}
   {% if sessions and not field.required %}{{ inputs.render_option(name, "", "No session for now") }}{% endif %}
 </fieldset>

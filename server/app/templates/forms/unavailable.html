@@ -10,6 +10,7 @@
   <p class="business" dir="auto">{{ form.business_name }}</p>
   <h1>This form is closed</h1>
   <p class="description">It isn’t taking answers right now. Message us and we’ll help.</p>
+  {% include "forms/whatsapp_link.html" %}
   {% else %}
   <h1>Can’t find this page</h1>
   <p class="description">Check the link, or ask whoever sent it for a new one.</p>

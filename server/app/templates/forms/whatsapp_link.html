@@ -1,0 +1,1 @@
+{% if form.whatsapp_url %}<a class="link" href="{{ form.whatsapp_url }}">Message us on WhatsApp</a>{% endif %}
